@@ -1,0 +1,10 @@
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_CAPTION_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 5_000;
+export const MAX_GPX_BYTE_COUNT = 50 * 1024 * 1024;
+export const MAX_TRACK_POINT_COUNT = 500_000;
+export const MAX_PHOTO_BYTE_COUNT = 15 * 1024 * 1024;
+export const MAX_PHOTOS_PER_TRIP = 100;
+export const MAX_ACTIVE_ALERTS = 20;
+export const MAX_AREA_SUBSCRIPTIONS = 20;
+export const MAX_FRIENDS = 1_000;

@@ -1,0 +1,21 @@
+export type RepositoryName =
+  'trips' | 'moments' | 'chargeStops' | 'vehicles' | 'favoriteStations' | 'savedRoutes';
+
+/** Each document is a `StoredRecord` plus the server's `syncedAt`, under the record's id. */
+export function getRecordsPath(userId: string, repositoryName: RepositoryName): string {
+  return `users/${userId}/${repositoryName}`;
+}
+
+/** The document is `{data}`, where `data` is the chunk as it is stored on the phone. */
+export function getTrackChunkPath(
+  userId: string,
+  tripId: string,
+  trackRevision: string,
+  chunkIndex: number,
+): string {
+  return `${getRecordsPath(userId, 'trips')}/${tripId}/chunks/${trackRevision}_${chunkIndex}`;
+}
+
+export function getProfilePath(userId: string): string {
+  return `profiles/${userId}`;
+}

@@ -1,0 +1,45 @@
+import type {LatLon} from '../geo/coordinates';
+
+export interface TrackPoint extends LatLon {
+  /** Milliseconds since the Unix epoch, as are all times of a trip. */
+  t: number;
+  altM: number | null;
+  /** The device's speed; null when it gave none. */
+  speedMps: number | null;
+  accuracyM: number | null;
+}
+
+/** Segments in time order. A manual pause starts a new segment. */
+export type Track = TrackPoint[][];
+
+export interface Stop extends LatLon {
+  startAt: number;
+  endAt: number;
+}
+
+/** A continuous climb or descent. */
+export interface Slope {
+  startDistanceM: number;
+  lengthM: number;
+  /** Negative for a descent. */
+  elevationChangeM: number;
+  gradientPct: number;
+}
+
+export interface RouteSample extends LatLon {
+  t: number;
+  /** Distance travelled since the start of the route. */
+  distanceM: number;
+  /** Smoothed elevation. */
+  altM: number | null;
+  speedMps: number;
+  /** True when a signal gap precedes this sample; that line is drawn dashed. */
+  isAfterGap: boolean;
+}
+
+/** What maps, charts, replay and video draw: a track reduced to a few thousand samples. */
+export interface Route {
+  segments: RouteSample[][];
+  stops: Stop[];
+  slopes: Slope[];
+}
