@@ -1,0 +1,3 @@
+import type {StackScreens} from '../stackScreens';
+
+export const chargingScreens: StackScreens = {};

@@ -1,0 +1,40 @@
+import {PortalProvider, PortalHost} from '@gorhom/portal';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSetting} from '@/entities/settings/model/settingsStore';
+import {useServices} from '@/shared/container/useAppContainer';
+import {ThemeScope} from '@/shared/theme/ThemeScope';
+import {ConfirmProvider} from '@/shared/ui/sheet/ConfirmProvider';
+import {ToastProvider} from '@/shared/ui/Toast';
+import {NavigationProvider} from './NavigationProvider';
+import {QueryProvider} from './QueryProvider';
+
+const FILL = {flex: 1};
+
+export function AppProviders({children}: {children: ReactNode}): ReactElement {
+  const {setNativeTheme} = useServices();
+  const theme = useSetting('theme');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => setNativeTheme(theme), [setNativeTheme, theme]);
+
+  return (
+    <GestureHandlerRootView style={FILL}>
+      <ThemeScope scheme={theme === 'system' ? systemScheme : theme} style={FILL}>
+        <QueryProvider>
+          <NavigationProvider>
+            <ToastProvider>
+              {/* The host is inside every provider, so that sheet content can use them. */}
+              <PortalProvider shouldAddRootHost={false}>
+                <ConfirmProvider>
+                  {children}
+                  <PortalHost name="root" />
+                </ConfirmProvider>
+              </PortalProvider>
+            </ToastProvider>
+          </NavigationProvider>
+        </QueryProvider>
+      </ThemeScope>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,4 @@
+export type AlertRoutes = {
+  Alerts: undefined;
+  WatchedAreas: undefined;
+};

@@ -1,0 +1,4 @@
+export type ChargingRoutes = {
+  StationDetail: {stationId: string};
+  DataCredits: undefined;
+};

@@ -1,0 +1,3 @@
+export type JournalRoutes = {
+  TripDetail: {tripId: string};
+};

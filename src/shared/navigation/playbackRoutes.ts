@@ -1,0 +1,6 @@
+import type {TripSource} from './tripSource';
+
+export type PlaybackRoutes = {
+  Replay: {source: TripSource};
+  VideoMaker: {tripId: string};
+};

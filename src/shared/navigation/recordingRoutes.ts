@@ -1,0 +1,3 @@
+export type RecordingRoutes = {
+  TrimTrip: {tripId: string};
+};

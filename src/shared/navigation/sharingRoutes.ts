@@ -1,0 +1,5 @@
+export type SharingRoutes = {
+  Friends: undefined;
+  SharedTrip: {ownerId: string; tripId: string};
+  LinkedTrip: {shareToken: string};
+};

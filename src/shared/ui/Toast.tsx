@@ -1,0 +1,72 @@
+import {createContext, use, useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {floatingShadow} from '@/shared/theme/shadows';
+import {ThemeScope} from '@/shared/theme/ThemeScope';
+import type {Action} from './Banner';
+import {Button} from './Button';
+import {Text} from './Text';
+
+interface Toast {
+  message: string;
+  action?: Action;
+}
+
+const TOAST_DURATION_MS = 5_000;
+
+const ToastContext = createContext<(toast: Toast) => void>(() => {
+  throw new Error('useToast requires a ToastProvider');
+});
+
+/** Returns a function that shows a short message above every screen and sheet. */
+export function useToast(): (toast: Toast) => void {
+  return use(ToastContext);
+}
+
+export function ToastProvider({children}: {children: ReactNode}): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <ThemeScope
+          scheme="dark"
+          style={{
+            position: 'absolute',
+            left: 16,
+            right: 16,
+            bottom: insets.bottom + 84,
+            pointerEvents: toast.action ? 'auto' : 'none',
+          }}>
+          <View
+            role="status"
+            style={floatingShadow}
+            className="flex-row items-center rounded-button bg-headerBackground pl-4 pr-2">
+            <Text variant="captionMedium" className="flex-1 py-3.5 pr-2">
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Button label={toast.action.label} variant="plain" size="small" onPress={runAction} />
+            )}
+          </View>
+        </ThemeScope>
+      )}
+    </ToastContext>
+  );
+}

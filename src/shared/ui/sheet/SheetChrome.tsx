@@ -1,0 +1,18 @@
+import type {BottomSheetBackgroundProps} from '@gorhom/bottom-sheet';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {floatingShadow} from '@/shared/theme/shadows';
+
+export function SheetHandle(): ReactElement {
+  return (
+    <View className="h-6 items-center justify-center">
+      <View className="h-[5px] w-11 rounded-full bg-divider" />
+    </View>
+  );
+}
+
+export function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View className="pointer-events-none rounded-t-sheet bg-card" style={[style, floatingShadow]} />
+  );
+}
