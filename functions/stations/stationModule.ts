@@ -1,0 +1,6 @@
+import {Router} from 'express';
+import type {CoreDependencies} from '../coreDependencies';
+
+export function createStationRouter(_dependencies: CoreDependencies): Router {
+  return Router();
+}
