@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import type {FakeServices} from '../../fakes/createFakeServices';
+
+export function AccountControls(_props: {services: FakeServices}): ReactElement | null {
+  return null;
+}

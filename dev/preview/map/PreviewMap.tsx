@@ -1,0 +1,114 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {Map as LibreMap, type CameraOptions, type Marker} from 'maplibre-gl';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {computeVisibleBounds, type Camera} from '@/domain/geo/mercator';
+import type {PlatformMapProps} from '@/shared/services/mapTypes';
+import {createMapStyle} from './mapStyle';
+import {PreviewMarker} from './PreviewMarker';
+
+// MapLibre's world is 512 points wide at zoom 0, and Google's is 256.
+function toCameraOptions({center, zoom}: Camera): CameraOptions {
+  return {center: [center.lon, center.lat], zoom: zoom - 1};
+}
+
+function readCamera(map: LibreMap): Camera {
+  const {lat, lng} = map.getCenter().wrap();
+  return {center: {lat, lon: lng}, zoom: map.getZoom() + 1};
+}
+
+const FILL = {position: 'absolute', inset: 0, isolation: 'isolate'} as const;
+const LABEL_STYLE = {
+  position: 'absolute',
+  left: 8,
+  bottom: 32,
+  padding: '0 6px',
+  borderRadius: 8,
+  fontSize: 10,
+  color: '#14232B',
+  background: '#FFFFFF',
+} as const;
+
+/** An offline map with real coasts, lakes, borders and towns, and invented streets. */
+export function PreviewMap(props: PlatformMapProps): ReactElement {
+  const {ref, size, mapStyle, markers, polylines, circles} = props;
+  const container = useRef<HTMLDivElement>(null);
+  const latestProps = useRef(props);
+  latestProps.current = props;
+  const mapRef = useRef<LibreMap>(null);
+  const [loadedMap, setLoadedMap] = useState<LibreMap | null>(null);
+  const [markerRegistry] = useState(() => new Map<string, Marker>());
+
+  useLayoutEffect(() => {
+    const initial = latestProps.current;
+    const map = new LibreMap({
+      ...toCameraOptions(initial.initialCamera),
+      container: container.current!,
+      style: createMapStyle(initial.mapStyle, [], []),
+      interactive: initial.isInteractive,
+      attributionControl: false,
+      dragRotate: false,
+      trackResize: false,
+      canvasContextAttributes: {preserveDrawingBuffer: true},
+    });
+    const reportCamera = (): void => latestProps.current.onCameraIdle(readCamera(map));
+    map.once('style.load', () => {
+      setLoadedMap(map);
+      reportCamera();
+    });
+    map.on('moveend', reportCamera);
+    map.on('movestart', event => event.originalEvent && latestProps.current.onGesture?.());
+    map.on('click', ({lngLat, originalEvent}) => {
+      if (originalEvent.target === map.getCanvas()) {
+        latestProps.current.onPress?.({lat: lngLat.lat, lon: lngLat.wrap().lng});
+      }
+    });
+    map.on('dataloading', () => container.current?.setAttribute('data-map-state', 'loading'));
+    map.on('idle', () => container.current?.setAttribute('data-map-state', 'idle'));
+    mapRef.current = map;
+    return () => map.remove();
+  }, []);
+
+  useEffect(() => void loadedMap?.resize(), [loadedMap, size]);
+  useEffect(
+    () => void loadedMap?.setStyle(createMapStyle(mapStyle, polylines, circles)),
+    [loadedMap, mapStyle, polylines, circles],
+  );
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera, durationMs) =>
+      mapRef.current?.easeTo({...toCameraOptions(camera), duration: durationMs}),
+    moveMarker: (markerId, {lat, lon}) => markerRegistry.get(markerId)?.setLngLat([lon, lat]),
+    async takeSnapshot() {
+      const map = mapRef.current!;
+      map.triggerRepaint();
+      await map.once('idle');
+      return {
+        uri: map.getCanvas().toDataURL('image/jpeg', 0.9),
+        bounds: computeVisibleBounds(readCamera(map), size),
+      };
+    },
+  }));
+
+  return (
+    <>
+      <div ref={container} style={FILL} />
+      <span style={LABEL_STYLE}>Preview map</span>
+      {loadedMap &&
+        markers.map(marker => (
+          <PreviewMarker
+            key={marker.id}
+            map={loadedMap}
+            marker={marker}
+            registry={markerRegistry}
+          />
+        ))}
+    </>
+  );
+}

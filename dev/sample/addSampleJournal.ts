@@ -1,0 +1,3 @@
+import type {AppContainer} from '@/shared/container/appContainer';
+
+export async function addSampleJournal(_container: AppContainer): Promise<void> {}

@@ -1,0 +1,17 @@
+import {expect, openApp, openDrawerItem, test} from '../support/browser';
+
+test('acceptance 12: a skipped tour stays closed and reopens from Settings', async ({page}) => {
+  const firstCard = page.getByRole('heading', {name: 'Find a free charger'});
+  await openApp(page, {settings: {tourDone: false}});
+  await expect(firstCard).toBeVisible();
+
+  await page.getByRole('button', {name: 'Skip'}).click();
+  await expect(page.getByRole('tab', {name: 'Charge'})).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('tab', {name: 'Charge'})).toBeVisible();
+  await expect(firstCard).toBeHidden();
+
+  await openDrawerItem(page, 'Settings');
+  await page.getByRole('button', {name: 'Show the tour again'}).click();
+  await expect(firstCard).toBeVisible();
+});

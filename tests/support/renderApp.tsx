@@ -1,0 +1,52 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from '@/app/App';
+import {getSettingsStore, type Settings} from '@/entities/settings/model/settingsStore';
+import type {AppContainer} from '@/shared/container/appContainer';
+import {fakeComponents} from '../../dev/fakes/core/fakeComponents';
+import {createFakePhone, type FakePhoneOptions} from './fakePhone';
+
+interface RenderOptions extends FakePhoneOptions {
+  settings?: Partial<Settings>;
+  /** Stores data before the app launches. */
+  prepare?: (container: AppContainer) => Promise<unknown>;
+}
+
+/** Jest has no layout engine, so maps appear only after this reports their size. */
+export function layOutMaps() {
+  for (const surface of screen.queryAllByTestId('map-surface')) {
+    fireEvent(surface, 'layout', {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 700}}});
+  }
+}
+
+export async function press(
+  role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch',
+  name: string | RegExp,
+) {
+  const element = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(element));
+  layOutMaps();
+}
+
+export async function openDrawerItem(name: string) {
+  await press('button', 'Open menu');
+  // Reanimated reveals the drawer through animated props, which Jest's tree does not receive.
+  const item = await screen.findByRole('button', {name, includeHiddenElements: true});
+  await act(async () => fireEvent.press(item));
+  layOutMaps();
+}
+
+/** Launches the whole app on a simulated phone, past the tour unless `settings` says otherwise. */
+export async function renderApp({settings, prepare, ...phoneOptions}: RenderOptions = {}) {
+  const {container, ...phone} = await createFakePhone({
+    components: fakeComponents,
+    ...phoneOptions,
+  });
+  if (!phoneOptions.disk) {
+    await getSettingsStore(container).save({tourDone: true, ...settings});
+  }
+  await prepare?.(container);
+  render(<App services={phone.services} />);
+  await screen.findAllByRole('button');
+  layOutMaps();
+  return phone;
+}
