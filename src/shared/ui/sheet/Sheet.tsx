@@ -24,8 +24,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }, [isOpen]);
 
   return isMounted && openingCount > 0 ? (
-    <Portal>
-      <SheetLayer key={openingCount} {...lastOpenProps.current} isOpen={isOpen} />
+    <Portal key={openingCount}>
+      <SheetLayer {...lastOpenProps.current} isOpen={isOpen} />
     </Portal>
   ) : null;
 }
