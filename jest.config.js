@@ -15,6 +15,7 @@ const uncompiledPackages = [
   'nativewind',
   'p-(limit|retry|timeout)',
   'react-error-boundary',
+  'http-link-header',
   'uuid',
   'yocto-queue',
 ];
