@@ -1,0 +1,97 @@
+import {
+  computeDistanceM,
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+  unwrapLongitude,
+  type LatLon,
+} from '../geo/coordinates';
+import type {Track, TrackPoint} from '../track/track';
+
+export const HIDDEN_END_LENGTH_M = 400;
+export const HIDDEN_RADIUS_M = 200;
+
+/** Thumbnails round coordinates to about 1 m, which must not move a point into the radius. */
+const ROUNDING_MARGIN_M = 2;
+/** Shorter steps are GPS jitter, which would use up the hidden length without any travel. */
+const MIN_STEP_M = 15;
+const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** Returns the real start and end of `track`; none for an empty track. */
+export function findTrackEnds(track: Track): TrackPoint[] {
+  const segments = track.filter(segment => segment.length > 0);
+  return segments.length === 0 ? [] : [segments[0][0], segments.at(-1)!.at(-1)!];
+}
+
+export function isInHiddenRadius(position: LatLon, ends: readonly LatLon[]): boolean {
+  const radiusM = HIDDEN_RADIUS_M + ROUNDING_MARGIN_M;
+  // The latitude difference rules out nearly every point without trigonometry.
+  return ends.some(
+    end =>
+      Math.abs(position.lat - end.lat) * METERS_PER_DEGREE <= radiusM &&
+      computeDistanceM(position, end) <= radiusM,
+  );
+}
+
+/** Returns the distance from `position` to the straight line between `from` and `to`. */
+export function computeDistanceToLineM(position: LatLon, from: LatLon, to: LatLon): number {
+  const lonScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const fromX = (unwrapLongitude(from.lon, position.lon) - position.lon) * lonScale;
+  const fromY = from.lat - position.lat;
+  const stepX = (unwrapLongitude(to.lon, from.lon) - from.lon) * lonScale;
+  const stepY = to.lat - from.lat;
+  const projection = -(fromX * stepX + fromY * stepY) / (stepX * stepX + stepY * stepY || 1);
+  const fraction = Math.max(0, Math.min(1, projection));
+  return Math.hypot(fromX + fraction * stepX, fromY + fraction * stepY) * METERS_PER_DEGREE;
+}
+
+/** Returns `track` from the first point that is `HIDDEN_END_LENGTH_M` of travel from its start. */
+function removeStart(track: Track): Track {
+  let travelledM = 0;
+  for (const [segmentIndex, segment] of track.entries()) {
+    let lastCounted = segment[0];
+    for (const [pointIndex, point] of segment.entries()) {
+      const stepM = computeDistanceM(lastCounted, point);
+      if (travelledM + stepM >= HIDDEN_END_LENGTH_M) {
+        return [segment.slice(pointIndex), ...track.slice(segmentIndex + 1)];
+      }
+      if (stepM >= Math.max(MIN_STEP_M, point.accuracyM ?? 0)) {
+        travelledM += stepM;
+        lastCounted = point;
+      }
+    }
+  }
+  return [];
+}
+
+function reverseTrack(track: Track): Track {
+  return track.map(segment => [...segment].reverse()).reverse();
+}
+
+/** Removes the points within the hidden radius, and every line that passes through it. */
+function splitAroundEnds(segment: TrackPoint[], ends: readonly LatLon[]): Track {
+  const pieces: Track = [];
+  let previous: TrackPoint | null = null;
+  for (const point of segment) {
+    if (isInHiddenRadius(point, ends)) {
+      previous = null;
+      continue;
+    }
+    const from = previous;
+    if (!from || ends.some(end => computeDistanceToLineM(end, from, point) < HIDDEN_RADIUS_M)) {
+      pieces.push([]);
+    }
+    pieces[pieces.length - 1].push(point);
+    previous = point;
+  }
+  return pieces;
+}
+
+/**
+ * Returns the points of the filtered `track` that others may see: none in its first or last 400 m,
+ * and none within 200 m of `ends`. A journey passes the ends of all its parts.
+ */
+export function redactTrack(track: Track, ends: readonly LatLon[] = findTrackEnds(track)): Track {
+  return reverseTrack(removeStart(reverseTrack(removeStart(track))))
+    .flatMap(segment => splitAroundEnds(segment, ends))
+    .filter(segment => segment.length > 1);
+}
