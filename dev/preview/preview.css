@@ -66,3 +66,8 @@ body {
   border-radius: 8px;
   background: #e7edf1;
 }
+
+/* A browser scrolls clipped views to reveal a focused element; a phone never does. */
+#phone div:has([role='dialog']) {
+  overflow: clip;
+}

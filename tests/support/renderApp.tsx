@@ -23,7 +23,7 @@ export async function press(
   name: string | RegExp,
 ) {
   const element = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
   layOutMaps();
 }
 
@@ -31,7 +31,7 @@ export async function openDrawerItem(name: string) {
   await press('button', 'Open menu');
   // Reanimated reveals the drawer through animated props, which Jest's tree does not receive.
   const item = await screen.findByRole('button', {name, includeHiddenElements: true});
-  await act(async () => fireEvent.press(item));
+  await act(async () => void fireEvent.press(item));
   layOutMaps();
 }
 

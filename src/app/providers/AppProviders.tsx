@@ -1,11 +1,10 @@
-import {PortalProvider, PortalHost} from '@gorhom/portal';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSetting} from '@/entities/settings/model/settingsStore';
 import {useServices} from '@/shared/container/useAppContainer';
 import {ThemeScope} from '@/shared/theme/ThemeScope';
-import {ConfirmProvider} from '@/shared/ui/sheet/ConfirmProvider';
+import {SheetProvider} from '@/shared/ui/sheet/SheetProvider';
 import {ToastProvider} from '@/shared/ui/Toast';
 import {NavigationProvider} from './NavigationProvider';
 import {QueryProvider} from './QueryProvider';
@@ -24,13 +23,7 @@ export function AppProviders({children}: {children: ReactNode}): ReactElement {
         <QueryProvider>
           <NavigationProvider>
             <ToastProvider>
-              {/* The host is inside every provider, so that sheet content can use them. */}
-              <PortalProvider shouldAddRootHost={false}>
-                <ConfirmProvider>
-                  {children}
-                  <PortalHost name="root" />
-                </ConfirmProvider>
-              </PortalProvider>
+              <SheetProvider>{children}</SheetProvider>
             </ToastProvider>
           </NavigationProvider>
         </QueryProvider>

@@ -1,6 +1,6 @@
 import {createSlider} from '@gluestack-ui/core/slider/creator';
-import type {ReactElement} from 'react';
-import {Pressable, View, type AccessibilityActionEvent} from 'react-native';
+import {useId, type ReactElement} from 'react';
+import {Platform, Pressable, View, type AccessibilityActionEvent} from 'react-native';
 import {usePalette} from '@/shared/theme/ThemeScope';
 
 const BaseSlider = createSlider({
@@ -35,6 +35,7 @@ export function Slider({
   onChange,
 }: SliderProps): ReactElement {
   const palette = usePalette();
+  const id = useId();
 
   function handleAction({nativeEvent}: AccessibilityActionEvent): void {
     const change = nativeEvent.actionName === 'increment' ? step : -step;
@@ -44,15 +45,17 @@ export function Slider({
   return (
     <View
       accessible
-      accessibilityLabel={label}
+      accessibilityLabel={Platform.select({native: label})}
       accessibilityValue={{text: valueText}}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={handleAction}
-      role="group"
-      accessibilityRole="adjustable"
+      // Elsewhere the slider renders its own range input.
+      accessibilityRole={Platform.select({native: 'adjustable'})}
       className="justify-center px-3">
       <View className="absolute inset-x-3 h-1.5 rounded-full bg-divider" />
       <BaseSlider
+        id={id}
+        role="group"
         aria-label={label}
         value={value}
         minValue={min}

@@ -10,6 +10,7 @@ import {useLayoutSize} from '@/shared/lib/useLayoutSize';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {SheetBackground, SheetHandle} from './SheetChrome';
+import {useIsTopSheet} from './sheetStack';
 import {DISCARD_CONFIRMATION, useConfirm} from './useConfirm';
 
 export interface SheetProps {
@@ -36,12 +37,10 @@ export function SheetLayer(props: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const confirm = useConfirm();
+  const isTopSheet = useIsTopSheet(isOpen);
   const {size, onLayout} = useLayoutSize();
   const animatedIndex = useSharedValue(-1);
-  const backdropStyle = useAnimatedStyle(
-    () => ({opacity: animatedIndex.get() + 1}),
-    [animatedIndex],
-  );
+  const backdropStyle = useAnimatedStyle(() => ({opacity: animatedIndex.get() + 1}));
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) {
@@ -60,7 +59,7 @@ export function SheetLayer(props: SheetProps): ReactElement {
   return (
     <View
       aria-hidden={!isOpen}
-      accessibilityViewIsModal={isOpen}
+      accessibilityViewIsModal={isTopSheet}
       onLayout={onLayout}
       style={[StyleSheet.absoluteFill, {pointerEvents: isOpen ? 'auto' : 'none'}]}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
