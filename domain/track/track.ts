@@ -43,3 +43,16 @@ export interface Route {
   stops: Stop[];
   slopes: Slope[];
 }
+
+/** One stage of the pipeline that filters and analyses a track, live or stored. */
+export interface PointSink {
+  addPoint(point: TrackPoint): void;
+  endSegment(): void;
+}
+
+export function writeTrack(track: Track, sink: PointSink): void {
+  for (const segment of track) {
+    segment.forEach(point => sink.addPoint(point));
+    sink.endSegment();
+  }
+}
