@@ -69,5 +69,5 @@ body {
 
 /* A browser scrolls clipped views to reveal a focused element; a phone never does. */
 #phone div:has([role='dialog']) {
-  overflow: clip;
+  overflow: clip !important;
 }
