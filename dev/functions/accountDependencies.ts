@@ -1,6 +1,8 @@
 import type {AccountDependencies} from '../../functions/accounts/accountModule';
+import {createMediaBucket} from '../../functions/media/mediaBucket';
 import type {DevAddresses} from '../addresses';
+import {createDirectoryObjectStore} from '../server/accounts/directoryObjectStore';
 
-export function createDevAccountDependencies(_addresses: DevAddresses): AccountDependencies {
-  return {};
+export function createDevAccountDependencies(addresses: DevAddresses): AccountDependencies {
+  return {mediaBucket: createMediaBucket(createDirectoryObjectStore(addresses.projectId))};
 }

@@ -16,6 +16,16 @@ export function getTrackChunkPath(
   return `${getRecordsPath(userId, 'trips')}/${tripId}/chunks/${trackRevision}_${chunkIndex}`;
 }
 
+export function listTrackChunkPaths(
+  userId: string,
+  tripId: string,
+  {trackRevision, chunkCount}: {trackRevision: string; chunkCount: number},
+): string[] {
+  return Array.from({length: chunkCount}, (_, chunkIndex) =>
+    getTrackChunkPath(userId, tripId, trackRevision, chunkIndex),
+  );
+}
+
 export function getProfilePath(userId: string): string {
   return `profiles/${userId}`;
 }

@@ -1,8 +1,40 @@
-import type {AccountServices} from '@/shared/services/accountServices';
+import type {AccountServices, OAuth, Passkeys} from '@/shared/services/accountServices';
 import type {FakeContext} from '../fakeContext';
+import {createFakeMediaStore} from './createFakeMediaStore';
+import {createAccountOutcomes, type AccountOutcomeStore} from './fakeOutcomes';
 
-export type FakeAccountServices = AccountServices;
+export interface FakeAccountServices extends AccountServices {
+  accountOutcomes: AccountOutcomeStore;
+}
 
-export function createFakeAccountServices(_context: FakeContext): FakeAccountServices {
-  return {};
+/** A phone without passkeys. The preview replaces it with the browser's WebAuthn. */
+const unsupportedPasskeys: Passkeys = {
+  isSupported: false,
+  create: () => Promise.reject(new Error('The fake phone does not support passkeys')),
+  get: () => Promise.reject(new Error('The fake phone does not support passkeys')),
+};
+
+function createFakeOAuth(outcomes: AccountOutcomeStore): OAuth {
+  return {
+    providerIds: ['apple.com', 'google.com'],
+    async authorize(providerId) {
+      const {oauth, oauthEmail: email} = outcomes.getState();
+      if (oauth === 'failed') {
+        throw new Error(`The fake provider ${providerId} is set to fail`);
+      }
+      // The Auth emulator accepts a token's claims as plain JSON.
+      const idToken = JSON.stringify({sub: email, email, email_verified: true});
+      return oauth === 'cancelled' ? null : {idToken, displayName: 'Dana Rossi'};
+    },
+  };
+}
+
+export function createFakeAccountServices(context: FakeContext): FakeAccountServices {
+  const accountOutcomes = createAccountOutcomes();
+  return {
+    accountOutcomes,
+    mediaStore: createFakeMediaStore(context, accountOutcomes),
+    oauth: createFakeOAuth(accountOutcomes),
+    passkeys: unsupportedPasskeys,
+  };
 }
