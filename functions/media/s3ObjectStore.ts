@@ -70,7 +70,9 @@ export function createS3ObjectStore({bucketUrl, ...credentials}: S3Settings): Ob
     },
     async write(key, bytes) {
       const headers = {'Content-Type': PHOTO_CONTENT_TYPE};
-      assertSuccess(await sendRequest(`/${key}`, {method: 'PUT', headers, body: Buffer.from(bytes)}));
+      assertSuccess(
+        await sendRequest(`/${key}`, {method: 'PUT', headers, body: Buffer.from(bytes)}),
+      );
     },
     async removeAll(prefix) {
       for (let keys = await listKeys(prefix); keys.length > 0; keys = await listKeys(prefix)) {
