@@ -1,5 +1,5 @@
+import {saveProfile} from '../../functions/accounts/profileStore';
 import type {Dependencies} from '../../functions/dependencies';
-import {getProfilePath} from '@/domain/sync/firestorePaths';
 import {TEST_LOGINS} from './testLogins';
 
 export async function seedAccounts({auth, firestore}: Dependencies): Promise<void> {
@@ -8,6 +8,6 @@ export async function seedAccounts({auth, firestore}: Dependencies): Promise<voi
     if (users.length === 0) {
       await auth.createUser({uid: profile.userId, email, password, emailVerified: true});
     }
-    await firestore.doc(getProfilePath(profile.userId)).set(profile);
+    await saveProfile(firestore, profile);
   }
 }

@@ -22,10 +22,13 @@ export function createTombstone(id: string): StoredRecord {
   return {...createEmptyRecord(id), isDeleted: true};
 }
 
+function getClockTime(clock: FieldClock | undefined): number {
+  return clock ? Number(clock.slice(0, CLOCK_TIME_LENGTH)) : 0;
+}
+
 /** Returns a clock at `now`, or just after `previous` when the device's time is behind it. */
 function advanceClock(previous: FieldClock | undefined, now: number, deviceId: string): FieldClock {
-  const previousTime = previous ? Number(previous.slice(0, CLOCK_TIME_LENGTH)) : 0;
-  const time = Math.max(Math.round(now), previousTime + 1);
+  const time = Math.max(Math.round(now), getClockTime(previous) + 1);
   return `${String(time).padStart(CLOCK_TIME_LENGTH, '0')}-${deviceId}`;
 }
 
@@ -69,4 +72,31 @@ export function hasNewerChanges(record: StoredRecord, other: StoredRecord): bool
     return !other.isDeleted;
   }
   return Object.entries(record.clocks).some(([name, clock]) => clock > (other.clocks[name] ?? ''));
+}
+
+/**
+ * Moves the clocks that a wrong device time put after `now` back to it, so that they cannot win
+ * against later edits. A field that was newer than in `remote` stays newer.
+ */
+export function limitClocks(
+  record: StoredRecord,
+  remote: StoredRecord,
+  now: number,
+  deviceId: string,
+): StoredRecord {
+  const clocks = {...record.clocks};
+  for (const [name, clock] of Object.entries(record.clocks)) {
+    if (getClockTime(clock) > now && clock > (remote.clocks[name] ?? '')) {
+      clocks[name] = advanceClock(remote.clocks[name], now, deviceId);
+    }
+  }
+  return {...record, clocks};
+}
+
+/** Drops the clocks of fields unchanged since `uploaded`, so that a merge takes the server's. */
+export function omitUploadedClocks<T extends StoredRecord>(record: T, uploaded: StoredRecord): T {
+  const clocks = Object.entries(record.clocks).filter(
+    ([name, clock]) => clock !== uploaded.clocks[name],
+  );
+  return {...record, clocks: Object.fromEntries(clocks)};
 }

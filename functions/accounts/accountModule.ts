@@ -1,24 +1,64 @@
 import {Router} from 'express';
+import {createTransport} from 'nodemailer';
+import {number, object, string} from 'yup';
 import type {Dependencies} from '../dependencies';
-import type {MediaBucket} from '../media/mediaBucket';
-import {createMediaBucket} from '../media/mediaBucket';
+import {createMediaBucket, type MediaBucket} from '../media/mediaBucket';
 import {createMediaRouter} from '../media/mediaRouter';
 import {createS3ObjectStore} from '../media/s3ObjectStore';
-import {object, string} from 'yup';
+import {createCodeRouter} from './codeRouter';
+import type {UserDataDeleter} from './deleteAccount';
+import {createPasskeyRouter} from './passkeyRouter';
+import {createProfileRouter} from './profileRouter';
+
+export interface Mailer {
+  sendMail(message: {to: string; subject: string; text: string}): Promise<unknown>;
+}
 
 export interface AccountDependencies {
   mediaBucket: MediaBucket;
+  mailer: Mailer;
+  /** An address in which `{number}` stands for the phone number's digits. Null turns SMS off. */
+  smsGatewayAddress: string | null;
+  /** Keys the hashes of codes and rate limit subjects. */
+  signInSecret: string;
+  /** How many proxies append to `X-Forwarded-For` before a request reaches the function. */
+  trustedProxyCount: number;
+  passkeyRelyingParty: {id: string; origins: string[]};
 }
 
+const SMTP_TIMEOUT_MS = 10_000;
+
 const environmentSchema = object({
+  PUBLIC_BASE_URL: string().required(),
+  SMTP_URL: string().required(),
+  MAIL_FROM: string().required(),
+  SMS_GATEWAY_ADDRESS: string().matches(/\{number\}.*@/, {excludeEmptyString: true}),
+  SIGN_IN_CODE_SECRET: string().min(32).required(),
+  TRUSTED_PROXY_COUNT: number().integer().min(1).default(1),
+  ANDROID_CERT_FINGERPRINTS: string().default(''),
   S3_BUCKET_URL: string().required(),
   S3_REGION: string().required(),
   S3_ACCESS_KEY_ID: string().required(),
   S3_SECRET_ACCESS_KEY: string().required(),
 });
 
+export function createSmtpMailer(url: string, from: string): Mailer {
+  return createTransport(
+    {url, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS},
+    {from},
+  );
+}
+
+/** Android reports the hash of the app's signing certificate as the WebAuthn origin. */
+function toAndroidOrigin(fingerprint: string): string {
+  const hash = Buffer.from(fingerprint.replace(/[:\s]/g, ''), 'hex');
+  return `android:apk-key-hash:${hash.toString('base64url')}`;
+}
+
 export function loadAccountDependencies(environment: NodeJS.ProcessEnv): AccountDependencies {
   const settings = environmentSchema.validateSync({...environment});
+  const {hostname, origin} = new URL(settings.PUBLIC_BASE_URL);
+  const fingerprints = settings.ANDROID_CERT_FINGERPRINTS.split(',').filter(Boolean);
   return {
     mediaBucket: createMediaBucket(
       createS3ObjectStore({
@@ -28,14 +68,22 @@ export function loadAccountDependencies(environment: NodeJS.ProcessEnv): Account
         secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
       }),
     ),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    smsGatewayAddress: settings.SMS_GATEWAY_ADDRESS || null,
+    signInSecret: settings.SIGN_IN_CODE_SECRET,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    passkeyRelyingParty: {id: hostname, origins: [origin, ...fingerprints.map(toAndroidOrigin)]},
   };
 }
 
-export type UserDataDeleter = (dependencies: Dependencies, userId: string) => Promise<void>;
-
 export function createAccountRouter(
   dependencies: Dependencies,
-  _deleters: UserDataDeleter[],
+  deleters: UserDataDeleter[],
 ): Router {
-  return Router().use(createMediaRouter(dependencies));
+  return Router().use(
+    createCodeRouter(dependencies),
+    createPasskeyRouter(dependencies),
+    createProfileRouter(dependencies, deleters),
+    createMediaRouter(dependencies),
+  );
 }

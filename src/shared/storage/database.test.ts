@@ -9,6 +9,12 @@ async function openVehicles(storage = createMemoryStorage()) {
   return {storage, database, vehicles: database.repositories.vehicles};
 }
 
+async function openAlicesVehicles() {
+  const opened = await openVehicles();
+  await opened.database.switchPartition('alice');
+  return opened;
+}
+
 test('a record survives a restart', async () => {
   const {storage, vehicles} = await openVehicles();
   await vehicles.create(buildVehicle({id: 'v1', name: 'Ioniq'}));
@@ -28,21 +34,21 @@ test('a deleted record stays pending as a tombstone', async () => {
 });
 
 test('a record is no longer pending once the server has it', async () => {
-  const {vehicles} = await openVehicles();
+  const {vehicles} = await openAlicesVehicles();
   await vehicles.create(buildVehicle());
 
-  await vehicles.mergeRemote(vehicles.listPending());
+  await vehicles.mergeRemote('alice', vehicles.listPending());
 
   expect(vehicles.listPending()).toEqual([]);
 });
 
 test('an edit made during an upload stays pending', async () => {
-  const {vehicles} = await openVehicles();
+  const {vehicles} = await openAlicesVehicles();
   await vehicles.create(buildVehicle({id: 'v1'}));
   const uploaded = vehicles.listPending();
   await vehicles.update('v1', {name: 'Renamed'});
 
-  await vehicles.mergeRemote(uploaded);
+  await vehicles.mergeRemote('alice', uploaded);
 
   expect(vehicles.listPending()).toMatchObject([{fields: {name: 'Renamed'}}]);
 });

@@ -19,6 +19,8 @@ import {
   type LoadableRepository,
   type Repository,
 } from './repository';
+import {belongsToRunningRecording} from './runningRecording';
+import {getEntryKey, getPartitionPrefix} from './storedEntry';
 
 export interface Repositories {
   trips: Repository<Trip>;
@@ -36,7 +38,13 @@ export interface Database {
   quarantine: Quarantine;
   deviceId: string;
   createDeviceStore: DeviceStoreFactory;
-  switchPartition(userId: string | null): Promise<void>;
+  /** Returns the device's time, corrected by the last known difference to the server's. */
+  getTime(): number;
+  setServerTime(serverTime: number): Promise<void>;
+  /** A running recording always moves along; with `movesAllRecords`, every record does. */
+  switchPartition(userId: string | null, options?: {movesAllRecords: boolean}): Promise<void>;
+  /** Removes everything stored in the partition of `userId`, which must not be active. */
+  erasePartition(userId: string): Promise<void>;
 }
 
 const identitySchema = object({
@@ -45,9 +53,8 @@ const identitySchema = object({
   clockOffsetMs: number().default(0),
 });
 
-function getPartitionPrefix(userId: string | null): string {
-  return userId === null ? 'guest/' : `user/${userId}/`;
-}
+/** A smaller difference is network latency rather than a wrong device time. */
+const CLOCK_TOLERANCE_MS = 2_000;
 
 export async function openDatabase(storage: KeyValueStorage, clock: Clock): Promise<Database> {
   const quarantine = createQuarantine(storage);
@@ -56,6 +63,8 @@ export async function openDatabase(storage: KeyValueStorage, clock: Clock): Prom
   const {deviceId, activeUserId} = identity.getState();
   const partition = createStore(() => ({userId: activeUserId}));
   const runExclusive = pLimit(1);
+  const getTime = (): number => clock.getTime() + identity.getState().clockOffsetMs;
+  const getUserId = (): string | null => partition.getState().userId;
 
   function createUserRepository<T extends Identified>(
     name: RepositoryName,
@@ -66,8 +75,8 @@ export async function openDatabase(storage: KeyValueStorage, clock: Clock): Prom
       quarantine,
       deviceId,
       runExclusive,
-      getTime: () => clock.getTime() + identity.getState().clockOffsetMs,
-      getPartitionPrefix: () => getPartitionPrefix(partition.getState().userId),
+      getTime,
+      getUserId,
     });
   }
 
@@ -80,18 +89,52 @@ export async function openDatabase(storage: KeyValueStorage, clock: Clock): Prom
     savedRoutes: createUserRepository('savedRoutes', savedRouteSchema),
   };
 
-  function switchPartition(userId: string | null): Promise<void> {
-    return runExclusive(async () => {
-      const prefix = getPartitionPrefix(userId);
-      const publishers = await Promise.all(
-        Object.values(repositories).map(repository => repository.readPartition(prefix)),
-      );
-      await identity.save({activeUserId: userId});
-      partition.setState({userId});
-      publishers.forEach(publish => publish());
-    });
+  function listMovedIds(repository: Repository, movesAllRecords: boolean): string[] {
+    return [...repository.store.getState().records.keys()].filter(
+      id => movesAllRecords || belongsToRunningRecording(repositories, repository.name, id),
+    );
   }
 
-  await switchPartition(activeUserId);
-  return {repositories, partition, quarantine, deviceId, createDeviceStore, switchPartition};
+  /** Copies, then switches, then removes, so that a crash at any step loses no record. */
+  async function activatePartition(userId: string | null, movesAllRecords: boolean): Promise<void> {
+    const previousUserId = getUserId();
+    const moves = Object.values(repositories).map(repository => ({
+      repository,
+      ids: userId === previousUserId ? [] : listMovedIds(repository, movesAllRecords),
+    }));
+    const publishers = await Promise.all(
+      moves.map(({repository, ids}) => repository.readPartition(userId, ids)),
+    );
+    if (userId !== previousUserId) {
+      await identity.save({activeUserId: userId});
+      partition.setState({userId});
+    }
+    publishers.forEach(publish => publish());
+    await storage.removeMany(
+      moves.flatMap(({repository, ids}) =>
+        ids.map(id => getEntryKey(previousUserId, repository.name, id)),
+      ),
+    );
+  }
+
+  await activatePartition(activeUserId, false);
+  return {
+    repositories,
+    partition,
+    quarantine,
+    deviceId,
+    createDeviceStore,
+    getTime,
+    async setServerTime(serverTime) {
+      if (Math.abs(serverTime - getTime()) > CLOCK_TOLERANCE_MS) {
+        await identity.save({clockOffsetMs: serverTime - clock.getTime()});
+      }
+    },
+    switchPartition: (userId, options) =>
+      runExclusive(() => activatePartition(userId, options?.movesAllRecords ?? false)),
+    async erasePartition(userId) {
+      const keys = await storage.getAllKeys();
+      await storage.removeMany(keys.filter(key => key.includes(getPartitionPrefix(userId))));
+    },
+  };
 }

@@ -7,11 +7,13 @@ import {
   createTombstone,
   hasNewerChanges,
   mergeRecords,
+  omitUploadedClocks,
   SCHEMA_VERSION,
   type StoredRecord,
 } from '@/domain/sync/storedRecord';
 import {readEntries, type KeyValueStorage} from './keyValueStorage';
 import type {Quarantine} from './quarantine';
+import {getEntryKey, toStoredRecord, type StoredEntry} from './storedEntry';
 
 export interface Identified {
   id: string;
@@ -34,8 +36,13 @@ export interface Repository<T extends Identified = Identified> {
   update(id: string, changes: Partial<Omit<T, 'id'>>): Promise<void>;
   remove(...ids: string[]): Promise<void>;
   listPending(): StoredRecord[];
-  /** Merges the server's versions. A record stays pending only if it has newer changes. */
-  mergeRemote(remoteRecords: StoredRecord[]): Promise<void>;
+  /** Merges the server's versions, unless the partition of `userId` is no longer active. */
+  mergeRemote(userId: string, remoteRecords: StoredRecord[]): Promise<void>;
+  /** Like `mergeRemote`, for the record that the server holds after receiving `uploaded`. */
+  acknowledgeUpload(userId: string, uploaded: StoredRecord, remote: StoredRecord): Promise<void>;
+  /** Returns the last versions of deleted records, each until `forgetDeleted` is called for it. */
+  listDeleted(): T[];
+  forgetDeleted(id: string): Promise<void>;
 }
 
 export interface RepositoryDependencies {
@@ -43,19 +50,18 @@ export interface RepositoryDependencies {
   quarantine: Quarantine;
   deviceId: string;
   getTime(): number;
-  /** Returns the key prefix of the active partition. */
-  getPartitionPrefix(): string;
+  /** Returns the user of the active partition, or null for the guest. */
+  getUserId(): string | null;
   /** Runs `task` after every earlier write and partition switch. */
   runExclusive(task: () => Promise<void>): Promise<void>;
 }
 
-interface Entry extends StoredRecord {
-  isPending: boolean;
-}
-
 export interface LoadableRepository<T extends Identified> extends Repository<T> {
-  /** Reads the partition at `partitionPrefix`, and returns the function that publishes it. */
-  readPartition(partitionPrefix: string): Promise<() => void>;
+  /**
+   * Reads the partition of `userId` and copies the active partition's `copiedIds` into it.
+   * Returns the function that publishes the result.
+   */
+  readPartition(userId: string | null, copiedIds: string[]): Promise<() => void>;
 }
 
 export function createRepository<T extends Identified>(
@@ -63,12 +69,12 @@ export function createRepository<T extends Identified>(
   schema: Schema<T>,
   dependencies: RepositoryDependencies,
 ): LoadableRepository<T> {
-  const {storage, quarantine, deviceId, getTime, getPartitionPrefix, runExclusive} = dependencies;
+  const {storage, quarantine, deviceId, getTime, getUserId, runExclusive} = dependencies;
   const emptyState: RepositoryState<T> = {records: new Map(), pendingIds: new Set()};
   const store = createStore(() => emptyState);
-  const entries = new Map<string, Entry>();
+  const entries = new Map<string, StoredEntry>();
 
-  function toRecord({id, fields}: StoredRecord): T {
+  function toRecord({id, fields}: Pick<StoredRecord, 'id' | 'fields'>): T {
     return {...fields, id} as T;
   }
 
@@ -83,7 +89,19 @@ export function createRepository<T extends Identified>(
     }
   }
 
-  function publish(changedEntries: Entry[], base: RepositoryState<T>): void {
+  /** Returns the parsed entry, or quarantines `value` and returns nothing. */
+  async function parseEntry(key: string, value: string): Promise<StoredEntry[]> {
+    try {
+      const entry: StoredEntry = JSON.parse(value);
+      assertValid(entry);
+      return [entry];
+    } catch {
+      await quarantine.add(key, value);
+      return [];
+    }
+  }
+
+  function publish(changedEntries: StoredEntry[], base: RepositoryState<T>): void {
     const records = new Map(base.records);
     const pendingIds = new Set(base.pendingIds);
     for (const entry of changedEntries) {
@@ -102,22 +120,28 @@ export function createRepository<T extends Identified>(
     store.setState({records, pendingIds});
   }
 
-  function write(getChangedEntries: () => Entry[]): Promise<void> {
+  async function saveEntries(userId: string | null, savedEntries: StoredEntry[]): Promise<void> {
+    if (savedEntries.length > 0) {
+      await storage.setMany(
+        Object.fromEntries(
+          savedEntries.map(entry => [getEntryKey(userId, name, entry.id), JSON.stringify(entry)]),
+        ),
+      );
+    }
+  }
+
+  function write(getChangedEntries: () => StoredEntry[]): Promise<void> {
     return runExclusive(async () => {
       const changedEntries = getChangedEntries();
-      if (changedEntries.length === 0) {
-        return;
+      if (changedEntries.length > 0) {
+        changedEntries.forEach(assertValid);
+        await saveEntries(getUserId(), changedEntries);
+        publish(changedEntries, store.getState());
       }
-      changedEntries.forEach(assertValid);
-      const prefix = `${getPartitionPrefix()}${name}/`;
-      await storage.setMany(
-        Object.fromEntries(changedEntries.map(entry => [prefix + entry.id, JSON.stringify(entry)])),
-      );
-      publish(changedEntries, store.getState());
     });
   }
 
-  function edit(record: StoredRecord | undefined, changes: object): Entry[] {
+  function edit(record: StoredRecord | undefined, changes: object): StoredEntry[] {
     if (!record || record.isDeleted) {
       return [];
     }
@@ -125,9 +149,22 @@ export function createRepository<T extends Identified>(
     return hasNewerChanges(edited, record) ? [{...edited, isPending: true}] : [];
   }
 
-  function mergeEntry(remote: StoredRecord): Entry {
-    const merged = mergeRecords(entries.get(remote.id) ?? remote, remote);
-    return {...merged, isPending: hasNewerChanges(merged, remote)};
+  function createDeletedEntry(entry: StoredEntry, isPending: boolean): StoredEntry {
+    const lastFields = entry.isDeleted ? entry.deletedFields : entry.fields;
+    const deletedFields = getUserId() === null ? undefined : lastFields;
+    return {...createTombstone(entry.id), isPending, deletedFields};
+  }
+
+  function mergeEntry(local: StoredEntry | undefined, remote: StoredRecord): StoredEntry[] {
+    if (!local) {
+      return [{...remote, isPending: false}];
+    }
+    const isPending = hasNewerChanges(local, remote);
+    if (isPending === local.isPending && !hasNewerChanges(remote, local)) {
+      return [];
+    }
+    const merged = mergeRecords(local, remote);
+    return [merged.isDeleted ? createDeletedEntry(local, isPending) : {...merged, isPending}];
   }
 
   return {
@@ -140,27 +177,44 @@ export function createRepository<T extends Identified>(
     update: (id, changes) => write(() => edit(entries.get(id), changes)),
     remove: (...ids) =>
       write(() =>
-        ids.filter(id => entries.has(id)).map(id => ({...createTombstone(id), isPending: true})),
+        ids.flatMap(id => entries.get(id) ?? []).map(entry => createDeletedEntry(entry, true)),
       ),
-    listPending: () =>
-      [...entries.values()]
-        .filter(entry => entry.isPending)
-        .map(({isPending, ...record}) => record),
-    mergeRemote: remoteRecords => write(() => remoteRecords.map(mergeEntry)),
-    async readPartition(partitionPrefix) {
-      const validEntries: Entry[] = [];
-      for (const [key, value] of await readEntries(storage, `${partitionPrefix}${name}/`)) {
-        try {
-          const entry: Entry = JSON.parse(value);
-          assertValid(entry);
-          validEntries.push(entry);
-        } catch {
-          await quarantine.add(key, value);
-        }
-      }
+    listPending: () => [...entries.values()].filter(entry => entry.isPending).map(toStoredRecord),
+    async mergeRemote(userId, remoteRecords) {
+      const parsed = await Promise.all(
+        remoteRecords.map(remote =>
+          parseEntry(`remote/${getEntryKey(userId, name, remote.id)}`, JSON.stringify(remote)),
+        ),
+      );
+      const listMergeable = (): StoredRecord[] => (getUserId() === userId ? parsed.flat() : []);
+      await write(() => listMergeable().flatMap(remote => mergeEntry(entries.get(remote.id), remote)));
+    },
+    acknowledgeUpload: (userId, uploaded, remote) =>
+      write(() => {
+        const local = getUserId() === userId ? entries.get(remote.id) : undefined;
+        return local ? mergeEntry(omitUploadedClocks(local, uploaded), remote) : [];
+      }),
+    listDeleted: () =>
+      [...entries.values()].flatMap(({id, deletedFields}) =>
+        deletedFields ? [toRecord({id, fields: deletedFields})] : [],
+      ),
+    forgetDeleted: id =>
+      write(() => {
+        const entry = entries.get(id);
+        return entry?.deletedFields ? [{...entry, deletedFields: undefined}] : [];
+      }),
+    async readPartition(userId, copiedIds) {
+      const stored = await readEntries(storage, getEntryKey(userId, name, ''));
+      const parsed = (await Promise.all(stored.map(entry => parseEntry(...entry)))).flat();
+      const parsedById = new Map(parsed.map(entry => [entry.id, entry]));
+      const copies = copiedIds.map(id => {
+        const entry = entries.get(id)!;
+        return {...mergeRecords(entry, parsedById.get(id) ?? entry), isPending: true};
+      });
+      await saveEntries(userId, copies);
       return () => {
         entries.clear();
-        publish(validEntries, emptyState);
+        publish([...parsed, ...copies], emptyState);
       };
     },
   };
