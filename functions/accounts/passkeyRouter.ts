@@ -16,12 +16,7 @@ import type {Dependencies} from '../dependencies';
 import {requireUserId} from '../http/authenticate';
 import {HttpError} from '../http/httpError';
 import {loadAccount} from './loadAccount';
-import {
-  consumeChallenge,
-  PASSKEYS_PATH,
-  saveChallenge,
-  type StoredPasskey,
-} from './passkeyStore';
+import {consumeChallenge, PASSKEYS_PATH, saveChallenge, type StoredPasskey} from './passkeyStore';
 import {consumeRateLimit, getCallerAddress, HOUR_MS} from './rateLimit';
 
 const CHALLENGE_LIMIT = {name: 'passkeyChallenges', maxRequestCount: 120, windowMs: HOUR_MS};

@@ -24,7 +24,9 @@ export async function listPasskeys(
   firestore: Firestore,
   userId: string,
 ): Promise<PasskeySummary[]> {
-  const {docs} = await queryPasskeys(firestore, userId).select('id', 'deviceName', 'createdAt').get();
+  const {docs} = await queryPasskeys(firestore, userId)
+    .select('id', 'deviceName', 'createdAt')
+    .get();
   return docs
     .map(document => document.data() as PasskeySummary)
     .sort((first, second) => first.createdAt - second.createdAt);

@@ -187,7 +187,9 @@ export function createRepository<T extends Identified>(
         ),
       );
       const listMergeable = (): StoredRecord[] => (getUserId() === userId ? parsed.flat() : []);
-      await write(() => listMergeable().flatMap(remote => mergeEntry(entries.get(remote.id), remote)));
+      await write(() =>
+        listMergeable().flatMap(remote => mergeEntry(entries.get(remote.id), remote)),
+      );
     },
     acknowledgeUpload: (userId, uploaded, remote) =>
       write(() => {
