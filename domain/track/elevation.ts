@@ -27,6 +27,10 @@ export function createElevationTracker(): (altM: number | null) => ElevationStep
       window.shift();
     }
     smoothedAltM = window.reduce((sum, value) => sum + value) / window.length;
+    // A receiver's first elevation is often far off, so only a mean of five points counts.
+    if (window.length < SMOOTHING_POINT_COUNT) {
+      return {smoothedAltM, acceptedChangeM: 0};
+    }
     acceptedAltM ??= smoothedAltM;
     const changeM = smoothedAltM - acceptedAltM;
     if (Math.abs(changeM) < HYSTERESIS_M) {

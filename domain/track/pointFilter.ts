@@ -19,6 +19,11 @@ function isUsable({t, lat, lon, accuracyM}: TrackPoint): boolean {
   return hasPosition && isAccurate && t >= 0 && t <= MAX_TIME;
 }
 
+/** Rounding 0.54 m/s down to the stored 0.5 would turn slow walking into standing. */
+function roundSpeedUp(speedMps: number): number {
+  return Math.ceil(Math.round(speedMps * 1000) / 100) / 10;
+}
+
 /** Returns `point` as it is stored, or null when its position, accuracy or time is unusable. */
 export function normalizePoint(point: TrackPoint): TrackPoint | null {
   if (!isUsable(point)) {
@@ -28,7 +33,10 @@ export function normalizePoint(point: TrackPoint): TrackPoint | null {
   return quantizePoint({
     ...point,
     altM: altM !== null && Math.abs(altM) <= MAX_ABSOLUTE_ALTITUDE_M ? altM : null,
-    speedMps: speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS ? speedMps : null,
+    speedMps:
+      speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS
+        ? roundSpeedUp(speedMps)
+        : null,
   });
 }
 

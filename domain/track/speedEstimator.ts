@@ -9,6 +9,7 @@ export interface Interval {
   point: TrackPoint;
   durationS: number;
   speedMps: number;
+  isDeviceSpeed: boolean;
   isGap: boolean;
 }
 
@@ -33,7 +34,7 @@ export function createSpeedEstimator(): (point: TrackPoint) => Interval {
       window = [];
     }
     window.push(point);
-    return {point, durationS, speedMps, isGap};
+    return {point, durationS, speedMps, isDeviceSpeed: deviceSpeedMps > 0, isGap};
   };
 }
 

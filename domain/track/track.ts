@@ -56,3 +56,12 @@ export function writeTrack(track: Track, sink: PointSink): void {
     sink.endSegment();
   }
 }
+
+/** Returns the segments that have a timed point, ordered by the first of those. */
+export function sortSegments(segments: Track): Track {
+  return segments
+    .map(segment => ({segment, startAt: segment.find(point => point.t >= 0)?.t ?? NaN}))
+    .filter(({startAt}) => !Number.isNaN(startAt))
+    .sort((first, second) => first.startAt - second.startAt)
+    .map(({segment}) => segment);
+}

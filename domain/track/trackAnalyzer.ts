@@ -76,7 +76,8 @@ function createSegmentAnalyzer(
     const {lat, lon} = countDistance(point, isInStop);
     const {smoothedAltM, acceptedChangeM} = trackElevation(point.altM);
     countStop(point, isInStop);
-    totals.movingTimeS += isInStop ? 0 : getMovingTimeS(interval);
+    // Inside a stop displacement is jitter, but the device's speed is still a measurement.
+    totals.movingTimeS += isInStop && !interval.isDeviceSpeed ? 0 : getMovingTimeS(interval);
     totals.maxSpeedMps = Math.max(totals.maxSpeedMps, computeMedianSpeed(speedMps));
     totals.ascentM += Math.max(0, acceptedChangeM);
     totals.descentM += Math.max(0, -acceptedChangeM);
