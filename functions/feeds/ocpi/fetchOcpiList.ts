@@ -1,0 +1,83 @@
+import {randomUUID} from 'node:crypto';
+import LinkHeader from 'http-link-header';
+import {z} from 'zod';
+import type {FeedRequest} from '../feedAdapter';
+import type {FeedConfig} from '../feedConfig';
+import {requestFeed} from '../requestFeed';
+
+const MAX_PAGE_COUNT = 1_000;
+
+const envelopeSchema = z.object({
+  status_code: z.coerce.number(),
+  status_message: z.string().nullish(),
+  data: z.unknown().optional(),
+});
+
+function buildHeaders({token, isTokenBase64}: FeedConfig): Record<string, string> {
+  const headers = {'X-Request-ID': randomUUID(), 'X-Correlation-ID': randomUUID()};
+  if (!token) {
+    return headers;
+  }
+  const credentials = isTokenBase64 ? Buffer.from(token).toString('base64') : token;
+  return {...headers, Authorization: `Token ${credentials}`};
+}
+
+function readRecords(url: URL, body: unknown): unknown[] {
+  const envelope = envelopeSchema.safeParse(body).data;
+  if (envelope && Math.floor(envelope.status_code / 1000) !== 1) {
+    const {status_code: code, status_message: message} = envelope;
+    throw new Error(`GET ${url.pathname} returned OCPI status ${code} ${message ?? ''}`.trim());
+  }
+  if (!Array.isArray(envelope?.data)) {
+    throw new Error(`GET ${url.pathname} did not return an OCPI envelope with a data array`);
+  }
+  return envelope.data;
+}
+
+function findNextUrl(url: URL, linkHeader: string | undefined): URL | null {
+  const [link] = LinkHeader.parse(linkHeader ?? '').rel('next');
+  const nextUrl = link ? new URL(link.uri, url) : null;
+  // Following such a link would send the feed's token to another server.
+  if (nextUrl && nextUrl.origin !== url.origin) {
+    throw new Error(`The Link header leaves the origin ${url.origin} for ${nextUrl.origin}`);
+  }
+  return nextUrl;
+}
+
+/** Yields the records of each page of the OCPI list at `path`. */
+async function* fetchOcpiPages(
+  request: FeedRequest,
+  path: string,
+  query: Record<string, string>,
+): AsyncGenerator<unknown[]> {
+  const visitedUrls = new Set<string>();
+  let nextUrl: URL | null = new URL(`${request.feed.baseUrl}${path}?${new URLSearchParams(query)}`);
+  while (nextUrl) {
+    const url: URL = nextUrl;
+    if (visitedUrls.has(url.href) || visitedUrls.size >= MAX_PAGE_COUNT) {
+      throw new Error(`The Link header of ${path} does not end after ${visitedUrls.size} pages`);
+    }
+    visitedUrls.add(url.href);
+    const page = await requestFeed(
+      request,
+      {url: url.href, headers: buildHeaders(request.feed), maxRedirects: 0},
+      response => ({records: readRecords(url, response.data), link: response.headers.link}),
+    );
+    nextUrl = findNextUrl(url, page.link);
+    yield page.records;
+  }
+}
+
+/** Returns the whole OCPI list at `path`. Each page is parsed on arrival, to free its raw records. */
+export async function fetchOcpiList<Item>(
+  request: FeedRequest,
+  path: string,
+  query: Record<string, string>,
+  parsePage: (records: unknown[]) => Item[],
+): Promise<Item[]> {
+  const pages: Item[][] = [];
+  for await (const records of fetchOcpiPages(request, path, query)) {
+    pages.push(parsePage(records));
+  }
+  return pages.flat();
+}
