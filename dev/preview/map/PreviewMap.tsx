@@ -23,6 +23,7 @@ function readCamera(map: LibreMap): Camera {
   return {center: {lat, lon: lng}, zoom: map.getZoom() + 1};
 }
 
+const SNAPSHOT_PIXEL_RATIO = 2.5;
 const FILL = {position: 'absolute', inset: 0, isolation: 'isolate'} as const;
 const LABEL_STYLE = {
   position: 'absolute',
@@ -87,6 +88,7 @@ export function PreviewMap(props: PlatformMapProps): ReactElement {
     moveMarker: (markerId, {lat, lon}) => markerRegistry.get(markerId)?.setLngLat([lon, lat]),
     async takeSnapshot() {
       const map = mapRef.current!;
+      map.setPixelRatio(SNAPSHOT_PIXEL_RATIO);
       map.triggerRepaint();
       await map.once('idle');
       return {
