@@ -1,0 +1,121 @@
+import type {Bounds, LatLon} from '../geo/coordinates';
+import {projectMercator, unprojectMercator, WORLD_SIZE_AT_ZOOM_ZERO} from '../geo/mercator';
+import {createClusterGrid, type Cell, type ClusterGrid} from './clusterGrid';
+import type {Station} from './station';
+import type {StationSelection} from './stationSelection';
+import type {TileSummary} from './tile';
+import {getBoundsCenter} from './tileGeometry';
+
+/** One marker. It is a pin when `station` is set. */
+export interface StationCluster extends LatLon, Pick<Cell, 'count' | 'stations' | 'areas'> {
+  id: string;
+  station: Station | null;
+}
+
+/** From this zoom on, a cluster lists every station, so that those at one spot can be chosen. */
+const MIN_ITEMIZED_ZOOM = 12;
+
+/** The extent of a marker around its position, in points. A pin stands above its position. */
+const PIN_EXTENT = {halfWidth: 52, top: 40, bottom: 0};
+const CLUSTER_EXTENT = {halfWidth: 24, top: 24, bottom: 24};
+
+function addArea(grid: ClusterGrid, bounds: Bounds, count: number): void {
+  const center = projectMercator(getBoundsCenter(bounds));
+  const cell = grid.getCell(center);
+  if (cell) {
+    cell.count += count;
+    cell.sumX += center.x * count;
+    cell.sumY += center.y * count;
+    cell.areas.push(bounds);
+  }
+}
+
+function addStations(grid: ClusterGrid, {stations, points, indexes}: StationSelection): void {
+  for (let position = 0; position < indexes.length; position++) {
+    const point = points[indexes[position]];
+    const cell = grid.getCell(point);
+    if (cell) {
+      cell.count++;
+      cell.sumX += point.x;
+      cell.sumY += point.y;
+      cell.stations.push(stations[indexes[position]]);
+    }
+  }
+}
+
+/** A tile no wider than a cluster marker is counted as a whole, which skips its stations. */
+function isSmallerThanMarker({west, east}: Bounds, worldSize: number): boolean {
+  return ((east - west) / 360) * worldSize <= 2 * CLUSTER_EXTENT.halfWidth;
+}
+
+interface PlacedCell {
+  cell: Cell;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+function placeCell(cell: Cell, worldSize: number): PlacedCell {
+  const x = (cell.sumX / cell.count) * worldSize;
+  const y = (cell.sumY / cell.count) * worldSize;
+  const {halfWidth, top, bottom} = cell.count === 1 ? PIN_EXTENT : CLUSTER_EXTENT;
+  return {cell, left: x - halfWidth, right: x + halfWidth, top: y - top, bottom: y + bottom};
+}
+
+function isOverlapping(a: PlacedCell, b: PlacedCell): boolean {
+  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+}
+
+function mergeCells(a: Cell, b: Cell): Cell {
+  return {
+    key: a.key,
+    count: a.count + b.count,
+    sumX: a.sumX + b.sumX,
+    sumY: a.sumY + b.sumY,
+    stations: a.stations.concat(b.stations),
+    areas: a.areas.concat(b.areas),
+  };
+}
+
+/** Merges neighbouring cells until no marker hides another. */
+function mergeOverlappingCells(cells: Cell[], worldSize: number): Cell[] {
+  const placedCells: PlacedCell[] = [];
+  function insertCell(cell: Cell): void {
+    const placed = placeCell(cell, worldSize);
+    const index = placedCells.findIndex(other => isOverlapping(placed, other));
+    if (index === -1) {
+      placedCells.push(placed);
+    } else {
+      insertCell(mergeCells(placedCells.splice(index, 1)[0].cell, cell));
+    }
+  }
+  cells.forEach(insertCell);
+  return placedCells.map(({cell}) => cell);
+}
+
+function toCluster({key, count, sumX, sumY, stations, areas}: Cell): StationCluster {
+  const station = count === 1 ? (stations[0] ?? null) : null;
+  const {lat, lon} = station ?? unprojectMercator({x: sumX / count, y: sumY / count});
+  return {id: station?.id ?? `cluster:${key}`, lat, lon, count, station, stations, areas};
+}
+
+/** Returns at most `MAX_MARKER_COUNT` markers. `unloadedTiles` count as a whole at their centres. */
+export function clusterStations(
+  selections: readonly StationSelection[],
+  unloadedTiles: readonly TileSummary[],
+  {bounds, zoom}: {bounds: Bounds; zoom: number},
+): StationCluster[] {
+  const grid = createClusterGrid(bounds, zoom);
+  const worldSize = WORLD_SIZE_AT_ZOOM_ZERO * 2 ** zoom;
+  for (const selection of selections) {
+    const count = selection.indexes.length;
+    if (count > 1 && zoom < MIN_ITEMIZED_ZOOM && isSmallerThanMarker(selection.bounds, worldSize)) {
+      addArea(grid, selection.bounds, count);
+    } else {
+      addStations(grid, selection);
+    }
+  }
+  unloadedTiles.forEach(tile => addArea(grid, tile.bounds, tile.stationCount));
+  return mergeOverlappingCells(grid.listOccupiedCells(), worldSize).map(toCluster);
+}
