@@ -2,7 +2,8 @@ import {isAxiosError} from 'axios';
 import {describeApiError} from '@/shared/api/apiClient';
 
 const UNREACHABLE_MESSAGE = "We can't reach Wayvolt. Check your connection and try again.";
-const MISMATCH_MESSAGE = "That e-mail and password don't match. Check them, or reset your password.";
+const MISMATCH_MESSAGE =
+  "That e-mail and password don't match. Check them, or reset your password.";
 
 const FIREBASE_MESSAGES: Record<string, string> = {
   'auth/network-request-failed': UNREACHABLE_MESSAGE,

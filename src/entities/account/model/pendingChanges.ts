@@ -9,7 +9,9 @@ export function listRepositories(repositories: Repositories): Repository[] {
 
 export function countPendingRecords(repositories: Repositories): number {
   return listRepositories(repositories).flatMap(({name, store}) =>
-    [...store.getState().pendingIds].filter(id => !belongsToRunningRecording(repositories, name, id)),
+    [...store.getState().pendingIds].filter(
+      id => !belongsToRunningRecording(repositories, name, id),
+    ),
   ).length;
 }
 

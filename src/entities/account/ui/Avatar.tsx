@@ -11,7 +11,13 @@ function getInitials(displayName: string): string {
     .toUpperCase();
 }
 
-export function Avatar({displayName, size = 44}: {displayName: string; size?: number}): ReactElement {
+export function Avatar({
+  displayName,
+  size = 44,
+}: {
+  displayName: string;
+  size?: number;
+}): ReactElement {
   return (
     <View
       aria-hidden

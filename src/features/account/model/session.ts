@@ -12,7 +12,9 @@ export function hasGuestData({database, repositories}: AppContainer): boolean {
   return (
     database.partition.getState().userId === null &&
     listRepositories(repositories).some(repository =>
-      repository.list().some(({id}) => !belongsToRunningRecording(repositories, repository.name, id)),
+      repository
+        .list()
+        .some(({id}) => !belongsToRunningRecording(repositories, repository.name, id)),
     )
   );
 }

@@ -46,7 +46,11 @@ export function CodeStep({
 
   function resendCode(): void {
     signIn.attempt('requestCode', async () => {
-      onNavigate({name: 'code', email, challenge: await requestCode(container, channel, recipient)});
+      onNavigate({
+        name: 'code',
+        email,
+        challenge: await requestCode(container, channel, recipient),
+      });
       return null;
     });
   }

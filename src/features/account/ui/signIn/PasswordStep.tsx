@@ -28,7 +28,10 @@ export function PasswordStep({email, signIn, onNavigate}: SignInStepProps): Reac
 
   return (
     <>
-      <StepCard icon={Zap} title="Welcome to Wayvolt" message="Sync your trips, share them and get charger alerts.">
+      <StepCard
+        icon={Zap}
+        title="Welcome to Wayvolt"
+        message="Sync your trips, share them and get charger alerts.">
         <FormField {...EMAIL_FIELD_PROPS} control={control} name="email" />
         <PasswordField
           control={control}
@@ -55,7 +58,9 @@ export function PasswordStep({email, signIn, onNavigate}: SignInStepProps): Reac
       </StepCard>
       <OtherMethods
         signIn={signIn}
-        onChooseCode={channel => onNavigate({name: 'recipient', channel, email: getValues('email')})}
+        onChooseCode={channel =>
+          onNavigate({name: 'recipient', channel, email: getValues('email')})
+        }
       />
     </>
   );

@@ -34,7 +34,10 @@ export function ResetStep({email, signIn, onNavigate}: SignInStepProps): ReactEl
         icon={MailCheck}
         title="Check your e-mail"
         message={`If ${sentTo} has an account, a link to set a new password is on its way.`}>
-        <Button label="Back to sign in" onPress={() => onNavigate({name: 'password', email: sentTo})} />
+        <Button
+          label="Back to sign in"
+          onPress={() => onNavigate({name: 'password', email: sentTo})}
+        />
       </StepCard>
     );
   }
