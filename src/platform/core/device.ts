@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import {Appearance, AppState, Linking} from 'react-native';
+import {Appearance, AppState} from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import HapticFeedback from 'react-native-haptic-feedback';
 import type {
@@ -7,7 +7,6 @@ import type {
   DeviceDetails,
   Haptics,
   Lifecycle,
-  Links,
   Network,
 } from '@/shared/services/coreServices';
 
@@ -25,15 +24,6 @@ export const lifecycle: Lifecycle = {
     const subscription = AppState.addEventListener('change', state =>
       listener(state !== 'background'),
     );
-    return () => subscription.remove();
-  },
-};
-
-export const links: Links = {
-  open: url => Linking.openURL(url),
-  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
-  subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({url}) => listener(url));
     return () => subscription.remove();
   },
 };
