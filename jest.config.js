@@ -16,6 +16,10 @@ const uncompiledPackages = [
   'p-(limit|retry|timeout)',
   'react-error-boundary',
   'http-link-header',
+  'web-push',
+  'request-filtering-agent',
+  'https-proxy-agent',
+  'agent-base',
   'uuid',
   'yocto-queue',
 ];
