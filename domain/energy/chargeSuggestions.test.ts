@@ -31,13 +31,25 @@ describe('findLongStops', () => {
   });
 
   test('includes a pause of 5 minutes', () => {
-    const route = buildRoute([[0, 100], [400, 900]], []);
+    const route = buildRoute(
+      [
+        [0, 100],
+        [400, 900],
+      ],
+      [],
+    );
 
     expect(findLongStops(route)).toEqual([{...POSITION, startAt: 100_000, endAt: 400_000}]);
   });
 
   test('joins a stop and the pause that follows it', () => {
-    const route = buildRoute([[0, 280], [460, 900]], [[100, 280]]);
+    const route = buildRoute(
+      [
+        [0, 280],
+        [460, 900],
+      ],
+      [[100, 280]],
+    );
 
     expect(findLongStops(route)).toEqual([{...POSITION, startAt: 100_000, endAt: 460_000}]);
   });

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import {buildChargeStop, buildTrip, START_TIME} from '../../tests/support/builders';
-import {computeCombinedConsumption, computeTripConsumption, sumCostsByCurrency} from './consumption';
+import {
+  computeCombinedConsumption,
+  computeTripConsumption,
+  sumCostsByCurrency,
+} from './consumption';
 
 const HOUR_MS = 3_600_000;
 
@@ -70,7 +74,9 @@ describe('computeTripConsumption', () => {
       fc.property(percentage, percentage, distance, (batteryStartPct, batteryEndPct, distanceM) => {
         const drive = buildDrive({batteryStartPct, batteryEndPct, summary: {distanceM}});
         const {kind, ...figures} = computeTripConsumption(drive, [buildChargeStop()]);
-        expect(Object.values(figures).filter(value => !(value >= 0 && value < Infinity))).toEqual([]);
+        expect(Object.values(figures).filter(value => !(value >= 0 && value < Infinity))).toEqual(
+          [],
+        );
       }),
       {seed: 1},
     );

@@ -1,4 +1,5 @@
 import type {Trip} from '../trips/trip';
+import {isDuringTrip} from '../trips/tripWindow';
 import type {ChargeStop} from './chargeStop';
 
 export const MIN_ESTIMATE_DISTANCE_M = 5_000;
@@ -53,9 +54,10 @@ export function estimateConsumption(uses: readonly (EnergyUse | null)[]): Consum
 }
 
 /** A trip that is still recording has no end yet. */
-export function isDuringTrip(trip: Trip, time: number): boolean {
-  const {startAt, endAt} = trip.summary;
-  return time >= startAt && (trip.state !== 'finished' || time <= endAt);
+export function countsForConsumption(trip: Trip, chargeTime: number): boolean {
+  return trip.state === 'finished'
+    ? isDuringTrip(chargeTime, trip)
+    : chargeTime >= trip.summary.startAt;
 }
 
 export function sumAddedKwh(chargeStops: readonly Pick<ChargeStop, 'addedKwh'>[]): number {
@@ -72,7 +74,7 @@ function computeTripEnergyUse(trip: Trip, chargeStops: readonly ChargeStop[]): E
     startPct: trip.batteryStartPct,
     endPct: trip.batteryEndPct,
     addedKwh: sumAddedKwh(
-      chargeStops.filter(({tripId, at}) => tripId === trip.id && isDuringTrip(trip, at)),
+      chargeStops.filter(({tripId, at}) => tripId === trip.id && countsForConsumption(trip, at)),
     ),
   });
 }

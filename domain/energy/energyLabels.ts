@@ -1,4 +1,10 @@
-import {formatMoney, formatNumber, type Units, joinMeasurement, measureDistance} from '../format/measurements';
+import {
+  formatMoney,
+  formatNumber,
+  type Units,
+  joinMeasurement,
+  measureDistance,
+} from '../format/measurements';
 import {MIN_ESTIMATE_DISTANCE_M, type CurrencyTotal} from './consumption';
 
 /** Returns "80", "80.5", or "?" for a missing reading. */
@@ -13,5 +19,7 @@ export function formatCosts(costs: readonly CurrencyTotal[]): string {
 }
 
 export function formatMinEstimateDistance(units: Units): string {
-  return joinMeasurement(measureDistance(MIN_ESTIMATE_DISTANCE_M, units, units === 'metric' ? 0 : 1));
+  return joinMeasurement(
+    measureDistance(MIN_ESTIMATE_DISTANCE_M, units, units === 'metric' ? 0 : 1),
+  );
 }

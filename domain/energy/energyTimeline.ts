@@ -1,8 +1,9 @@
 import {locateAtTime} from '../route/locateOnRoute';
 import type {Route} from '../track/track';
 import type {Trip} from '../trips/trip';
+import {isDuringTrip} from '../trips/tripWindow';
 import type {ChargeStop} from './chargeStop';
-import {computeEnergyUse, estimateConsumption, isDuringTrip, type Consumption} from './consumption';
+import {computeEnergyUse, estimateConsumption, type Consumption} from './consumption';
 
 export interface Stretch {
   kind: 'stretch';
@@ -61,7 +62,7 @@ export function buildEnergyTimeline(
     .filter(({tripId}) => tripId === trip.id)
     .sort((first, second) => first.at - second.at)
     .map((chargeStop): ChargeEntry => {
-      return {kind: 'charge', chargeStop, isDuringTrip: isDuringTrip(trip, chargeStop.at)};
+      return {kind: 'charge', chargeStop, isDuringTrip: isDuringTrip(chargeStop.at, trip)};
     });
   if (!route) {
     return chargeEntries;

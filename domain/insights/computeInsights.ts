@@ -1,4 +1,5 @@
 import {toLocalTime} from '../format/dates';
+import {isJourney, sortByStartTime} from '../journeys/journey';
 import {ACTIVITIES, type Activity, type Trip} from '../trips/trip';
 import {findLongestStreak, sumDistancesByDay, type DistancesByDay} from './activeDays';
 import {findPersonalBests, type PersonalBest} from './personalBests';
@@ -23,8 +24,8 @@ export interface Insights {
 }
 
 /** A journey's parts are counted, so the journey is not. */
-function isCounted({state, source}: Trip): boolean {
-  return state === 'finished' && source !== 'combined';
+function isCounted(trip: Trip): boolean {
+  return trip.state === 'finished' && !isJourney(trip);
 }
 
 function getLocalYear({summary}: Trip): number {
@@ -36,10 +37,7 @@ function sumStat(trips: readonly Trip[], name: 'distanceM' | 'movingTimeS' | 'as
 }
 
 function listCountries(trips: readonly Trip[]): string[] {
-  const oldestFirst = [...trips].sort(
-    (first, second) => first.summary.startAt - second.summary.startAt,
-  );
-  return [...new Set(oldestFirst.flatMap(trip => trip.summary.countries))];
+  return [...new Set(sortByStartTime(trips).flatMap(trip => trip.summary.countries))];
 }
 
 /** Returns the local years in which a trip started, latest first. */

@@ -1,3 +1,4 @@
+import {sortByStartTime} from '../journeys/journey';
 import type {Trip} from '../trips/trip';
 
 const BEST_KINDS = ['distance', 'movingTime', 'ascent', 'averageSpeed'] as const;
@@ -28,14 +29,9 @@ const SCORE_GETTERS: Record<BestKind, (trip: Trip) => number> = {
 /** Returns each record above zero among `trips` of one activity. The earlier trip keeps a tie. */
 export function findPersonalBests(trips: readonly Trip[]): PersonalBest[] {
   return BEST_KINDS.flatMap(kind => {
-    let best: PersonalBest | null = null;
-    for (const trip of trips) {
-      const value = SCORE_GETTERS[kind](trip);
-      const isEarlierTie = value === best?.value && trip.summary.startAt < best.trip.summary.startAt;
-      if (value > (best?.value ?? 0) || isEarlierTie) {
-        best = {kind, value, trip};
-      }
-    }
-    return best ? [best] : [];
+    const getScore = SCORE_GETTERS[kind];
+    const value = trips.reduce((max, trip) => Math.max(max, getScore(trip)), 0);
+    const [trip] = sortByStartTime(trips.filter(other => getScore(other) === value));
+    return value > 0 ? [{kind, value, trip}] : [];
   });
 }

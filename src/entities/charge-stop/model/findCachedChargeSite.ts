@@ -1,4 +1,8 @@
-import {findChargeSite, SUGGESTION_RADIUS_M, type ChargeSite} from '@/domain/energy/chargeSuggestions';
+import {
+  findChargeSite,
+  SUGGESTION_RADIUS_M,
+  type ChargeSite,
+} from '@/domain/energy/chargeSuggestions';
 import type {LatLon} from '@/domain/geo/coordinates';
 import {findStationsNear} from '@/entities/station/model/findStationsNear';
 import type {AppContainer} from '@/shared/container/appContainer';

@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
-import {formatMoney} from '@/domain/format/measurements';
-import type {Tariff} from '@/domain/stations/station';
+import {describeTariff} from '@/domain/stations/tariffs';
 import {Button} from '@/shared/ui/Button';
 import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormField} from '@/shared/ui/FormField';
@@ -9,16 +8,6 @@ import {IconButton} from '@/shared/ui/IconButton';
 import {Sheet} from '@/shared/ui/sheet/Sheet';
 import {useChargeStopForm, type ChargeStopFormOptions} from '../model/useChargeStopForm';
 import {ChargeTimeField} from './ChargeTimeField';
-
-function describeTariff(tariff: Tariff | null | undefined): string | undefined {
-  if (!tariff || tariff.pricePerKwh === null) {
-    return undefined;
-  }
-  const price = formatMoney(tariff.pricePerKwh, tariff.currency);
-  const tax = tariff.isBeforeTax ? ' before tax' : '';
-  const fees = tariff.hasOtherFees ? ', plus other fees' : '';
-  return `The cost is filled in at ${price} per kWh${tax}${fees}.`;
-}
 
 export function ChargeStopFormSheet(props: ChargeStopFormOptions): ReactElement {
   const {isOpen, parts, chargeStop, site, onClose} = props;
@@ -47,7 +36,7 @@ export function ChargeStopFormSheet(props: ChargeStopFormOptions): ReactElement 
         name="addedKwh"
         label="Energy added"
         trailing="kWh"
-        hint={describeTariff(site?.tariff)}
+        hint={site?.tariff ? `${site.stationName}: ${describeTariff(site.tariff)}` : undefined}
       />
       <FieldRow>
         <FormField {...numberField} name="cost" label="Cost" placeholder="0" />

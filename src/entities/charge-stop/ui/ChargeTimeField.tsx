@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {View} from 'react-native';
 import {findPartAtTime} from '@/domain/energy/chargeDefaults';
-import {isDuringTrip} from '@/domain/energy/consumption';
+import {countsForConsumption} from '@/domain/energy/consumption';
 import type {ChargeStopFormValues} from '@/domain/energy/energyForms';
 import type {Trip} from '@/domain/trips/trip';
 import {DateTimePicker} from '@/shared/ui/DateTimePicker';
@@ -24,7 +24,7 @@ export function ChargeTimeField({control, parts}: ChargeTimeFieldProps): ReactEl
         utcOffsetMinutes={part.summary.utcOffsetMinutes}
         onChange={field.onChange}
       />
-      {!isDuringTrip(part, field.value) && (
+      {!countsForConsumption(part, field.value) && (
         <Text variant="caption" color="statusOccupied" role="alert">
           That is outside the drive, so it counts for cost but not for consumption.
         </Text>

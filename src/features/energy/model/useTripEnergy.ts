@@ -4,6 +4,7 @@ import type {ChargeStop} from '@/domain/energy/chargeStop';
 import type {Route} from '@/domain/track/track';
 import type {Trip} from '@/domain/trips/trip';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
+import {useTrip} from '@/entities/trip/model/useTrips';
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {useRecords} from '@/shared/storage/useRecords';
 
@@ -20,16 +21,9 @@ interface TripEnergy {
 
 export function useTripEnergy(tripId: string): TripEnergy {
   const container = useAppContainer();
-  const trips = useRecords(container.repositories.trips);
+  const {parts} = useTrip(tripId);
   const allChargeStops = useRecords(container.repositories.chargeStops);
-  const drives = useMemo(
-    () =>
-      trips
-        .filter(trip => trip.id === tripId || trip.parentJourneyId === tripId)
-        .filter(trip => trip.source !== 'combined' && trip.activity === 'driving')
-        .sort((first, second) => first.summary.startAt - second.summary.startAt),
-    [trips, tripId],
-  );
+  const drives = useMemo(() => parts.filter(({activity}) => activity === 'driving'), [parts]);
   const chargeStops = useMemo(
     () => allChargeStops.filter(chargeStop => drives.some(({id}) => id === chargeStop.tripId)),
     [allChargeStops, drives],

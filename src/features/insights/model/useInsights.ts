@@ -18,7 +18,9 @@ export function useInsights(): InsightsModel {
   const years = useMemo(() => listTripYears(trips), [trips]);
   const [selectedYear, selectYear] = useState<number | null>();
   const year =
-    selectedYear === null ? null : (years.find(other => other === selectedYear) ?? years[0] ?? null);
+    selectedYear === null
+      ? null
+      : (years.find(other => other === selectedYear) ?? years[0] ?? null);
   const insights = useMemo(() => computeInsights(trips, year), [trips, year]);
   return {years, year, selectYear, insights};
 }

@@ -80,7 +80,9 @@ export function CalendarGrid({year, distancesByDay}: CalendarGridProps): ReactEl
               key={label}
               variant="small"
               color="foregroundMuted"
-              style={{width: ((months[index + 1]?.weekIndex ?? weekCount) - weekIndex) * CELL_PITCH}}>
+              style={{
+                width: ((months[index + 1]?.weekIndex ?? weekCount) - weekIndex) * CELL_PITCH,
+              }}>
               {label}
             </Text>
           ))}

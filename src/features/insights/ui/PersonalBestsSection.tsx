@@ -59,7 +59,10 @@ function BestCard({best}: {best: PersonalBest}): ReactElement {
       role="button"
       aria-label={`${stat.label} ${joinMeasurement(stat.measurement)}, ${best.trip.title}`}
       onPress={() => navigation.navigate('TripDetail', {tripId: best.trip.id})}
-      className={clsx(CARD_CLASSES, 'grow basis-[10rem] flex-row items-center gap-2.5 px-3.5 py-3 active:opacity-70')}>
+      className={clsx(
+        CARD_CLASSES,
+        'grow basis-[10rem] flex-row items-center gap-2.5 px-3.5 py-3 active:opacity-70',
+      )}>
       <Icon as={Trophy} size={22} color="statusOccupied" />
       <View className="flex-1">
         <Stat {...stat} />
