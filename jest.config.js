@@ -20,6 +20,7 @@ const uncompiledPackages = [
   'request-filtering-agent',
   'https-proxy-agent',
   'agent-base',
+  'proxy-agent-negotiate',
   'uuid',
   'yocto-queue',
 ];
