@@ -1,7 +1,11 @@
+import {object, string} from 'yup';
 import type {Profile} from '../accounts/profile';
 
 export const MIN_SEARCH_LENGTH = 2;
 const MAX_PREFIX_LENGTH = 30;
+export const MAX_SEARCH_LENGTH = 120;
+
+export const peopleSearchRequestSchema = object({text: string().max(MAX_SEARCH_LENGTH).required()});
 
 function splitWords(text: string): string[] {
   return text

@@ -1,0 +1,65 @@
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import {buildTripOutline} from '@/domain/sharing/buildTripOutline';
+import {buildSearchKeys} from '@/domain/sharing/discoverIndex';
+import {redactTrip} from '@/domain/sharing/redactTrip';
+import {getCardId, type TripOutline, type TripReference} from '@/domain/sharing/sharedTrip';
+import type {CoreDependencies} from '../coreDependencies';
+import {getTripPath, loadPartTracks, loadStoredTrip, type StoredTrip} from './storedTrips';
+
+/** The index entry of a friends-only or public trip. It grants no access by itself. */
+export interface CardDocument extends TripReference {
+  /** The `StoredTrip.version` that `card` was built from. */
+  version: string;
+  startAt: number;
+  /** Empty unless the trip is public. */
+  searchKeys: string[];
+  card: TripOutline;
+}
+
+export function getCardCollection(firestore: Firestore): CollectionReference {
+  return firestore.collection('tripCards');
+}
+
+export async function buildCardDocument(
+  {firestore, clock}: CoreDependencies,
+  stored: StoredTrip,
+): Promise<CardDocument> {
+  const {ownerId, trip, version} = stored;
+  const parts = await loadPartTracks(firestore, stored);
+  const card = buildTripOutline(redactTrip({trip, parts, moments: [], chargeStops: []}, () => null));
+  return {
+    ownerId,
+    tripId: trip.id,
+    version,
+    // A trip dated in the future would otherwise stay at the top of every list.
+    startAt: Math.min(card.startAt, clock.getTime()),
+    searchKeys: trip.visibility === 'public' ? buildSearchKeys(card) : [],
+    card,
+  };
+}
+
+/** Writes or deletes the trip's index entry to match the trip as it is now. */
+export async function updateCardIndex(
+  dependencies: CoreDependencies,
+  reference: TripReference,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const tripDocument = firestore.doc(getTripPath(reference));
+  const {updateTime} = await tripDocument.get();
+  const stored = await loadStoredTrip(firestore, reference);
+  const isShared = stored !== null && stored.trip.visibility !== 'private';
+  const entry = isShared ? await buildCardDocument(dependencies, stored) : null;
+  const cardDocument = getCardCollection(firestore).doc(getCardId(reference));
+
+  await firestore.runTransaction(async transaction => {
+    // Triggers run in any order. After a newer write, that write's trigger decides.
+    if ((await transaction.get(tripDocument)).updateTime?.valueOf() !== updateTime?.valueOf()) {
+      return;
+    }
+    if (entry) {
+      transaction.set(cardDocument, entry);
+    } else {
+      transaction.delete(cardDocument);
+    }
+  });
+}
