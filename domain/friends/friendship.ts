@@ -16,6 +16,12 @@ export interface Person extends Profile {
   relation: Exclude<Relation, 'blockedByOther'>;
 }
 
+export interface FriendList {
+  /** The viewer's own profile. */
+  profile: Profile | null;
+  people: Person[];
+}
+
 /** `remove` declines a request, cancels one or ends a friendship. */
 const FRIEND_ACTIONS = ['request', 'accept', 'remove', 'block', 'unblock'] as const;
 export type FriendAction = (typeof FRIEND_ACTIONS)[number];

@@ -24,7 +24,10 @@ type GetImageUri = (moment: Moment) => string | null;
 export const MIN_VISIBLE_ROUTE_LENGTH_M = 2 * HIDDEN_END_LENGTH_M;
 const MAX_PHOTO_OFFSET_M = 200;
 
-function buildView({trip, parts, moments, chargeStops}: TripContents, getUri: GetImageUri): TripView {
+function buildView(
+  {trip, parts, moments, chargeStops}: TripContents,
+  getUri: GetImageUri,
+): TripView {
   const analyzedParts = parts.map(part => ({
     trip: part.trip,
     route: analyzeTrack(part.track, part.trip.activity).route,

@@ -18,12 +18,14 @@ export function createFriendRouter({auth, firestore}: CoreDependencies): Router 
   const router = Router();
 
   router.get('/friends', async (request, response) => {
-    const relations = await loadRelations(firestore, await requireUserId(auth, request));
+    const userId = await requireUserId(auth, request);
+    const relations = await loadRelations(firestore, userId);
+    const [ownProfile = null] = await loadProfiles(firestore, [userId]);
     const profiles = await loadProfiles(firestore, [...relations.keys()]);
     const people = profiles
       .flatMap(profile => toPeople(profile, relations.get(profile.userId)!))
       .sort((first, second) => first.displayName.localeCompare(second.displayName));
-    response.json({people});
+    response.json({profile: ownProfile, people});
   });
 
   router.post('/friends/search', async (request, response) => {

@@ -26,7 +26,9 @@ export async function buildCardDocument(
 ): Promise<CardDocument> {
   const {ownerId, trip, version} = stored;
   const parts = await loadPartTracks(firestore, stored);
-  const card = buildTripOutline(redactTrip({trip, parts, moments: [], chargeStops: []}, () => null));
+  const card = buildTripOutline(
+    redactTrip({trip, parts, moments: [], chargeStops: []}, () => null),
+  );
   return {
     ownerId,
     tripId: trip.id,

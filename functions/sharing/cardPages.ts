@@ -75,7 +75,9 @@ export async function loadCards(
   const collection = getCardCollection(request.dependencies.firestore);
   const cards = await Promise.all(
     references
-      .filter(({ownerId, tripId}) => [ownerId, tripId].every(id => documentIdSchema.isValidSync(id)))
+      .filter(({ownerId, tripId}) =>
+        [ownerId, tripId].every(id => documentIdSchema.isValidSync(id)),
+      )
       .map(async reference => {
         const entry = await collection.doc(getCardId(reference)).get();
         return resolveCard(request, reference, entry.data() as CardDocument | undefined);

@@ -20,7 +20,10 @@ export function createOwnTripRouter(
 
   async function requireOwnReference(request: Request): Promise<TripReference> {
     const ownerId = await requireUserId(auth, request);
-    return {ownerId, tripId: await documentIdSchema.label('tripId').validate(request.params.tripId)};
+    return {
+      ownerId,
+      tripId: await documentIdSchema.label('tripId').validate(request.params.tripId),
+    };
   }
 
   function formatLink(shareToken: string | null): {url: string | null} {

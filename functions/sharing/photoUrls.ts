@@ -57,7 +57,9 @@ function createSigner({clock, publicBaseUrl}: CoreDependencies, key: string): Ph
       const received = Buffer.from(ticket);
       const isValid = [getPeriod(), getPeriod() - 1]
         .map(period => Buffer.from(createTicket(viewerId, photo, period)))
-        .some(expected => expected.length === received.length && timingSafeEqual(expected, received));
+        .some(
+          expected => expected.length === received.length && timingSafeEqual(expected, received),
+        );
       return isValid ? viewerId : null;
     },
   };

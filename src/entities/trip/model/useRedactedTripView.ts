@@ -27,7 +27,8 @@ export function useRedactedTripView(tripId: string): TripViewState {
   const container = useAppContainer();
   const {trip, parts} = useTrip(tripId);
   const allMoments = useRecords(container.repositories.moments);
-  const isOfTrip = (record: {tripId: string}): boolean => parts.some(({id}) => id === record.tripId);
+  const isOfTrip = (record: {tripId: string}): boolean =>
+    parts.some(({id}) => id === record.tripId);
   const chargeStops = useRecords(container.repositories.chargeStops).filter(isOfTrip);
   const moments = useMemo(
     () => allMoments.filter(moment => parts.some(({id}) => id === moment.tripId)),

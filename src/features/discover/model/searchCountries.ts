@@ -1,0 +1,15 @@
+import names from 'i18n-iso-countries/langs/en.json';
+import {toSearchPrefix} from '@/domain/friends/profileSearch';
+
+const MAX_RESULT_COUNT = 8;
+
+/** Returns the codes of countries with a name, or a word of it, that starts with `text`. */
+export function searchCountries(text: string): string[] {
+  const prefix = ` ${toSearchPrefix(text)}`;
+  return Object.entries(names.countries)
+    .filter(([, aliases]) =>
+      [aliases].flat().some(name => ` ${toSearchPrefix(name)}`.includes(prefix)),
+    )
+    .map(([code]) => code)
+    .slice(0, MAX_RESULT_COUNT);
+}
