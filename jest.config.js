@@ -21,6 +21,7 @@ const uncompiledPackages = [
   'https-proxy-agent',
   'agent-base',
   'proxy-agent-negotiate',
+  'country-to-currency',
   'uuid',
   'yocto-queue',
 ];
