@@ -15,8 +15,8 @@ export interface Spec extends TurboModule {
    * `{endpoint, keys: {p256dh, auth}}`. iOS ignores `vapidPublicKey`. Rejects with the code
    * `registration_failed`, and stays pending while the push service is unreachable.
    */
-  register(vapidPublicKey: string): Promise<string>;
-  unregister(): Promise<void>;
+  registerDevice(vapidPublicKey: string): Promise<string>;
+  unregisterDevice(): Promise<void>;
   /** Returns the `url` of the last tapped notification, once. Android opens it by an intent. */
   takeTappedUrl(): Promise<string | null>;
   /** Emitted when `takeTappedUrl` has a value. */
