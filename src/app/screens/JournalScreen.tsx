@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Header, MenuButton} from '@/shared/ui/Header';
+import {Journal} from '@/features/journal/ui/Journal';
 
 export function JournalScreen(): ReactElement {
-  return <Header title="Journal" leading={<MenuButton />} />;
+  return <Journal importButton={null} />;
 }

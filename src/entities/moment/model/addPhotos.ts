@@ -1,4 +1,3 @@
-import {MAX_PHOTOS_PER_TRIP} from '@/domain/limits';
 import type {Moment, MomentPlacement} from '@/domain/moments/moment';
 import {
   getCaptureTime,
@@ -13,6 +12,7 @@ import {isDuringTrip} from '@/domain/trips/tripWindow';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {createId} from '@/shared/lib/createId';
+import {isPhotoLimitReached} from './momentWrites';
 
 export type PhotoSource = 'camera' | 'library';
 export type PhotoOutcome = 'placed' | 'unplaced' | 'unreadable' | 'over-limit' | 'unsaved';
@@ -62,13 +62,6 @@ export async function addPhotos(
     return placeByTime(track, takenAt);
   }
 
-  function isFull(part: Trip): boolean {
-    const partPhotos = moments
-      .list()
-      .filter(({tripId, kind}) => tripId === part.id && kind === 'photo');
-    return partPhotos.length >= MAX_PHOTOS_PER_TRIP;
-  }
-
   async function storePhoto(
     part: Trip,
     metadata: PhotoMetadata,
@@ -103,7 +96,7 @@ export async function addPhotos(
   async function addPhoto(uri: string): Promise<PhotoOutcome> {
     const metadata = await readMetadata(uri);
     const part = findPartForPhoto(parts, metadata);
-    if (isFull(part)) {
+    if (isPhotoLimitReached(container, part.id)) {
       return 'over-limit';
     }
     const jpegUri = await photos.convertToJpeg(uri, MAX_SIDE_PX);

@@ -8,7 +8,7 @@ import {useAppContainer, useIsOnline} from '@/shared/container/useAppContainer';
 import type {TripSource} from '@/shared/navigation/tripSource';
 import {useRecords} from '@/shared/storage/useRecords';
 import {fetchSharedTrip, type SharedTripSource} from '../api/fetchSharedTrip';
-import {getTrackStore} from './trackStore';
+import {useTripRoutes} from './useTripRoutes';
 import {useTrip} from './useTrips';
 
 export interface TripViewState {
@@ -34,24 +34,7 @@ function useOwnTripView(tripId: string | null): TripViewState {
     [allMoments, parts],
   );
   const photoUris = usePhotoUris(moments);
-  const {
-    data: routes,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: [
-      'trip-routes',
-      parts.map(part => [part.id, part.summary.trackRevision, part.activity]),
-    ],
-    queryFn: trip
-      ? () => Promise.all(parts.map(part => getTrackStore(container).loadRoute(part)))
-      : skipToken,
-    networkMode: 'always',
-    refetchOnReconnect: true,
-    staleTime: Infinity,
-    gcTime: 0,
-    structuralSharing: false,
-  });
+  const {data: routes, isError, refetch} = useTripRoutes(parts);
 
   const view = useMemo(() => {
     if (!trip || !routes) {
