@@ -39,7 +39,7 @@ export function createPhoneServices(
   return {
     ...core,
     ...createAccountServices(core),
-    ...createPhotoServices(core),
+    ...createPhotoServices(),
     ...createPushServices(core),
     ...createRecordingServices(core),
     ...createVideoServices(core),

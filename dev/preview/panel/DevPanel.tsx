@@ -5,6 +5,7 @@ import {addSampleJournal} from '../../sample/addSampleJournal';
 import {AccountControls} from '../account/AccountControls';
 import {PushControls} from '../push/PushControls';
 import {RecordingControls} from '../recording/RecordingControls';
+import {VideoControls} from '../video/VideoControls';
 import {DeviceControls} from './DeviceControls';
 
 export function DevPanel({services}: {services: FakeServices}): ReactElement {
@@ -21,6 +22,7 @@ export function DevPanel({services}: {services: FakeServices}): ReactElement {
         <legend>Journal</legend>
         <button onClick={addSamples}>Add sample trips</button>
       </fieldset>
+      <VideoControls services={services} />
       <AccountControls services={services} />
       <PushControls services={services} />
     </>
