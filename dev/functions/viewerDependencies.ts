@@ -1,6 +1,15 @@
+import {resolve} from 'node:path';
 import type {ViewerDependencies} from '../../functions/viewer/viewerModule';
-import type {DevAddresses} from '../addresses';
+import {AUTH_EMULATOR_PORT, type DevAddresses} from '../addresses';
 
-export function createDevViewerDependencies(_addresses: DevAddresses): ViewerDependencies {
-  return {};
+export function createDevViewerDependencies({host}: DevAddresses): ViewerDependencies {
+  return {
+    viewer: {
+      // This file and its bundle in build/functions are both two levels below the root.
+      bundleDirectory: resolve(__dirname, '../../build/functions/viewer'),
+      keys: {googleMapsApiKey: '', googleMapId: '', firebaseApiKey: 'demo-api-key'},
+      authOrigins: [`http://${host}:${AUTH_EMULATOR_PORT}`],
+      appIdentity: {appleTeamId: 'DEMOTEAM01', androidCertFingerprints: []},
+    },
+  };
 }
