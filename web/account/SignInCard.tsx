@@ -1,0 +1,59 @@
+import {useQuery} from '@tanstack/react-query';
+import type {AxiosInstance} from 'axios';
+import {signInWithEmailAndPassword, type Auth} from 'firebase/auth';
+import {useState, type ReactElement} from 'react';
+import {passwordSignInSchema, type CodeChannel} from '@/domain/accounts/signInSchemas';
+import {Card} from '@/shared/ui/Card';
+import type {Choice} from '@/shared/ui/ChoiceChips';
+import {Tabs} from '@/shared/ui/Tabs';
+import {Text} from '@/shared/ui/Text';
+import {CodeSignIn} from './CodeSignIn';
+import {SignInForm} from './SignInForm';
+
+type SignInMethod = 'password' | CodeChannel;
+
+const METHOD_CHOICES: Choice<SignInMethod>[] = [
+  {value: 'password', label: 'Password'},
+  {value: 'email', label: 'E-mail code'},
+  {value: 'phone', label: 'Text code'},
+];
+
+const PASSWORD_FIELDS = [
+  {name: 'email', label: 'E-mail', type: 'email', autoComplete: 'username'},
+  {name: 'password', label: 'Password', type: 'password', autoComplete: 'current-password'},
+];
+
+export function SignInCard(props: {auth: Auth; publicApi: AxiosInstance}): ReactElement {
+  const {auth, publicApi} = props;
+  const [method, setMethod] = useState<SignInMethod>('password');
+  const {data: methods} = useQuery({
+    queryKey: ['sign-in-methods'],
+    queryFn: async () => (await publicApi.get<{hasPhoneCodes: boolean}>('/sign-in/methods')).data,
+  });
+  const choices = METHOD_CHOICES.filter(({value}) => value !== 'phone' || methods?.hasPhoneCodes);
+
+  return (
+    <div className="mx-auto flex w-full max-w-md flex-col gap-2 p-4 lg:py-16">
+      <Text variant="title" role="heading">
+        Your trips, on the web
+      </Text>
+      <Text color="foregroundMuted">Sign in with the account that you use in the app.</Text>
+      <Card className="my-2 gap-4 pt-2">
+        <Tabs tabs={choices} value={method} onChange={setMethod} />
+        {method === 'password' ? (
+          <SignInForm
+            schema={passwordSignInSchema}
+            fields={PASSWORD_FIELDS}
+            submitLabel="Sign in"
+            onSubmit={({email, password}) => signInWithEmailAndPassword(auth, email, password)}
+          />
+        ) : (
+          <CodeSignIn key={method} {...props} channel={method} />
+        )}
+      </Card>
+      <Text variant="caption">
+        Forgot your password, or use Google, Apple or a passkey in the app? Choose E-mail code.
+      </Text>
+    </div>
+  );
+}

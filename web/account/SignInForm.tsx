@@ -1,0 +1,64 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useMutation} from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type {InputHTMLAttributes, ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import type {AnyObjectSchema} from 'yup';
+import {describeSignInError} from '@/entities/account/model/describeSignInError';
+import {Banner} from '@/shared/ui/Banner';
+import {Text} from '@/shared/ui/Text';
+
+interface Field extends Pick<InputHTMLAttributes<unknown>, 'type' | 'autoComplete' | 'inputMode'> {
+  name: string;
+  label: string;
+}
+
+interface SignInFormProps {
+  schema: AnyObjectSchema;
+  fields: Field[];
+  submitLabel: string;
+  onSubmit: (values: Record<string, string>) => Promise<unknown>;
+}
+
+/** A native form, so that password managers and the Enter key work. */
+export function SignInForm({schema, fields, submitLabel, onSubmit}: SignInFormProps): ReactElement {
+  const {register, handleSubmit, formState} = useForm<Record<string, string>>({
+    resolver: yupResolver(schema),
+  });
+  const {mutate, error, isPending} = useMutation({mutationFn: onSubmit, gcTime: 0});
+  return (
+    <form
+      noValidate
+      onSubmit={handleSubmit(values => mutate(values))}
+      className="flex flex-col gap-4">
+      {fields.map(({name, label, ...attributes}) => {
+        const message = formState.errors[name]?.message;
+        return (
+          <div key={name} className="flex flex-col gap-1.5">
+            <label className="flex flex-col gap-1.5">
+              <Text variant="label">{label}</Text>
+              <input
+                {...attributes}
+                {...register(name)}
+                aria-invalid={message !== undefined}
+                className="min-h-12 w-full rounded-input border border-foregroundMuted/60 bg-card px-3 text-row text-foreground aria-[invalid=true]:border-destructive"
+              />
+            </label>
+            {message && (
+              <Text variant="caption" color="destructive" role="alert">
+                {message}
+              </Text>
+            )}
+          </div>
+        );
+      })}
+      {error && <Banner icon={CircleAlert} color="destructive" title={describeSignInError(error)} />}
+      <button
+        type="submit"
+        disabled={isPending}
+        className="min-h-[52px] rounded-button bg-primaryAction px-4 text-row font-bold text-onPrimaryAction active:opacity-70 disabled:opacity-60">
+        {isPending ? 'One moment…' : submitLabel}
+      </button>
+    </form>
+  );
+}
