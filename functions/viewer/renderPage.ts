@@ -37,9 +37,7 @@ function describeTrip({view, owner}: SharedTrip): LinkPreview {
 }
 
 function describeContent(content: ViewerContent): LinkPreview {
-  return content.kind === 'linked-trip'
-    ? describeTrip(content.trip)
-    : FIXED_PREVIEWS[content.kind];
+  return content.kind === 'linked-trip' ? describeTrip(content.trip) : FIXED_PREVIEWS[content.kind];
 }
 
 function renderPreviewTags({title, description, imageUri}: LinkPreview): string {
@@ -53,7 +51,9 @@ function renderPreviewTags({title, description, imageUri}: LinkPreview): string 
     ...(imageUri ? [['property', 'og:image', imageUri]] : []),
   ];
   return tags
-    .map(([attribute, name, value]) => `<meta ${attribute}="${name}" content="${escapeHtml(value)}">`)
+    .map(
+      ([attribute, name, value]) => `<meta ${attribute}="${name}" content="${escapeHtml(value)}">`,
+    )
     .join('\n');
 }
 

@@ -11,7 +11,9 @@ const APP_ONLY_PACKAGE_PATTERN =
 function listFirstLoadChunks(chunks: Rolldown.OutputChunk[]): Rolldown.OutputChunk[] {
   const loadedChunks = new Set(chunks.filter(chunk => chunk.isEntry));
   for (const {imports} of loadedChunks) {
-    chunks.filter(({fileName}) => imports.includes(fileName)).forEach(chunk => loadedChunks.add(chunk));
+    chunks
+      .filter(({fileName}) => imports.includes(fileName))
+      .forEach(chunk => loadedChunks.add(chunk));
   }
   return [...loadedChunks];
 }
@@ -32,16 +34,33 @@ function assertFirstLoadIsSmall(chunks: Rolldown.OutputChunk[]): void {
   console.log(`Built the web viewer; a link loads ${byteCount} bytes of gzipped JavaScript`);
 }
 
+/** Vite reads and sets NODE_ENV, which the tests that the caller starts next must not inherit. */
+async function runInProductionMode<T>(task: () => Promise<T>): Promise<T> {
+  const nodeEnvironment = process.env.NODE_ENV;
+  process.env.NODE_ENV = 'production';
+  try {
+    return await task();
+  } finally {
+    if (nodeEnvironment === undefined) {
+      delete process.env.NODE_ENV;
+    } else {
+      process.env.NODE_ENV = nodeEnvironment;
+    }
+  }
+}
+
 /** Bundles the web viewer whose entry is in `rootDirectory`. Returns the bundled paths. */
 export async function buildViewer(rootDirectory: string): Promise<string[]> {
-  const {output} = (await build({
-    root: resolve(rootDirectory),
-    logLevel: 'error',
-    build: {
-      outDir: resolve(FUNCTIONS_DIRECTORY, 'viewer'),
-      rolldownOptions: {input: resolve(rootDirectory, 'main.tsx')},
-    },
-  })) as Rolldown.RolldownOutput;
+  const {output} = (await runInProductionMode(() =>
+    build({
+      root: resolve(rootDirectory),
+      logLevel: 'error',
+      build: {
+        outDir: resolve(FUNCTIONS_DIRECTORY, 'viewer'),
+        rolldownOptions: {input: resolve(rootDirectory, 'main.tsx')},
+      },
+    }),
+  )) as Rolldown.RolldownOutput;
   const chunks = output.filter(file => file.type === 'chunk');
   assertFirstLoadIsSmall(listFirstLoadChunks(chunks));
   return chunks.flatMap(chunk => chunk.moduleIds);

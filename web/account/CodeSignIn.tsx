@@ -1,3 +1,4 @@
+import {yupResolver} from '@hookform/resolvers/yup';
 import type {AxiosInstance} from 'axios';
 import {signInWithCustomToken, type Auth} from 'firebase/auth';
 import {useState, type ReactElement} from 'react';
@@ -15,12 +16,12 @@ interface CodeSignInProps {
 const RECIPIENT_FIELDS = {
   email: {name: 'recipient', label: 'E-mail', type: 'email', autoComplete: 'email'},
   phone: {name: 'recipient', label: 'Phone number', type: 'tel', autoComplete: 'tel'},
-};
+} as const;
 
 export function CodeSignIn({auth, publicApi, channel}: CodeSignInProps): ReactElement {
   const [challenge, setChallenge] = useState<{id: string; recipient: string} | null>(null);
 
-  async function requestCode({recipient}: Record<string, string>): Promise<void> {
+  async function requestCode({recipient}: {recipient: string}): Promise<void> {
     const {data} = await publicApi.post('/sign-in/codes', {channel, recipient});
     setChallenge({id: data.challengeId, recipient});
   }
@@ -33,7 +34,7 @@ export function CodeSignIn({auth, publicApi, channel}: CodeSignInProps): ReactEl
   if (!challenge) {
     return (
       <SignInForm
-        schema={recipientSchemas[channel]}
+        resolver={yupResolver(recipientSchemas[channel])}
         fields={[RECIPIENT_FIELDS[channel]]}
         submitLabel="Send a code"
         onSubmit={requestCode}
@@ -44,8 +45,10 @@ export function CodeSignIn({auth, publicApi, channel}: CodeSignInProps): ReactEl
     <div className="flex flex-col gap-3">
       <Text role="status">{`We sent a code to ${challenge.recipient}.`}</Text>
       <SignInForm
-        schema={codeSchema}
-        fields={[{name: 'code', label: 'Code', inputMode: 'numeric', autoComplete: 'one-time-code'}]}
+        resolver={yupResolver(codeSchema)}
+        fields={[
+          {name: 'code', label: 'Code', inputMode: 'numeric', autoComplete: 'one-time-code'},
+        ]}
         submitLabel="Sign in"
         onSubmit={({code}) => verifyCode(challenge.id, code)}
       />

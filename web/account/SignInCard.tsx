@@ -1,3 +1,4 @@
+import {yupResolver} from '@hookform/resolvers/yup';
 import {useQuery} from '@tanstack/react-query';
 import type {AxiosInstance} from 'axios';
 import {signInWithEmailAndPassword, type Auth} from 'firebase/auth';
@@ -21,7 +22,7 @@ const METHOD_CHOICES: Choice<SignInMethod>[] = [
 const PASSWORD_FIELDS = [
   {name: 'email', label: 'E-mail', type: 'email', autoComplete: 'username'},
   {name: 'password', label: 'Password', type: 'password', autoComplete: 'current-password'},
-];
+] as const;
 
 export function SignInCard(props: {auth: Auth; publicApi: AxiosInstance}): ReactElement {
   const {auth, publicApi} = props;
@@ -42,7 +43,7 @@ export function SignInCard(props: {auth: Auth; publicApi: AxiosInstance}): React
         <Tabs tabs={choices} value={method} onChange={setMethod} />
         {method === 'password' ? (
           <SignInForm
-            schema={passwordSignInSchema}
+            resolver={yupResolver(passwordSignInSchema)}
             fields={PASSWORD_FIELDS}
             submitLabel="Sign in"
             onSubmit={({email, password}) => signInWithEmailAndPassword(auth, email, password)}

@@ -1,30 +1,32 @@
-import {yupResolver} from '@hookform/resolvers/yup';
 import {useMutation} from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {InputHTMLAttributes, ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
-import type {AnyObjectSchema} from 'yup';
+import {useForm, type Path, type Resolver} from 'react-hook-form';
 import {describeSignInError} from '@/entities/account/model/describeSignInError';
 import {Banner} from '@/shared/ui/Banner';
 import {Text} from '@/shared/ui/Text';
 
-interface Field extends Pick<InputHTMLAttributes<unknown>, 'type' | 'autoComplete' | 'inputMode'> {
-  name: string;
+type Values<Name extends string> = Record<Name, string>;
+
+interface Field<Name> extends Pick<
+  InputHTMLAttributes<unknown>,
+  'type' | 'autoComplete' | 'inputMode'
+> {
+  name: Name;
   label: string;
 }
 
-interface SignInFormProps {
-  schema: AnyObjectSchema;
-  fields: Field[];
+interface SignInFormProps<Name extends string> {
+  resolver: Resolver<Values<Name>>;
+  fields: readonly Field<Path<Values<Name>>>[];
   submitLabel: string;
-  onSubmit: (values: Record<string, string>) => Promise<unknown>;
+  onSubmit: (values: Values<Name>) => Promise<unknown>;
 }
 
 /** A native form, so that password managers and the Enter key work. */
-export function SignInForm({schema, fields, submitLabel, onSubmit}: SignInFormProps): ReactElement {
-  const {register, handleSubmit, formState} = useForm<Record<string, string>>({
-    resolver: yupResolver(schema),
-  });
+export function SignInForm<Name extends string>(props: SignInFormProps<Name>): ReactElement {
+  const {resolver, fields, submitLabel, onSubmit} = props;
+  const {register, handleSubmit, getFieldState, formState} = useForm({resolver});
   const {mutate, error, isPending} = useMutation({mutationFn: onSubmit, gcTime: 0});
   return (
     <form
@@ -32,7 +34,7 @@ export function SignInForm({schema, fields, submitLabel, onSubmit}: SignInFormPr
       onSubmit={handleSubmit(values => mutate(values))}
       className="flex flex-col gap-4">
       {fields.map(({name, label, ...attributes}) => {
-        const message = formState.errors[name]?.message;
+        const message = getFieldState(name, formState).error?.message;
         return (
           <div key={name} className="flex flex-col gap-1.5">
             <label className="flex flex-col gap-1.5">
@@ -52,7 +54,9 @@ export function SignInForm({schema, fields, submitLabel, onSubmit}: SignInFormPr
           </div>
         );
       })}
-      {error && <Banner icon={CircleAlert} color="destructive" title={describeSignInError(error)} />}
+      {error && (
+        <Banner icon={CircleAlert} color="destructive" title={describeSignInError(error)} />
+      )}
       <button
         type="submit"
         disabled={isPending}

@@ -28,16 +28,16 @@ export function TripArticle({trip, leading}: TripArticleProps): ReactElement {
       <div className="relative isolate h-[46dvh] min-h-72 lg:sticky lg:top-16 lg:order-last lg:h-[calc(100dvh-64px)]">
         <TripMap view={view} cursor={cursor} onPressMoment={setOpenMoment} />
       </div>
-        <div className="mx-auto flex w-full max-w-2xl flex-col gap-4 px-4 pb-8 pt-5 lg:px-6">
-          {leading}
-          <TripHeading trip={trip} />
-          <TripStatsPanel view={view} units={units} onScrub={setCursor} />
-          <ChargeList view={view} />
-          {view.moments.length > 0 && (
-            <Section title="Moments">
-              <MomentList view={view} units={units} onPressPhoto={setOpenMoment} />
-            </Section>
-          )}
+      <div className="mx-auto flex w-full max-w-2xl flex-col gap-4 px-4 pb-8 pt-5 lg:px-6">
+        {leading}
+        <TripHeading trip={trip} />
+        <TripStatsPanel view={view} units={units} onScrub={setCursor} />
+        <ChargeList view={view} />
+        {view.moments.length > 0 && (
+          <Section title="Moments">
+            <MomentList view={view} units={units} onPressPhoto={setOpenMoment} />
+          </Section>
+        )}
       </div>
       {openMoment && <MomentDialog view={view} moment={openMoment} onChange={setOpenMoment} />}
     </article>
