@@ -1,0 +1,85 @@
+import {SAFE_AREA} from '@/domain/video/videoFormat';
+import {drawText, measureText, type TextBlock} from '@/shared/graphics/drawText';
+import {drawBox} from '@/shared/graphics/painter';
+import type {FrameContext} from './frameContext';
+
+/** Font sizes for the opening title, tried in order until the title fits its height. */
+const TITLE_SIZES = [100, 84, 70, 58];
+const MAX_TITLE_HEIGHT = 210;
+const BADGE_HEIGHT = 52;
+const BADGE_PADDING = 22;
+
+function drawSubtitle(context: FrameContext, y: number, opacity: number): void {
+  const {storyboard, palette} = context;
+  drawText(
+    context,
+    {x: SAFE_AREA.x, y},
+    {
+      spans: [{text: storyboard.subtitle, size: 38, weight: 'medium', color: palette.foreground}],
+      width: SAFE_AREA.width,
+      opacity: 0.8 * opacity,
+    },
+  );
+}
+
+function drawActivityBadge(context: FrameContext, opacity: number): void {
+  const {storyboard, palette} = context;
+  const text = storyboard.activityLabel.toUpperCase();
+  const block: TextBlock = {
+    spans: [{text, size: 28, weight: 'black', color: palette.onAccent, letterSpacing: 3}],
+    width: SAFE_AREA.width,
+    opacity,
+  };
+  const {width, height} = measureText(context, block);
+  const rect = {...SAFE_AREA, width: width + 2 * BADGE_PADDING, height: BADGE_HEIGHT};
+  drawBox(context, rect, BADGE_HEIGHT / 2, {color: palette.accent, opacity});
+  drawText(context, {x: rect.x + BADGE_PADDING, y: rect.y + (BADGE_HEIGHT - height) / 2}, block);
+}
+
+function buildTitle(
+  context: FrameContext,
+  size: number,
+  maxLines: number,
+  opacity: number,
+): TextBlock {
+  const {storyboard, palette} = context;
+  return {
+    spans: [{text: storyboard.title, size, weight: 'black', color: palette.foreground}],
+    width: SAFE_AREA.width,
+    maxLines,
+    opacity,
+  };
+}
+
+export function drawTitles(context: FrameContext): void {
+  const {titleOpacity, travelOpacity} = context.scene;
+  if (titleOpacity > 0) {
+    const titles = TITLE_SIZES.map(size => buildTitle(context, size, 3, titleOpacity));
+    const title = titles.find(block => measureText(context, block).height <= MAX_TITLE_HEIGHT);
+    const y = SAFE_AREA.y + BADGE_HEIGHT + 16;
+    drawActivityBadge(context, titleOpacity);
+    const height = drawText(context, {x: SAFE_AREA.x, y}, title ?? titles[titles.length - 1]);
+    drawSubtitle(context, y + height + 6, titleOpacity);
+  }
+  if (travelOpacity > 0) {
+    const height = drawText(context, SAFE_AREA, buildTitle(context, 60, 1, travelOpacity));
+    drawSubtitle(context, SAFE_AREA.y + height + 4, travelOpacity);
+  }
+}
+
+/** The moving camera crops the map's own logo, so every frame repeats the credit as text. */
+export function drawAttribution(context: FrameContext): void {
+  const {mapImages, mapAttribution, palette} = context;
+  if (mapImages.length > 0) {
+    drawText(
+      context,
+      {x: SAFE_AREA.x, y: SAFE_AREA.y + SAFE_AREA.height - 32},
+      {
+        spans: [{text: mapAttribution, size: 26, weight: 'medium', color: palette.foreground}],
+        width: SAFE_AREA.width,
+        align: 'right',
+        opacity: 0.75,
+      },
+    );
+  }
+}
