@@ -1,8 +1,12 @@
 import {buildStations} from '../../domain/feeds/buildStations';
 import {applyFeedUpdate} from '../../domain/feeds/feedContent';
+import {findFreedConnectorTypes} from '../../domain/feeds/findFreedConnectorTypes';
 import {createRecordLog} from '../../domain/feeds/recordLog';
 import type {Station} from '../../domain/stations/station';
+import {fireAlerts} from '../alerts/fireAlerts';
+import {notifyAreas} from '../alerts/notifyAreas';
 import type {Dependencies} from '../dependencies';
+import {deliverDuePushes} from '../push/pushOutbox';
 import {publishStations} from '../stations/publishStations';
 import {fetchDigitrafficFeed} from './digitraffic/fetchDigitrafficFeed';
 import type {FeedAdapter, FeedResponse} from './feedAdapter';
@@ -98,6 +102,11 @@ async function runPoll(poll: Poll): Promise<PollResult> {
 
   const writeCount = await storeStations(poll, stations, changes);
   await publishStations(dependencies, feed, stations, dataReceivedAt);
+  const isFirstImport = lease.state.snapshotId === null;
+  if (!isFirstImport) {
+    await fireAlerts(dependencies, findFreedConnectorTypes(previous.content.sites, content.sites));
+    await notifyAreas(dependencies, changes.newStations);
+  }
 
   await saveSnapshot(reference, lease.id, {content, stationHashes: changes.stationHashes});
   const committedState: Partial<PollState> = {
@@ -113,7 +122,10 @@ async function runPoll(poll: Poll): Promise<PollResult> {
   return {outcome: 'succeeded', stationCount: stations.length, writeCount};
 }
 
-/** Polls `feed` unless another poll is running or started less than `minIntervalMs` ago. */
+/**
+ * Polls `feed` and sends the pushes that are due, unless another poll of it is running or started
+ * less than `minIntervalMs` ago.
+ */
 export async function pollFeed(
   dependencies: Dependencies,
   feed: FeedConfig,
@@ -133,5 +145,6 @@ export async function pollFeed(
     logger.error('Feed poll failed', {feedId: feed.id, reason: result.reason});
   }
   await lease.release({lastError: result.outcome === 'failed' ? result.reason : null});
+  await deliverDuePushes(dependencies);
   return result;
 }

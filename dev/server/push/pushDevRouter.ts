@@ -1,10 +1,17 @@
-import {Router} from 'express';
-import type {Dependencies} from '../../../functions/dependencies';
-import type {DevAddresses} from '../../addresses';
+import {json, Router} from 'express';
+import type {PushPayload} from '../../../domain/alerts/pushPayload';
 
-export async function createPushDevRouter(
-  _dependencies: Dependencies,
-  _addresses: DevAddresses,
-): Promise<Router> {
-  return Router();
+/** Stands in for the push servers: `/pushes/:token` records and lists the payloads for a device. */
+export function createPushDevRouter(): Router {
+  const payloadsByToken = new Map<string, PushPayload[]>();
+  const listPayloads = (token: string): PushPayload[] => payloadsByToken.get(token) ?? [];
+  return Router()
+    .post('/pushes/:token', json(), (request, response) => {
+      const {token} = request.params;
+      payloadsByToken.set(token, [...listPayloads(token), request.body]);
+      response.sendStatus(204);
+    })
+    .get('/pushes/:token', (request, response) => {
+      response.json(listPayloads(request.params.token));
+    });
 }

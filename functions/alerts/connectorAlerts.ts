@@ -1,0 +1,90 @@
+import {randomUUID} from 'node:crypto';
+import type {
+  AlertCreation,
+  AlertRequest,
+  ConnectorAlert,
+} from '../../domain/alerts/connectorAlert';
+import {MAX_ACTIVE_ALERTS} from '../../domain/limits';
+import type {Station} from '../../domain/stations/station';
+import type {CoreDependencies} from '../coreDependencies';
+import {HttpError} from '../http/httpError';
+import {getAlertCollection, QUOTA_TRANSACTION_OPTIONS} from './alertCollections';
+
+/** Bounds the collection, which the app and the quota check read whole. */
+const MAX_ENDED_ALERTS = 30;
+
+function storeAlert(
+  {firestore}: CoreDependencies,
+  newAlert: ConnectorAlert,
+): Promise<ConnectorAlert> {
+  const collection = getAlertCollection(firestore, newAlert.userId);
+  return firestore.runTransaction(async transaction => {
+    const {docs} = await transaction.get(collection);
+    const alerts = docs.map(document => document.data() as ConnectorAlert);
+    const activeAlerts = alerts.filter(alert => alert.state === 'active');
+    const duplicate = activeAlerts.find(
+      ({stationId, connectorType}) =>
+        stationId === newAlert.stationId && connectorType === newAlert.connectorType,
+    );
+    if (duplicate) {
+      return duplicate;
+    }
+    if (activeAlerts.length >= MAX_ACTIVE_ALERTS) {
+      throw new HttpError(409, 'alert-limit', `The user has ${MAX_ACTIVE_ALERTS} active alerts`);
+    }
+    alerts
+      .filter(alert => alert.state !== 'active')
+      .sort((a, b) => b.endedAt! - a.endedAt!)
+      .slice(MAX_ENDED_ALERTS)
+      .forEach(alert => transaction.delete(collection.doc(alert.id)));
+    transaction.create(collection.doc(newAlert.id), newAlert);
+    return newAlert;
+  }, QUOTA_TRANSACTION_OPTIONS);
+}
+
+/** Returns the user's active alert on the station and type, creating it if there is none. */
+export async function createAlert(
+  dependencies: CoreDependencies,
+  userId: string,
+  {stationId, connectorType}: AlertRequest,
+): Promise<AlertCreation> {
+  const document = await dependencies.firestore.collection('stations').doc(stationId).get();
+  const station = document.data() as Station | undefined;
+  if (!station) {
+    throw new HttpError(404, 'station-not-found', `No station has the id ${stationId}`);
+  }
+  const connectors = station.connectors.filter(({type}) => type === connectorType);
+  if (connectors.length === 0) {
+    const message = `Station ${stationId} has no ${connectorType} connector`;
+    throw new HttpError(400, 'connector-not-found', message);
+  }
+  const alert = await storeAlert(dependencies, {
+    id: randomUUID(),
+    userId,
+    stationId,
+    stationName: station.name,
+    connectorType,
+    state: 'active',
+    createdAt: dependencies.clock.getTime(),
+    endedAt: null,
+  });
+  return {alert, isAvailableNow: connectors.some(({status}) => status === 'available')};
+}
+
+/** An alert that has already ended keeps its state. */
+export function cancelAlert(
+  {firestore, clock}: CoreDependencies,
+  userId: string,
+  alertId: string,
+): Promise<void> {
+  const reference = getAlertCollection(firestore, userId).doc(alertId);
+  return firestore.runTransaction(async transaction => {
+    const document = await transaction.get(reference);
+    if (!document.exists) {
+      throw new HttpError(404, 'alert-not-found', `The user has no alert with the id ${alertId}`);
+    }
+    if (document.get('state') === 'active') {
+      transaction.update(reference, {state: 'cancelled', endedAt: clock.getTime()});
+    }
+  });
+}
