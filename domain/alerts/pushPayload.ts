@@ -35,12 +35,16 @@ export function buildAlertPayload(alert: ConnectorAlert): PushPayload {
   };
 }
 
+export function describeMatchedStations({stationName, stationCount}: AreaMatch): string {
+  const name = shortenName(stationName);
+  return stationCount > 1 ? `${name} and ${stationCount - 1} more` : name;
+}
+
 export function buildAreaPayload(id: string, areaName: string, match: AreaMatch): PushPayload {
-  const stationName = shortenName(match.stationName);
   return {
     id,
     title: `${formatCount(match.stationCount, 'new station')} in ${areaName}`,
-    body: match.stationCount > 1 ? `${stationName} and ${match.stationCount - 1} more` : stationName,
+    body: describeMatchedStations(match),
     url: buildStationUrl(match.stationId),
   };
 }

@@ -24,6 +24,11 @@ export function getAreaCollection(firestore: Firestore, userId: string): Collect
   return firestore.collection('users').doc(userId).collection(AREA_COLLECTION);
 }
 
+export async function listNewestFirst(collection: CollectionReference): Promise<object[]> {
+  const {docs} = await collection.orderBy('createdAt', 'desc').get();
+  return docs.map(document => document.data());
+}
+
 /** Runs a query for each group of `values`, and returns every matching document once. */
 export async function queryByValues(
   values: string[],

@@ -8,7 +8,7 @@ import {loadPushSender} from '../push/loadPushSender';
 import {queryDevices, registerDevice, removeDevice} from '../push/pushDevices';
 import {getOutbox} from '../push/pushOutbox';
 import type {PushSender} from '../push/pushSender';
-import {getAlertCollection, getAreaCollection} from './alertCollections';
+import {getAlertCollection, getAreaCollection, listNewestFirst} from './alertCollections';
 import {cancelAlert, createAlert} from './connectorAlerts';
 import {saveArea} from './saveArea';
 
@@ -24,6 +24,11 @@ export function createAlertRouter(dependencies: Dependencies): Router {
   const {auth, firestore} = dependencies;
   const router = Router();
 
+  router.get('/alerts', async (request, response) => {
+    const alerts = getAlertCollection(firestore, await requireUserId(auth, request));
+    response.set('Cache-Control', 'no-store').json(await listNewestFirst(alerts));
+  });
+
   router.post('/alerts', async (request, response) => {
     const userId = await requireUserId(auth, request);
     const alertRequest = await alertRequestSchema.validate(request.body);
@@ -32,8 +37,13 @@ export function createAlertRouter(dependencies: Dependencies): Router {
 
   router.post('/alerts/:id/cancellation', async (request, response) => {
     const userId = await requireUserId(auth, request);
-    await cancelAlert(dependencies, userId, await recordIdSchema.validate(request.params.id));
-    response.sendStatus(204);
+    const id = await recordIdSchema.validate(request.params.id);
+    response.json(await cancelAlert(dependencies, userId, id));
+  });
+
+  router.get('/areas', async (request, response) => {
+    const areas = getAreaCollection(firestore, await requireUserId(auth, request));
+    response.set('Cache-Control', 'no-store').json(await listNewestFirst(areas));
   });
 
   router.put('/areas/:id', async (request, response) => {

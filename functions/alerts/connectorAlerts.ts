@@ -1,9 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {
-  AlertCreation,
-  AlertRequest,
-  ConnectorAlert,
-} from '../../domain/alerts/connectorAlert';
+import type {AlertCreation, AlertRequest, ConnectorAlert} from '../../domain/alerts/connectorAlert';
 import {MAX_ACTIVE_ALERTS} from '../../domain/limits';
 import type {Station} from '../../domain/stations/station';
 import type {CoreDependencies} from '../coreDependencies';
@@ -71,20 +67,23 @@ export async function createAlert(
   return {alert, isAvailableNow: connectors.some(({status}) => status === 'available')};
 }
 
-/** An alert that has already ended keeps its state. */
+/** Returns the alert in its final state. One that has already ended keeps its state. */
 export function cancelAlert(
   {firestore, clock}: CoreDependencies,
   userId: string,
   alertId: string,
-): Promise<void> {
+): Promise<ConnectorAlert> {
   const reference = getAlertCollection(firestore, userId).doc(alertId);
   return firestore.runTransaction(async transaction => {
-    const document = await transaction.get(reference);
-    if (!document.exists) {
+    const alert = (await transaction.get(reference)).data() as ConnectorAlert | undefined;
+    if (!alert) {
       throw new HttpError(404, 'alert-not-found', `The user has no alert with the id ${alertId}`);
     }
-    if (document.get('state') === 'active') {
-      transaction.update(reference, {state: 'cancelled', endedAt: clock.getTime()});
+    if (alert.state !== 'active') {
+      return alert;
     }
+    const cancelledAlert: ConnectorAlert = {...alert, state: 'cancelled', endedAt: clock.getTime()};
+    transaction.set(reference, cancelledAlert);
+    return cancelledAlert;
   });
 }

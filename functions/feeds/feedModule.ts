@@ -19,7 +19,10 @@ export async function pollFeeds(dependencies: Dependencies): Promise<void> {
     dependencies.feeds.map(feed =>
       pollFeed(dependencies, feed, feed.pollIntervalS * 1000 * MIN_INTERVAL_FRACTION).catch(
         (error: Error) =>
-          dependencies.logger.error('Feed poll was interrupted', {feedId: feed.id, stack: error.stack}),
+          dependencies.logger.error('Feed poll was interrupted', {
+            feedId: feed.id,
+            stack: error.stack,
+          }),
       ),
     ),
   );

@@ -13,7 +13,7 @@ export function createApnsSender(provider: Provider, bundleId: string): PushSend
         expiry: Math.floor(Date.now() / 1000) + PUSH_LIFETIME_S,
         alert: {title: payload.title, body: payload.body},
         sound: 'default',
-        payload: {payload: JSON.stringify(payload)},
+        payload,
       });
       const [failure] = (await provider.send(notification, deviceToken)).failed;
       if (!failure) {

@@ -5,8 +5,7 @@ import {isPublicHttpsUrl} from './isPublicHttpsUrl';
 const WEB_PUSH_PREFIX = 'webpush:';
 
 export type PushTarget =
-  | {transport: 'apns'; deviceToken: string}
-  | {transport: 'webPush'; subscription: PushSubscription};
+  {transport: 'apns'; deviceToken: string} | {transport: 'webPush'; subscription: PushSubscription};
 
 const apnsTokenSchema = string()
   .matches(/^apns:[0-9a-f]{64,200}$/i, 'token must be apns:<hexadecimal> or webpush:<JSON>')

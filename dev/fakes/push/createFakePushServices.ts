@@ -1,21 +1,19 @@
 import axios from 'axios';
+import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {PushPayload} from '@/domain/alerts/pushPayload';
 import {createId} from '@/shared/lib/createId';
-import {
-  NO_DISTRIBUTOR_CODE,
-  type PushMessage,
-  type PushServices,
-} from '@/shared/services/pushServices';
+import {NoDistributorError, type PushServices} from '@/shared/services/pushServices';
 import type {FakeContext} from '../fakeContext';
 
-const TOKEN_KEY = 'push/token';
-const DELIVERED_IDS_KEY = 'push/deliveredIds';
+const TOKEN_KEY = 'fakePush/token';
+const DELIVERED_COUNT_KEY = 'fakePush/deliveredCount';
+const DELIVERY_INTERVAL_MS = 3_000;
 
 interface FakePushState {
   /** False simulates Android without a UnifiedPush distributor. */
   hasDistributor: boolean;
-  /** The system's notification list. */
+  /** The system's notification list. A tap opens a payload's `url` as the device's `incomingUrl`. */
   notifications: PushPayload[];
 }
 
@@ -23,66 +21,58 @@ interface PushControls {
   state: StoreApi<FakePushState>;
   /** Returns every push that the dev server has recorded for this phone. */
   listSentPushes(): Promise<PushPayload[]>;
-  /** Hands the recorded pushes that are new to the app, or to the notification list. */
+  /** Delivers the new pushes now, instead of within the next few seconds. */
   deliverPushes(): Promise<void>;
-  /** A tap before the app has subscribed simulates a cold start. */
-  tapNotification(payload: PushPayload): void;
 }
 
 export type FakePushServices = PushServices & {pushControls: PushControls};
 
-type PushContext = Pick<FakeContext, 'addresses' | 'lifecycle' | 'nativeStorage' | 'permissions'>;
+type PushContext = Pick<FakeContext, 'addresses' | 'lifecycle' | 'permissions' | 'storage'>;
 
 export function createFakePushServices(context: PushContext): FakePushServices {
-  const {addresses, lifecycle, nativeStorage, permissions} = context;
+  const {addresses, lifecycle, permissions, storage} = context;
   const state = createStore<FakePushState>(() => ({hasDistributor: true, notifications: []}));
-  const handlers = new Set<(message: PushMessage) => void>();
-  let initialTap: PushMessage | null = null;
+  const handlers = new Set<(payload: PushPayload) => void>();
+  const runExclusive = pLimit(1);
   let isForeground = true;
   lifecycle.subscribe(value => void (isForeground = value));
 
-  function listOtherNotifications({id}: PushPayload): PushPayload[] {
-    return state.getState().notifications.filter(notification => notification.id !== id);
-  }
-
   async function showNotification(payload: PushPayload): Promise<void> {
-    state.setState({notifications: [...listOtherNotifications(payload), payload]});
+    state.setState(({notifications}) => ({notifications: [...notifications, payload]}));
   }
 
   async function registerDevice(): Promise<string> {
     if (!state.getState().hasDistributor) {
-      throw Object.assign(new Error('No distributor is installed'), {code: NO_DISTRIBUTOR_CODE});
+      throw new NoDistributorError();
     }
     const newToken = `apns:${createId()}${createId()}`.replaceAll('-', '');
-    const token = (await nativeStorage.getItem(TOKEN_KEY)) ?? newToken;
-    await nativeStorage.setItem(TOKEN_KEY, token);
+    const token = (await storage.getItem(TOKEN_KEY)) ?? newToken;
+    await storage.setItem(TOKEN_KEY, token);
     return token;
   }
 
   async function listSentPushes(): Promise<PushPayload[]> {
-    const token = await nativeStorage.getItem(TOKEN_KEY);
+    const token = await storage.getItem(TOKEN_KEY);
     return token ? (await axios.get(`${addresses.devServerUrl}/pushes/${token}`)).data : [];
   }
 
-  async function deliverPushes(): Promise<void> {
+  async function deliverNewPushes(): Promise<void> {
     const payloads = await listSentPushes();
-    const deliveredIds = (await nativeStorage.getItem(DELIVERED_IDS_KEY))?.split(',') ?? [];
-    await nativeStorage.setItem(DELIVERED_IDS_KEY, payloads.map(({id}) => id).join(','));
-    for (const payload of payloads.filter(({id}) => !deliveredIds.includes(id))) {
+    const deliveredCount = Number(await storage.getItem(DELIVERED_COUNT_KEY));
+    // The count also falls, when the dev server restarts.
+    if (payloads.length !== deliveredCount) {
+      await storage.setItem(DELIVERED_COUNT_KEY, String(payloads.length));
+    }
+    for (const payload of payloads.slice(deliveredCount)) {
       if (isForeground) {
-        handlers.forEach(handler => handler({...payload, wasTapped: false}));
+        handlers.forEach(handler => handler(payload));
       } else {
         await showNotification(payload);
       }
     }
   }
 
-  function tapNotification(payload: PushPayload): void {
-    const message = {...payload, wasTapped: true};
-    state.setState({notifications: listOtherNotifications(payload)});
-    initialTap = handlers.size === 0 ? message : null;
-    handlers.forEach(handler => handler(message));
-  }
+  const deliverPushes = (): Promise<void> => runExclusive(deliverNewPushes);
 
   return {
     push: {
@@ -90,15 +80,15 @@ export function createFakePushServices(context: PushContext): FakePushServices {
       registerDevice,
       onMessage(handler) {
         handlers.add(handler);
-        if (initialTap) {
-          // The native module also answers asynchronously.
-          void Promise.resolve(initialTap).then(handler);
-          initialTap = null;
-        }
-        return () => void handlers.delete(handler);
+        // While the dev server is unreachable, the pushes wait for a later attempt.
+        const timer = setInterval(() => deliverPushes().catch(() => {}), DELIVERY_INTERVAL_MS);
+        return () => {
+          handlers.delete(handler);
+          clearInterval(timer);
+        };
       },
     },
-    localNotifications: {show: showNotification},
-    pushControls: {state, listSentPushes, deliverPushes, tapNotification},
+    showLocalNotification: showNotification,
+    pushControls: {state, listSentPushes, deliverPushes},
   };
 }

@@ -1,28 +1,35 @@
+import {Platform} from 'react-native';
 import Config from 'react-native-config';
+import notifee from 'react-native-notify-kit';
 import type {CoreServices} from '@/shared/services/coreServices';
-import type {PushServices} from '@/shared/services/pushServices';
-import NativePush from '../specs/NativePush';
+import {NoDistributorError, type PushServices} from '@/shared/services/pushServices';
+import RemotePush from '../specs/NativeRemotePush';
+
+const TOKEN_PREFIX = Platform.OS === 'ios' ? 'apns:' : 'webpush:';
 
 export function createPushServices({permissions}: CoreServices): PushServices {
   return {
     push: {
       requestPermission: () => permissions.request('notifications'),
-      registerDevice: () => NativePush.register(Config.WEB_PUSH_PUBLIC_KEY ?? ''),
-      onMessage(handler) {
-        async function forwardTap(): Promise<void> {
-          const payload = await NativePush.takeTappedPayload();
-          if (payload) {
-            handler({...JSON.parse(payload), wasTapped: true});
-          }
+      async registerDevice() {
+        if (!(await RemotePush.isSupported())) {
+          throw new NoDistributorError();
         }
-        const subscriptions = [
-          NativePush.onTap(forwardTap),
-          NativePush.onMessage(payload => handler({...JSON.parse(payload), wasTapped: false})),
-        ];
-        void forwardTap();
-        return () => subscriptions.forEach(subscription => subscription.remove());
+        return TOKEN_PREFIX + (await RemotePush.registerDevice(Config.WEB_PUSH_PUBLIC_KEY ?? ''));
+      },
+      onMessage(handler) {
+        const subscription = RemotePush.onMessage(message => handler(JSON.parse(message)));
+        return () => subscription.remove();
       },
     },
-    localNotifications: {show: payload => NativePush.showNotification(JSON.stringify(payload))},
+    async showLocalNotification({id, title, body}) {
+      const channelId = await notifee.createChannel({id: 'alerts', name: 'Station alerts'});
+      await notifee.displayNotification({
+        id,
+        title,
+        body,
+        android: {channelId, smallIcon: 'ic_notification'},
+      });
+    },
   };
 }

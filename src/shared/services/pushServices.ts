@@ -1,27 +1,26 @@
 import type {PushPayload} from '@/domain/alerts/pushPayload';
 import type {PermissionStatus, Unsubscribe} from './coreServices';
 
-/** The `code` of the error with which `registerDevice` rejects on Android without a distributor. */
-export const NO_DISTRIBUTOR_CODE = 'no_distributor';
-
-export interface PushMessage extends PushPayload {
-  /** True for a notification that the user tapped, false for a push received in the foreground. */
-  wasTapped: boolean;
+/** Android receives pushes through a UnifiedPush distributor app, and the phone has none. */
+export class NoDistributorError extends Error {
+  constructor() {
+    super('No UnifiedPush distributor is installed');
+  }
 }
 
 export interface PushService {
   requestPermission(): Promise<PermissionStatus>;
-  /** Resolves with the token that the functions send to. */
+  /** Resolves with the token that the functions send to. May reject with `NoDistributorError`. */
   registerDevice(): Promise<string>;
-  /** A tap that launched the app reaches the first handler. */
-  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
-}
-
-export interface LocalNotifications {
-  show(payload: PushPayload): Promise<void>;
+  /**
+   * Receives the pushes that arrive in the foreground. The system shows the others, and a tap on
+   * one reaches the app as a deep link.
+   */
+  onMessage(handler: (payload: PushPayload) => void): Unsubscribe;
 }
 
 export interface PushServices {
   push: PushService;
-  localNotifications: LocalNotifications;
+  /** Shows `payload` like a push that arrived in the background. */
+  showLocalNotification(payload: PushPayload): Promise<void>;
 }

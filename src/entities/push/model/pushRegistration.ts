@@ -6,7 +6,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import {defineSingleton, type AppContainer} from '@/shared/container/appContainer';
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import type {PermissionStatus} from '@/shared/services/coreServices';
-import {NO_DISTRIBUTOR_CODE} from '@/shared/services/pushServices';
+import {NoDistributorError} from '@/shared/services/pushServices';
 
 // APNs does not answer a registration while the phone is offline.
 const REGISTRATION_TIMEOUT_MS = 20_000;
@@ -71,7 +71,7 @@ export const getPushRegistration = defineSingleton((container): PushRegistration
       await registerDevice(userId);
       return 'registered';
     } catch (error) {
-      return (error as {code?: string}).code === NO_DISTRIBUTOR_CODE ? 'noDistributor' : 'failed';
+      return error instanceof NoDistributorError ? 'noDistributor' : 'failed';
     }
   }
 

@@ -1,0 +1,46 @@
+import {clsx} from 'clsx';
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import type {AlertState, ConnectorAlert} from '@/domain/alerts/connectorAlert';
+import {formatAge} from '@/domain/format/dates';
+import {CONNECTOR_TYPE_LABELS} from '@/domain/format/labels';
+import {useCurrentTime} from '@/entities/station/model/useIsStatusStale';
+import {PlugIcon} from '@/entities/station/ui/PlugIcon';
+import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
+import type {ColorToken} from '@/shared/theme/palettes';
+import {Badge} from '@/shared/ui/Badge';
+import {CARD_CLASSES} from '@/shared/ui/Card';
+import {Text} from '@/shared/ui/Text';
+import {CancelAlertButton} from './CancelAlertButton';
+
+const STATE_DISPLAYS: Record<AlertState, {label: string; color: ColorToken; verb: string}> = {
+  active: {label: 'Active', color: 'primaryAction', verb: 'set'},
+  fired: {label: 'Fired', color: 'statusAvailable', verb: 'became free'},
+  cancelled: {label: 'Cancelled', color: 'statusUnknown', verb: 'cancelled'},
+};
+
+export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
+  const navigation = useAppNavigation();
+  const age = formatAge(useCurrentTime() - (alert.endedAt ?? alert.createdAt));
+  const {label, color, verb} = STATE_DISPLAYS[alert.state];
+  return (
+    <View className={clsx(CARD_CLASSES, 'flex-row items-center pr-1')}>
+      <Pressable
+        role="button"
+        onPress={() => navigation.push('StationDetail', {stationId: alert.stationId})}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-3 active:opacity-70">
+        <PlugIcon type={alert.connectorType} size={40} />
+        <View className="flex-1">
+          <Text variant="rowTitle" numberOfLines={2}>
+            {alert.stationName}
+          </Text>
+          <Text variant="caption">
+            {CONNECTOR_TYPE_LABELS[alert.connectorType]} · {verb} {age}
+          </Text>
+        </View>
+        {alert.state !== 'active' && <Badge label={label} color={color} />}
+      </Pressable>
+      {alert.state === 'active' && <CancelAlertButton alert={alert} />}
+    </View>
+  );
+}
