@@ -6,6 +6,10 @@ export function getRecordsPath(userId: string, repositoryName: RepositoryName): 
   return `users/${userId}/${repositoryName}`;
 }
 
+export function getTrackChunksPath(userId: string, tripId: string): string {
+  return `${getRecordsPath(userId, 'trips')}/${tripId}/chunks`;
+}
+
 /** The document is `{data}`, where `data` is the chunk as it is stored on the phone. */
 export function getTrackChunkPath(
   userId: string,
@@ -13,7 +17,7 @@ export function getTrackChunkPath(
   trackRevision: string,
   chunkIndex: number,
 ): string {
-  return `${getRecordsPath(userId, 'trips')}/${tripId}/chunks/${trackRevision}_${chunkIndex}`;
+  return `${getTrackChunksPath(userId, tripId)}/${trackRevision}_${chunkIndex}`;
 }
 
 export function listTrackChunkPaths(

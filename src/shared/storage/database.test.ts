@@ -30,27 +30,28 @@ test('a deleted record stays pending as a tombstone', async () => {
 
   await vehicles.remove('v1');
 
-  expect(vehicles.listPending()).toMatchObject([{id: 'v1', isDeleted: true, fields: {}}]);
+  expect(vehicles.getPending('v1')).toMatchObject({id: 'v1', isDeleted: true, fields: {}});
 });
 
 test('a record is no longer pending once the server has it', async () => {
   const {vehicles} = await openAlicesVehicles();
-  await vehicles.create(buildVehicle());
+  await vehicles.create(buildVehicle({id: 'v1'}));
+  const uploaded = vehicles.getPending('v1')!;
 
-  await vehicles.mergeRemote('alice', vehicles.listPending());
+  await vehicles.acknowledgeUpload('alice', uploaded, uploaded);
 
-  expect(vehicles.listPending()).toEqual([]);
+  expect(vehicles.getPending('v1')).toBeUndefined();
 });
 
 test('an edit made during an upload stays pending', async () => {
   const {vehicles} = await openAlicesVehicles();
   await vehicles.create(buildVehicle({id: 'v1'}));
-  const uploaded = vehicles.listPending();
+  const uploaded = vehicles.getPending('v1')!;
   await vehicles.update('v1', {name: 'Renamed'});
 
-  await vehicles.mergeRemote('alice', uploaded);
+  await vehicles.acknowledgeUpload('alice', uploaded, uploaded);
 
-  expect(vehicles.listPending()).toMatchObject([{fields: {name: 'Renamed'}}]);
+  expect(vehicles.getPending('v1')).toMatchObject({fields: {name: 'Renamed'}});
 });
 
 test("one user's records are absent from another user's partition", async () => {

@@ -35,7 +35,8 @@ export interface Repository<T extends Identified = Identified> {
   /** Does nothing when the record has been deleted. */
   update(id: string, changes: Partial<Omit<T, 'id'>>): Promise<void>;
   remove(...ids: string[]): Promise<void>;
-  listPending(): StoredRecord[];
+  /** Returns the record or tombstone, if it has changes that the server does not have. */
+  getPending(id: string): StoredRecord | undefined;
   /** Merges the server's versions, unless the partition of `userId` is no longer active. */
   mergeRemote(userId: string, remoteRecords: StoredRecord[]): Promise<void>;
   /** Like `mergeRemote`, for the record that the server holds after receiving `uploaded`. */
@@ -179,7 +180,10 @@ export function createRepository<T extends Identified>(
       write(() =>
         ids.flatMap(id => entries.get(id) ?? []).map(entry => createDeletedEntry(entry, true)),
       ),
-    listPending: () => [...entries.values()].filter(entry => entry.isPending).map(toStoredRecord),
+    getPending(id) {
+      const entry = entries.get(id);
+      return entry?.isPending ? toStoredRecord(entry) : undefined;
+    },
     async mergeRemote(userId, remoteRecords) {
       const parsed = await Promise.all(
         remoteRecords.map(remote =>

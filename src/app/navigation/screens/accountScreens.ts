@@ -1,4 +1,5 @@
 import {SignInScreen} from '@/features/account/ui/signIn/SignInScreen';
+import {AccountScreen} from '../../screens/AccountScreen';
 import type {StackScreens} from '../stackScreens';
 
-export const accountScreens: StackScreens = {SignIn: SignInScreen};
+export const accountScreens: StackScreens = {SignIn: SignInScreen, Account: AccountScreen};

@@ -1,4 +1,5 @@
 import {signOut} from 'firebase/auth';
+import {getTripDirectory} from '@/domain/trips/tripFiles';
 import {listRepositories} from '@/entities/account/model/pendingChanges';
 import {getProfileStore} from '@/entities/account/model/profileStore';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
@@ -52,6 +53,6 @@ export async function deleteAccount(container: AppContainer): Promise<void> {
   await database.erasePartition(userId);
   for (const {id} of finishedTrips) {
     await getTrackStore(container).removeTrack(id);
-    await services.files.remove(`trips/${id}`);
+    await services.files.remove(getTripDirectory(id));
   }
 }
