@@ -106,15 +106,17 @@ export function encodeTrack(track: Track): string[] {
   );
 }
 
-export function decodeTrack(chunks: readonly string[]): Track {
+export function groupEntries(entries: readonly ChunkEntry[]): Track {
   const track: Track = [];
-  for (const chunk of chunks) {
-    for (const {point, startsSegment} of decodeChunk(chunk)) {
-      if (startsSegment || track.length === 0) {
-        track.push([]);
-      }
-      track[track.length - 1].push(point);
+  for (const {point, startsSegment} of entries) {
+    if (startsSegment || track.length === 0) {
+      track.push([]);
     }
+    track[track.length - 1].push(point);
   }
   return track;
+}
+
+export function decodeTrack(chunks: readonly string[]): Track {
+  return groupEntries(chunks.flatMap(decodeChunk));
 }

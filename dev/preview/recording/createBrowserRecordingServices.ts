@@ -1,8 +1,21 @@
-import type {FakeRecordingServices} from '../../fakes/recording/createFakeRecordingServices';
+import type {PickedDocument} from '@/shared/services/recordingServices';
 import type {FakeServices} from '../../fakes/createFakeServices';
+import type {FakeRecordingServices} from '../../fakes/recording/createFakeRecordingServices';
+
+function pickDocument(): Promise<PickedDocument | null> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {type: 'file'});
+    input.addEventListener('cancel', () => resolve(null));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(file ? {name: file.name, byteCount: file.size, readText: () => file.text()} : null);
+    });
+    input.click();
+  });
+}
 
 export function createBrowserRecordingServices(
-  _fakes: FakeServices,
+  fakes: FakeServices,
 ): Partial<FakeRecordingServices> {
-  return {};
+  return {documentPicker: {...fakes.documentPicker, pickDocument}};
 }

@@ -1,5 +1,8 @@
 import type {ReactElement} from 'react';
+import {useRecordingLifecycle} from '@/features/recording/model/useRecordingLifecycle';
+import {RecoverySheet} from '@/features/recording/ui/RecoverySheet';
 
-export function RecordingHost(): ReactElement | null {
-  return null;
+export function RecordingHost(): ReactElement {
+  useRecordingLifecycle();
+  return <RecoverySheet />;
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Header, MenuButton} from '@/shared/ui/Header';
+import {RecordingView} from '@/features/recording/ui/RecordingView';
 
 export function RecordScreen(): ReactElement {
-  return <Header title="Record" leading={<MenuButton />} />;
+  return <RecordingView />;
 }

@@ -1,3 +1,4 @@
+import {TrimTripScreen} from '@/features/trip-track/ui/TrimTripScreen';
 import type {StackScreens} from '../stackScreens';
 
-export const recordingScreens: StackScreens = {};
+export const recordingScreens: StackScreens = {TrimTrip: TrimTripScreen};

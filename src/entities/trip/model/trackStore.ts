@@ -21,7 +21,7 @@ export interface TrackStore {
   removeTrack(tripId: string, keptRevision?: string): Promise<void>;
 }
 
-function getRevisionPrefix(tripId: string, trackRevision: string): string {
+export function getRevisionPrefix(tripId: string, trackRevision: string): string {
   return `track/${tripId}/${trackRevision}/`;
 }
 
