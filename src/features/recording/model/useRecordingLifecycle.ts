@@ -10,9 +10,11 @@ export function useRecordingLifecycle(): void {
   const showToast = useToast();
 
   useEffect(() => {
-    recorder.restore().catch(() =>
-      showToast({message: "We couldn't open your last recording. Restart Wayvolt to try again."}),
-    );
+    recorder
+      .restore()
+      .catch(() =>
+        showToast({message: "We couldn't open your last recording. Restart Wayvolt to try again."}),
+      );
   }, [recorder, showToast]);
 
   useEffect(() => {

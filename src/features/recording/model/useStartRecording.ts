@@ -36,7 +36,10 @@ export function useStartRecording(access: LocationAccess): RecordingStarter {
   const {permissions, haptics} = container.services;
   const preferenceStore = getRecordingPreferences(container);
   const {activity, vehicleId, hasAskedForBackground} = useStore(preferenceStore);
-  const vehicle = useRecord(container.repositories.vehicles, activity === 'driving' ? vehicleId : null);
+  const vehicle = useRecord(
+    container.repositories.vehicles,
+    activity === 'driving' ? vehicleId : null,
+  );
   const recorder = useRecorder();
   const runCommand = useRecorderCommand();
   const runSave = useSaveAction();

@@ -20,7 +20,11 @@ interface FinishSheetProps {
 export function FinishSheet(props: FinishSheetProps): ReactElement {
   const {isOpen, title, message, continuation, onClose} = props;
   const finisher = useFinishRecording();
-  const finishAction = {label: 'Finish', onPress: finisher.requestFinish, isBusy: finisher.isSaving};
+  const finishAction = {
+    label: 'Finish',
+    onPress: finisher.requestFinish,
+    isBusy: finisher.isSaving,
+  };
   const continueAction = {
     label: continuation.label,
     onPress: continuation.onPress,

@@ -29,7 +29,10 @@ export function LiveStats({hasSignal}: {hasSignal: boolean}): ReactElement | nul
         stats={[
           measureLiveSpeed(recording.activity, isLive ? speedMps : 0, units),
           {label: 'Moving', measurement: {value: formatStopwatch(movingTimeS), unit: ''}},
-          {label: 'Elevation', measurement: altM === null ? UNKNOWN : measureElevation(altM, units)},
+          {
+            label: 'Elevation',
+            measurement: altM === null ? UNKNOWN : measureElevation(altM, units),
+          },
         ]}
       />
     </>

@@ -48,10 +48,7 @@ export function RecordingTopBar({quality}: {quality: GpsQuality}): ReactElement 
     recording => recording && {status: recording.status, activity: recording.activity},
   );
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-4 flex-row items-center gap-2"
-      style={{top: insets.top + 10}}>
+    <View className="absolute inset-x-4 flex-row items-center gap-2" style={{top: insets.top + 10}}>
       <MenuButton isFloating />
       <View className="shrink">
         {summary && (

@@ -57,7 +57,7 @@ export function TripAdditions({tripId, canCharge, position}: TripAdditionsProps)
       <ChargeStopSheet
         isOpen={openSheet === 'charge'}
         tripId={tripId}
-        position={position ?? undefined}
+        position={position}
         onClose={closeSheet}
       />
     </View>

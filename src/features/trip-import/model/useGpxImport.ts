@@ -62,7 +62,11 @@ export function useGpxImport(): GpxImporter {
   async function saveDraft(draft: GpxDraft): Promise<void> {
     setStep({kind: 'saving', draft});
     await yieldToEventLoop();
-    const fields = {activity: draft.activity, source: 'gpx', title: draft.name ?? undefined} as const;
+    const fields = {
+      activity: draft.activity,
+      source: 'gpx',
+      title: draft.name ?? undefined,
+    } as const;
     const isSaved = await runSave(
       saveTrackAsTrip(container, draft.track, fields).then(trip =>
         navigation.navigate('TripDetail', {tripId: trip.id}),
@@ -73,9 +77,12 @@ export function useGpxImport(): GpxImporter {
 
   return {
     step,
-    duplicate: reviewed ? findDuplicateTrip(container.repositories.trips.list(), reviewed) : undefined,
+    duplicate: reviewed
+      ? findDuplicateTrip(container.repositories.trips.list(), reviewed)
+      : undefined,
     pickFile,
-    selectActivity: activity => reviewed && setStep({kind: 'review', draft: {...reviewed, activity}}),
+    selectActivity: activity =>
+      reviewed && setStep({kind: 'review', draft: {...reviewed, activity}}),
     save: async () => (reviewed ? saveDraft(reviewed) : undefined),
     close() {
       controller.current?.abort();

@@ -21,16 +21,18 @@ export function useHealthImport(): HealthImporter {
   const controller = useRef<AbortController>(null);
 
   async function start(): Promise<void> {
-    controller.current = new AbortController();
-    const {signal} = controller.current;
+    const ownController = new AbortController();
+    const {signal} = ownController;
+    controller.current = ownController;
     const showProgress = (doneCount: number, totalCount: number): void =>
       setStep({kind: 'importing', doneCount, totalCount});
     showProgress(0, 0);
-    try {
-      const outcomes = await importWorkouts(container, signal, showProgress);
-      setStep({kind: 'done', outcomes, wasCancelled: signal.aborted});
-    } catch {
-      setStep({kind: 'failed'});
+    const result = await importWorkouts(container, signal, showProgress).then(
+      (outcomes): ImportStep => ({kind: 'done', outcomes, wasCancelled: signal.aborted}),
+      (): ImportStep => ({kind: 'failed'}),
+    );
+    if (controller.current === ownController) {
+      setStep(result);
     }
   }
 
@@ -38,6 +40,10 @@ export function useHealthImport(): HealthImporter {
     step,
     start,
     cancel: () => controller.current?.abort(),
-    close: () => setStep({kind: 'idle'}),
+    close() {
+      controller.current?.abort();
+      controller.current = null;
+      setStep({kind: 'idle'});
+    },
   };
 }

@@ -43,17 +43,16 @@ function ImportStatus({step, start}: HealthImporter): ReactElement {
 
 export function HealthImportSheet({importer}: {importer: HealthImporter}): ReactElement {
   const isImporting = importer.step.kind === 'importing';
-  const dismiss = isImporting ? importer.cancel : importer.close;
   return (
     <Sheet
       isOpen={importer.step.kind !== 'idle'}
       title="Apple Health"
-      onClose={dismiss}
+      onClose={importer.close}
       footer={
         <Button
           label={isImporting ? 'Cancel' : 'Done'}
           variant={importer.step.kind === 'done' ? 'primary' : 'secondary'}
-          onPress={dismiss}
+          onPress={isImporting ? importer.cancel : importer.close}
         />
       }>
       <ImportStatus {...importer} />

@@ -9,7 +9,11 @@ import type {AppContainer} from '@/shared/container/appContainer';
 const EXPORT_DIRECTORY = 'gpx-export';
 
 /** Keeps the points of `trip` within `range`. Throws `EmptyTrackError`. */
-export async function trimTrip(container: AppContainer, trip: Trip, range: TimeRange): Promise<void> {
+export async function trimTrip(
+  container: AppContainer,
+  trip: Trip,
+  range: TimeRange,
+): Promise<void> {
   const track = await getTrackStore(container).loadTrack(trip);
   await replaceTrack(container, trip, trimSegments(track, range));
 }

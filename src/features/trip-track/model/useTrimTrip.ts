@@ -51,7 +51,10 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
   const getDistanceM = (time: number): number => locateAtTime(route, time)?.distanceM ?? 0;
 
   async function save(): Promise<void> {
-    if ((await confirm(TRIM_CONFIRMATION)) && (await runTask(() => trimTrip(container, trip, range)))) {
+    if (
+      (await confirm(TRIM_CONFIRMATION)) &&
+      (await runTask(() => trimTrip(container, trip, range)))
+    ) {
       showToast({message: 'Trip trimmed.'});
       navigation.goBack();
     }
