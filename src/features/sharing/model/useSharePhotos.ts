@@ -2,12 +2,13 @@ import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {PHOTO_CONTENT_TYPE} from '@/domain/media/media';
 import {getTripDirectory} from '@/domain/trips/tripFiles';
-import type {TripView} from '@/domain/trips/tripView';
+import type {MomentView, TripView} from '@/domain/trips/tripView';
 import {useUnits} from '@/entities/settings/model/settingsStore';
 import {useServices} from '@/shared/container/useAppContainer';
 import {useToast} from '@/shared/ui/Toast';
-import {listPhotos, type Photo} from './listPhotos';
 import {renderSummaryCard} from './renderSummaryCard';
+
+export type Photo = MomentView & {imageUri: string};
 
 interface SharePhotosState {
   photos: Photo[];
@@ -29,7 +30,7 @@ export function useSharePhotos(view: TripView): SharePhotosState {
   const services = useServices();
   const units = useUnits();
   const showToast = useToast();
-  const photos = listPhotos(view);
+  const photos = view.moments.filter((moment): moment is Photo => moment.imageUri !== null);
   const [selectedIds, setSelectedIds] = useState(photos.slice(0, 1).map(photo => photo.id));
   const [hasCard, setHasCard] = useState(true);
   const selectedPhotos = selectedIds.flatMap(id => photos.find(photo => photo.id === id) ?? []);

@@ -10,6 +10,7 @@ import type {TripView} from '@/domain/trips/tripView';
 import {useUnits} from '@/entities/settings/model/settingsStore';
 import {buildRoutePolylines} from '@/entities/trip/ui/buildRoutePolylines';
 import {buildTripMarkers} from '@/entities/trip/ui/buildTripMarkers';
+import {TripPhotoViewer} from '@/entities/trip/ui/TripPhotoViewer';
 import {TripStatsPanel} from '@/entities/trip/ui/TripStatsPanel';
 import type {MapMarker} from '@/shared/services/mapTypes';
 import {usePalette} from '@/shared/theme/ThemeScope';
@@ -19,7 +20,7 @@ import {MapPanelLayout, PANEL_OVERLAP} from '@/shared/ui/map/MapPanelLayout';
 import {MapView} from '@/shared/ui/map/MapView';
 import {Tabs} from '@/shared/ui/Tabs';
 import {Text} from '@/shared/ui/Text';
-import {PhotoViewer, TripStory} from './TripStory';
+import {TripStory} from './TripStory';
 
 interface ReadOnlyTripProps {
   /** The result of `redactTrip`. */
@@ -125,9 +126,7 @@ export function ReadOnlyTrip({
           )}
         </View>
       </ScrollView>
-      {openPhotoId && (
-        <PhotoViewer view={view} momentId={openPhotoId} onClose={() => setOpenPhotoId(null)} />
-      )}
+      <TripPhotoViewer view={view} momentId={openPhotoId} onClose={() => setOpenPhotoId(null)} />
     </MapPanelLayout>
   );
 }

@@ -18,8 +18,7 @@ import {SwitchRow} from '@/shared/ui/SwitchRow';
 import {Text} from '@/shared/ui/Text';
 import {describeMissingRoute} from '../model/describeHiddenEnds';
 import {CARD_SIZE} from '../model/drawSummaryCard';
-import type {Photo} from '../model/listPhotos';
-import {useSharePhotos} from '../model/useSharePhotos';
+import {useSharePhotos, type Photo} from '../model/useSharePhotos';
 import {TripPlaceholderScreen} from './TripPlaceholderScreen';
 
 const TITLE = 'Share as photos';

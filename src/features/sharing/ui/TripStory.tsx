@@ -1,7 +1,6 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
-import {Image, Pressable, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 import {
   formatMoney,
   joinMeasurement,
@@ -10,46 +9,14 @@ import {
   measureElevation,
   measureEnergy,
 } from '@/domain/format/measurements';
-import type {MomentView, TripView} from '@/domain/trips/tripView';
+import type {TripView} from '@/domain/trips/tripView';
 import {useUnits} from '@/entities/settings/model/settingsStore';
-import {describeMoment} from '@/entities/trip/ui/buildTripMarkers';
 import {DetailList} from '@/entities/trip/ui/DetailList';
-import {formatTripTime} from '@/entities/trip/ui/formatTripTime';
-import {MOMENT_ICONS} from '@/entities/trip/ui/TripMarkers';
-import {ThemeScope} from '@/shared/theme/ThemeScope';
+import {MomentList} from '@/entities/trip/ui/MomentList';
 import {Card} from '@/shared/ui/Card';
-import {ImageViewer} from '@/shared/ui/ImageViewer';
-import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {StatGrid} from '@/shared/ui/Stat';
 import {Text} from '@/shared/ui/Text';
-import {listPhotos} from '../model/listPhotos';
-
-interface PhotoViewerProps {
-  view: TripView;
-  momentId: string;
-  onClose: () => void;
-}
-
-export function PhotoViewer({view, momentId, onClose}: PhotoViewerProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const photos = listPhotos(view);
-  return (
-    <ImageViewer
-      uris={photos.map(photo => photo.imageUri)}
-      initialIndex={Math.max(
-        0,
-        photos.findIndex(photo => photo.id === momentId),
-      )}
-      onClose={onClose}
-      renderFooter={index => (
-        <ThemeScope scheme="dark" style={{padding: 16, paddingBottom: insets.bottom + 16}}>
-          <Text className="text-center">{photos.at(index)?.caption}</Text>
-        </ThemeScope>
-      )}
-    />
-  );
-}
 
 /** A trip's main figures, notes, moments and charge stops. */
 export function TripStory({
@@ -60,10 +27,6 @@ export function TripStory({
   onOpenPhoto: (momentId: string) => void;
 }): ReactElement {
   const units = useUnits();
-  const photos = listPhotos(view);
-  const notes = view.moments.filter(moment => !moment.imageUri && moment.caption !== '');
-  const formatLocation = ({location}: Pick<MomentView, 'location'>): string | undefined =>
-    location ? formatTripTime(location.t, view) : undefined;
   const chargeRows = view.chargeStops.map(chargeStop => ({
     icon: Zap,
     title: chargeStop.stationName ?? 'Charge',
@@ -83,40 +46,9 @@ export function TripStory({
         />
         {view.notes !== '' && <Text>{view.notes}</Text>}
       </Card>
-      {photos.length > 0 && (
-        <Section title="Photos">
-          <View className="-m-1 flex-row flex-wrap">
-            {photos.map(photo => (
-              <Pressable
-                key={photo.id}
-                role="button"
-                aria-label={`Open ${describeMoment(photo)}`}
-                onPress={() => onOpenPhoto(photo.id)}
-                className="w-1/3 p-1 active:opacity-70">
-                <View
-                  aria-hidden
-                  className="aspect-square overflow-hidden rounded-button bg-cardMuted">
-                  <Image
-                    source={{uri: photo.imageUri}}
-                    resizeMethod="resize"
-                    style={StyleSheet.absoluteFill}
-                  />
-                </View>
-              </Pressable>
-            ))}
-          </View>
-        </Section>
-      )}
-      {notes.length > 0 && (
-        <Section title="Notes and places">
-          {notes.map(moment => (
-            <ListRow
-              key={moment.id}
-              icon={MOMENT_ICONS[moment.kind]}
-              title={moment.caption}
-              subtitle={formatLocation(moment)}
-            />
-          ))}
+      {view.moments.length > 0 && (
+        <Section title="Moments">
+          <MomentList view={view} units={units} onPressPhoto={photo => onOpenPhoto(photo.id)} />
         </Section>
       )}
       <DetailList title="Charges" rows={chargeRows} />
