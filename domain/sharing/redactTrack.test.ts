@@ -18,13 +18,25 @@ function getDistanceFromHomeM(position: LatLon) {
 }
 
 test('removes the first and last 400 m', () => {
-  const [segment] = redactTrack(buildTrack([[0, 0], [1995, 0]]));
+  const [segment] = redactTrack(
+    buildTrack([
+      [0, 0],
+      [1995, 0],
+    ]),
+  );
 
   expect([segment[0], segment.at(-1)!].map(getDistanceFromHomeM)).toEqual([409, 1586]);
 });
 
 test('leaves nothing of a 799 m route', () => {
-  expect(redactTrack(buildTrack([[0, 0], [799, 0]]))).toEqual([]);
+  expect(
+    redactTrack(
+      buildTrack([
+        [0, 0],
+        [799, 0],
+      ]),
+    ),
+  ).toEqual([]);
 });
 
 test('leaves nothing of an empty track', () => {
@@ -32,7 +44,12 @@ test('leaves nothing of an empty track', () => {
 });
 
 test('leaves nothing of laps that stay within 200 m of the start', () => {
-  const lap = [[100, 0], [100, 100], [0, 100], [0, 0]];
+  const lap = [
+    [100, 0],
+    [100, 100],
+    [0, 100],
+    [0, 0],
+  ];
 
   expect(redactTrack(buildTrack([[0, 0], ...lap, ...lap, ...lap, ...lap]))).toEqual([]);
 });
@@ -50,14 +67,30 @@ test('does not count jitter at the start as travel', () => {
 });
 
 test('does not count the jump across a pause as travel', () => {
-  const track = [buildTrack([[0, 0], [100, 0]])[0], buildTrack([[5000, 0], [6995, 0]])[0]];
+  const track = [
+    buildTrack([
+      [0, 0],
+      [100, 0],
+    ])[0],
+    buildTrack([
+      [5000, 0],
+      [6995, 0],
+    ])[0],
+  ];
 
   expect(getDistanceFromHomeM(redactTrack(track)[0][0])).toBe(5309);
 });
 
 test('draws no line across the start during a signal gap', () => {
-  const beforeGap = tracePath([[0, 0], [1000, 0], [0, 500]]);
-  const afterGap = tracePath([[0, -500], [0, -2000]]);
+  const beforeGap = tracePath([
+    [0, 0],
+    [1000, 0],
+    [0, 500],
+  ]);
+  const afterGap = tracePath([
+    [0, -500],
+    [0, -2000],
+  ]);
 
   expect(redactTrack([buildPoints([...beforeGap, ...afterGap])])).toHaveLength(2);
 });

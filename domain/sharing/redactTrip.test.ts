@@ -64,7 +64,16 @@ test('derives the bounds from the visible points', () => {
 });
 
 test('shows no route, bounds or country for a 799 m trip', () => {
-  const view = redactWalk({parts: [buildPart(buildTrack([[0, 0], [799, 0]]))]});
+  const view = redactWalk({
+    parts: [
+      buildPart(
+        buildTrack([
+          [0, 0],
+          [799, 0],
+        ]),
+      ),
+    ],
+  });
 
   expect(view).toMatchObject({route: {segments: []}, bounds: null, countries: []});
 });
@@ -110,8 +119,17 @@ test.each([
 
 test('a charge during a pause on the visible route keeps its station', () => {
   const track = [
-    ...buildTrack([[0, 0], [1000, 0]]),
-    ...buildTrack([[1000, 0], [2000, 0]], START_TIME + HOUR_MS),
+    ...buildTrack([
+      [0, 0],
+      [1000, 0],
+    ]),
+    ...buildTrack(
+      [
+        [1000, 0],
+        [2000, 0],
+      ],
+      START_TIME + HOUR_MS,
+    ),
   ];
   const chargeStops = [buildChargeStop({stationName: 'Riverside Hub'})];
 
@@ -134,7 +152,16 @@ test('a stop in a hidden zone is omitted and not counted', () => {
 test("a journey hides one part's start where another part passes it", () => {
   const parts = [
     buildPart(buildTrack(STRAIGHT_CORNERS), 'part-1'),
-    buildPart(buildTrack([[0, 1500], [0, -1500]], START_TIME + HOUR_MS), 'part-2'),
+    buildPart(
+      buildTrack(
+        [
+          [0, 1500],
+          [0, -1500],
+        ],
+        START_TIME + HOUR_MS,
+      ),
+      'part-2',
+    ),
   ];
 
   const view = redactWalk({trip: buildTrip({source: 'combined'}), parts});
@@ -149,26 +176,38 @@ test('no position of a random journey with moments and charges lies in a hidden 
     .map(others => [[-1000, 0], ...others]);
   const pointIndexes = fc.array(fc.nat(), {minLength: 8, maxLength: 8});
   fc.assert(
-    fc.property(fc.array(corners, {minLength: 1, maxLength: 2}), pointIndexes, (routes, indexes) => {
-      const tracks = routes.map((route, index) => buildTrack(route, START_TIME + index * 5 * HOUR_MS));
-      const points = indexes.map(index => tracks[0][0][index % tracks[0][0].length]);
-      const moments = points.flatMap(({lat, lon, t}, index) => [
-        buildMoment({id: `time-${index}`, kind: 'photo', takenAt: t}),
-        buildMoment({id: `gps-${index}`, kind: 'photo', placement: {lat, lon, placedBy: 'gps'}}),
-        buildMoment({id: `place-${index}`, kind: 'place', placement: {lat, lon, placedBy: 'manual'}}),
-      ]);
+    fc.property(
+      fc.array(corners, {minLength: 1, maxLength: 2}),
+      pointIndexes,
+      (routes, indexes) => {
+        const tracks = routes.map((route, index) =>
+          buildTrack(route, START_TIME + index * 5 * HOUR_MS),
+        );
+        const points = indexes.map(index => tracks[0][0][index % tracks[0][0].length]);
+        const moments = points.flatMap(({lat, lon, t}, index) => [
+          buildMoment({id: `time-${index}`, kind: 'photo', takenAt: t}),
+          buildMoment({id: `gps-${index}`, kind: 'photo', placement: {lat, lon, placedBy: 'gps'}}),
+          buildMoment({
+            id: `place-${index}`,
+            kind: 'place',
+            placement: {lat, lon, placedBy: 'manual'},
+          }),
+        ]);
 
-      const view = redactWalk({
-        trip: buildTrip({id: 'journey', source: 'combined'}),
-        parts: tracks.map((track, index) => buildPart(track, `trip-${index + 1}`)),
-        moments,
-        chargeStops: points.map(({t}) => buildChargeStop({at: t})),
-      });
+        const view = redactWalk({
+          trip: buildTrip({id: 'journey', source: 'combined'}),
+          parts: tracks.map((track, index) => buildPart(track, `trip-${index + 1}`)),
+          moments,
+          chargeStops: points.map(({t}) => buildChargeStop({at: t})),
+        });
 
-      const thumbnail = decodePreviewRoute(buildTripOutline(view).previewRoute).flat();
-      expect(findLeaks([...extractPositions(JSON.stringify(view)), ...thumbnail], tracks)).toEqual([]);
-      expect(view.bounds).toEqual(computeBounds(view.route.segments.flat()));
-    }),
+        const thumbnail = decodePreviewRoute(buildTripOutline(view).previewRoute).flat();
+        expect(
+          findLeaks([...extractPositions(JSON.stringify(view)), ...thumbnail], tracks),
+        ).toEqual([]);
+        expect(view.bounds).toEqual(computeBounds(view.route.segments.flat()));
+      },
+    ),
     {seed: 8, numRuns: 30},
   );
 });

@@ -5,7 +5,10 @@ import {stripJpegMetadata} from './stripJpegMetadata';
 const plainJpeg = encodePlainJpeg();
 
 function insertSegment(marker: number, text: string, offset: number) {
-  const segment = Buffer.concat([Buffer.from([0xff, marker, 0, text.length + 2]), Buffer.from(text)]);
+  const segment = Buffer.concat([
+    Buffer.from([0xff, marker, 0, text.length + 2]),
+    Buffer.from(text),
+  ]);
   return Buffer.concat([plainJpeg.subarray(0, offset), segment, plainJpeg.subarray(offset)]);
 }
 

@@ -52,14 +52,25 @@ describe('with a walk in Zürich and a ride in Munich', () => {
   useNewBackend();
   beforeAll(async () => {
     const ride = generateTrack({
-      waypoints: [{lat: 48.1, lon: 11.5}, {lat: 48.3, lon: 11.5}],
+      waypoints: [
+        {lat: 48.1, lon: 11.5},
+        {lat: 48.3, lon: 11.5},
+      ],
       startAt: START_TIME + 3_600_000,
       speedMps: 6,
       intervalS: 20,
     });
     const fields = {title: 'Trip', visibility: 'public'} as const;
-    await storeTrip(backend.dependencies, member.userId, ride, {...fields, id: 'ride', activity: 'cycling'});
-    await storeTrip(backend.dependencies, member.userId, buildTrack(STRAIGHT_CORNERS), {...fields, id: 'walk', activity: 'walking'});
+    await storeTrip(backend.dependencies, member.userId, ride, {
+      ...fields,
+      id: 'ride',
+      activity: 'cycling',
+    });
+    await storeTrip(backend.dependencies, member.userId, buildTrack(STRAIGHT_CORNERS), {
+      ...fields,
+      id: 'walk',
+      activity: 'walking',
+    });
   });
 
   test.each([
@@ -73,7 +84,11 @@ describe('with a walk in Zürich and a ride in Munich', () => {
     expect(await listTripIds(backend.guest, 'discover', filter)).toEqual(expected);
   });
 
-  test.each([[{activity: 'flying'}], [{area: {south: 'x'}}], [{cursor: {startAt: 1, cardId: 'a/b'}}]])('Discover with %j is a 400', async filter => {
+  test.each([
+    [{activity: 'flying'}],
+    [{area: {south: 'x'}}],
+    [{cursor: {startAt: 1, cardId: 'a/b'}}],
+  ])('Discover with %j is a 400', async filter => {
     expect((await backend.guest.post('/cards/discover', filter)).status).toBe(400);
   });
 
@@ -89,9 +104,22 @@ describe('with a walk in Zürich and a ride in Munich', () => {
   });
 
   test('a trip whose track is incomplete is left out, and the page still loads', async () => {
-    const fields = {id: 'broken', title: 'Trip', activity: 'running', visibility: 'public'} as const;
-    const trip = await storeTrip(backend.dependencies, member.userId, buildTrack(STRAIGHT_CORNERS), fields);
-    await storeRecord(backend.dependencies, member.userId, 'trips', {...trip, summary: {...trip.summary, chunkCount: 2}});
+    const fields = {
+      id: 'broken',
+      title: 'Trip',
+      activity: 'running',
+      visibility: 'public',
+    } as const;
+    const trip = await storeTrip(
+      backend.dependencies,
+      member.userId,
+      buildTrack(STRAIGHT_CORNERS),
+      fields,
+    );
+    await storeRecord(backend.dependencies, member.userId, 'trips', {
+      ...trip,
+      summary: {...trip.summary, chunkCount: 2},
+    });
 
     expect(await listTripIds(backend.guest, 'discover')).toEqual(['ride', 'walk']);
   });

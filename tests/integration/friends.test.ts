@@ -8,7 +8,10 @@ beforeAll(async () => {
   backend = await startTestBackend();
 });
 beforeEach(async () => {
-  [ann, bob] = await Promise.all([createMember(backend, 'Ann Ames'), createMember(backend, 'Bob Böhm')]);
+  [ann, bob] = await Promise.all([
+    createMember(backend, 'Ann Ames'),
+    createMember(backend, 'Bob Böhm'),
+  ]);
 });
 afterAll(() => backend.stop());
 
@@ -28,7 +31,9 @@ test('search finds a name without its diacritics, and gives only the public prof
 });
 
 test('search finds a handle typed with @ and capitals', async () => {
-  expect(await searchPeople(ann, ` @${bob.handle.toUpperCase()}`)).toMatchObject([{userId: bob.userId}]);
+  expect(await searchPeople(ann, ` @${bob.handle.toUpperCase()}`)).toMatchObject([
+    {userId: bob.userId},
+  ]);
 });
 
 test('search finds nobody by e-mail address', async () => {
@@ -42,13 +47,19 @@ test('a guest cannot search', async () => {
 test('a request is outgoing for its sender and incoming for its recipient', async () => {
   await sendAction(ann, 'request', bob);
 
-  expect([await listRelations(ann), await listRelations(bob)]).toEqual([['Bob Böhm: outgoing'], ['Ann Ames: incoming']]);
+  expect([await listRelations(ann), await listRelations(bob)]).toEqual([
+    ['Bob Böhm: outgoing'],
+    ['Ann Ames: incoming'],
+  ]);
 });
 
 test('concurrent crossing requests become one friendship', async () => {
   await Promise.all([sendAction(ann, 'request', bob), sendAction(bob, 'request', ann)]);
 
-  expect([await listRelations(ann), await listRelations(bob)]).toEqual([['Bob Böhm: friend'], ['Ann Ames: friend']]);
+  expect([await listRelations(ann), await listRelations(bob)]).toEqual([
+    ['Bob Böhm: friend'],
+    ['Ann Ames: friend'],
+  ]);
 });
 
 test('to a blocked user, the blocker looks like an unknown account', async () => {
@@ -63,7 +74,10 @@ test('to a blocked user, the blocker looks like an unknown account', async () =>
 });
 
 test('a request to oneself or to an unknown user is a 404', async () => {
-  const responses = [await sendAction(ann, 'request', ann), await sendAction(ann, 'request', {userId: 'nobody'})];
+  const responses = [
+    await sendAction(ann, 'request', ann),
+    await sendAction(ann, 'request', {userId: 'nobody'}),
+  ];
 
   expect(responses.map(response => response.status)).toEqual([404, 404]);
 });
@@ -80,7 +94,11 @@ test('a user with 1,000 friends can neither accept nor be asked', async () => {
   const batch = firestore.batch();
   for (let index = 0; index < 1000; index++) {
     const userIds = [ann.userId, `friend${index}`];
-    batch.set(firestore.doc(`friendships/limit${index}`), {userIds, state: 'accepted', blockerIds: []});
+    batch.set(firestore.doc(`friendships/limit${index}`), {
+      userIds,
+      state: 'accepted',
+      blockerIds: [],
+    });
   }
   await batch.commit();
 

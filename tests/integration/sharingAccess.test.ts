@@ -27,7 +27,12 @@ async function storeWalk(owner: Member, id: string, fields: Partial<Trip>) {
   const {dependencies} = backend;
   await storePhoto(dependencies, owner.userId, encodePlainJpeg(), {id: `${id}-photo`, tripId: id});
   const track = buildTrack(STRAIGHT_CORNERS);
-  return storeTrip(dependencies, owner.userId, track, {id, title: 'Walk', activity: 'walking', ...fields});
+  return storeTrip(dependencies, owner.userId, track, {
+    id,
+    title: 'Walk',
+    activity: 'walking',
+    ...fields,
+  });
 }
 
 async function getStatus(url: string) {
@@ -62,18 +67,24 @@ describe('access by relation', () => {
     ['stranger', {private: 404, friends: 404, public: 200}],
     ['guest', {private: 404, friends: 404, public: 200}],
   ])('%s', (role, statuses) => {
-    test.each(Object.entries(statuses))('gets a %s trip, its photo and its card with %i', async (tripId, expected) => {
-      const client = viewers[role]?.client ?? backend.guest;
-      const reference = {ownerId: owner.userId, tripId};
-      const signer = await createSignerLoader(backend.dependencies)();
-      const photoUrl = signer.createUrl(viewers[role]?.userId ?? null, {...reference, momentId: `${tripId}-photo`});
+    test.each(Object.entries(statuses))(
+      'gets a %s trip, its photo and its card with %i',
+      async (tripId, expected) => {
+        const client = viewers[role]?.client ?? backend.guest;
+        const reference = {ownerId: owner.userId, tripId};
+        const signer = await createSignerLoader(backend.dependencies)();
+        const photoUrl = signer.createUrl(viewers[role]?.userId ?? null, {
+          ...reference,
+          momentId: `${tripId}-photo`,
+        });
 
-      const trip = await client.get(`/trips/${owner.userId}/${tripId}`);
-      const saved = await client.post('/cards/lookup', {trips: [reference]});
+        const trip = await client.get(`/trips/${owner.userId}/${tripId}`);
+        const saved = await client.post('/cards/lookup', {trips: [reference]});
 
-      expect([trip.status, await getStatus(photoUrl)]).toEqual([expected, expected]);
-      expect(saved.data.cards).toHaveLength(expected === 200 ? 1 : 0);
-    });
+        expect([trip.status, await getStatus(photoUrl)]).toEqual([expected, expected]);
+        expect(saved.data.cards).toHaveLength(expected === 200 ? 1 : 0);
+      },
+    );
   });
 
   test.each([
@@ -85,7 +96,10 @@ describe('access by relation', () => {
   ])('%s has the feed %j and discovers %j', async (role, feed, discover) => {
     const {client} = viewers[role]!;
 
-    expect([await listTripIds(client, 'feed'), await listTripIds(client, 'discover')]).toEqual([feed, discover]);
+    expect([await listTripIds(client, 'feed'), await listTripIds(client, 'discover')]).toEqual([
+      feed,
+      discover,
+    ]);
   });
 
   test("a private trip's photo is not served through a public trip", async () => {
@@ -141,7 +155,9 @@ describe('ending access', () => {
   }
 
   async function listAccessPaths() {
-    const saved = await friend.client.post('/cards/lookup', {trips: [{ownerId: owner.userId, tripId: trip.id}]});
+    const saved = await friend.client.post('/cards/lookup', {
+      trips: [{ownerId: owner.userId, tripId: trip.id}],
+    });
     const isOpenByPath = {
       link: (await friend.client.get(linkUrl)).status === 200,
       linkPhoto: (await getStatus(photoUrls[0])) === 200,
@@ -158,13 +174,23 @@ describe('ending access', () => {
     await makeFriends(owner, friend);
     trip = await storeWalk(owner, `walk-${owner.handle}`, {visibility: 'public'});
     linkUrl = await createLink();
-    const responses = [await backend.guest.get(linkUrl), await friend.client.get(`/trips/${owner.userId}/${trip.id}`)];
+    const responses = [
+      await backend.guest.get(linkUrl),
+      await friend.client.get(`/trips/${owner.userId}/${trip.id}`),
+    ];
     photoUrls = responses.map(response => response.data.view.moments[0].imageUri);
   });
   afterEach(() => deleteSharingData(backend.dependencies, owner.userId));
 
   test('a public trip is open on every path', async () => {
-    expect(await listAccessPaths()).toEqual(['link', 'linkPhoto', 'photo', 'feed', 'discover', 'saved']);
+    expect(await listAccessPaths()).toEqual([
+      'link',
+      'linkPhoto',
+      'photo',
+      'feed',
+      'discover',
+      'saved',
+    ]);
   });
 
   test('going private ends every path on the next request', async () => {
@@ -193,7 +219,9 @@ describe('ending access', () => {
   });
 
   test('deleting the trip ends every path', async () => {
-    await backend.dependencies.firestore.doc(`users/${owner.userId}/trips/${trip.id}`).set(createTombstone(trip.id));
+    await backend.dependencies.firestore
+      .doc(`users/${owner.userId}/trips/${trip.id}`)
+      .set(createTombstone(trip.id));
 
     expect(await listAccessPaths()).toEqual([]);
   });
@@ -228,7 +256,9 @@ describe('ending access', () => {
   test('a private, an unknown and a malformed link get the same 404', async () => {
     await writeTrip({visibility: 'private'});
 
-    const responses = await Promise.all([linkUrl, `/links/${'0'.repeat(32)}`, '/links/a%2Fb'].map(url => backend.guest.get(url)));
+    const responses = await Promise.all(
+      [linkUrl, `/links/${'0'.repeat(32)}`, '/links/a%2Fb'].map(url => backend.guest.get(url)),
+    );
 
     expect(new Set(responses.map(({status, data}) => JSON.stringify([status, data]))).size).toBe(1);
   });

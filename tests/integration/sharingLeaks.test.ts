@@ -30,9 +30,29 @@ const PRIVATE_TEXT_PATTERN = /secret|@example\.com|Exif|media:|\.jpg/i;
 
 const ROUTES: [string, Track[]][] = [
   ['a loop', [buildTrack(LOOP_CORNERS)]],
-  ['a 799 m route', [buildTrack([[0, 0], [799, 0]])]],
+  [
+    'a 799 m route',
+    [
+      buildTrack([
+        [0, 0],
+        [799, 0],
+      ]),
+    ],
+  ],
   ['a route with jitter at the start', [buildJitterTrack()]],
-  ['a journey', [buildTrack(STRAIGHT_CORNERS), buildTrack([[0, 1500], [0, -1500]], START_TIME + 7_200_000)]],
+  [
+    'a journey',
+    [
+      buildTrack(STRAIGHT_CORNERS),
+      buildTrack(
+        [
+          [0, 1500],
+          [0, -1500],
+        ],
+        START_TIME + 7_200_000,
+      ),
+    ],
+  ],
 ];
 
 let backend: TestBackend;
@@ -57,8 +77,20 @@ async function storePart(ownerId: string, track: Track, fields: Pick<Trip, 'id'>
     const id = `${tripId}-${index}`;
     const placement = {lat, lon, placedBy: 'manual'} as const;
     const photo = {id, tripId, takenAt: t, placement: {lat, lon, placedBy: 'gps'} as const};
-    const place = buildMoment({id: `p${id}`, tripId, kind: 'place', caption: 'Secret house', placement});
-    const charge = buildChargeStop({id, tripId, at: t, stationId: 'secret', stationName: 'Secret garage'});
+    const place = buildMoment({
+      id: `p${id}`,
+      tripId,
+      kind: 'place',
+      caption: 'Secret house',
+      placement,
+    });
+    const charge = buildChargeStop({
+      id,
+      tripId,
+      at: t,
+      stationId: 'secret',
+      stationName: 'Secret garage',
+    });
     await Promise.all([
       storePhoto(dependencies, ownerId, encodeJpegWithExif(), photo),
       storeRecord(dependencies, ownerId, 'moments', buildMoment({id: `n${id}`, tripId, placement})),
@@ -73,7 +105,11 @@ async function storePublicTrip(ownerId: string, tracks: Track[], fields: Partial
     return storePart(ownerId, tracks[0], {id: 'trip', visibility: 'public', ...fields});
   }
   for (const [index, track] of tracks.entries()) {
-    await storePart(ownerId, track, {id: `part${index}`, title: 'Secret part', parentJourneyId: 'trip'});
+    await storePart(ownerId, track, {
+      id: `part${index}`,
+      title: 'Secret part',
+      parentJourneyId: 'trip',
+    });
   }
   const journey = buildTrip({id: 'trip', source: 'combined', visibility: 'public'});
   await storeRecord(backend.dependencies, ownerId, 'trips', journey);
@@ -90,7 +126,9 @@ async function collectResponses(owner: Member, viewer: Member) {
   const lists = await Promise.all([
     viewer.client.post<CardPage>('/cards/feed', {}),
     viewer.client.post<CardPage>('/cards/discover', {}),
-    viewer.client.post<CardPage>('/cards/lookup', {trips: [{ownerId: owner.userId, tripId: 'trip'}]}),
+    viewer.client.post<CardPage>('/cards/lookup', {
+      trips: [{ownerId: owner.userId, tripId: 'trip'}],
+    }),
   ]);
   const page = await backend.guest.get<string>(url);
   const views = trips.map(response => response.data.view);

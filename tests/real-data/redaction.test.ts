@@ -24,29 +24,39 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-test.each(trackNames)('a guest gets a route of %s, with no coordinate in a hidden zone', async name => {
-  const track = extractUsableTrack(parseGpx(readFileSync(getRealDataPath(`tracks/${name}`), 'utf8')));
-  const activity = expectations[name]?.activity ?? 'cycling';
-  const fields = {id: name, title: name, activity, visibility: 'public'} as const;
-  await storeTrip(backend.dependencies, owner.userId, track, fields);
+test.each(trackNames)(
+  'a guest gets a route of %s, with no coordinate in a hidden zone',
+  async name => {
+    const track = extractUsableTrack(
+      parseGpx(readFileSync(getRealDataPath(`tracks/${name}`), 'utf8')),
+    );
+    const activity = expectations[name]?.activity ?? 'cycling';
+    const fields = {id: name, title: name, activity, visibility: 'public'} as const;
+    await storeTrip(backend.dependencies, owner.userId, track, fields);
 
-  const trip = await backend.guest.get<SharedTrip>(`/trips/${owner.userId}/${name}`);
-  const list = await backend.guest.post('/cards/lookup', {trips: [{ownerId: owner.userId, tripId: name}]});
+    const trip = await backend.guest.get<SharedTrip>(`/trips/${owner.userId}/${name}`);
+    const list = await backend.guest.post('/cards/lookup', {
+      trips: [{ownerId: owner.userId, tripId: name}],
+    });
 
-  const positions = [
-    ...extractPositions(JSON.stringify([trip.data, list.data])),
-    ...decodePreviewRoute(list.data.cards[0].previewRoute).flat(),
-  ];
-  expect(trip.data.view.route.segments).not.toEqual([]);
-  expect(findLeaks(positions, [filterTrack(track)])).toEqual([]);
-});
+    const positions = [
+      ...extractPositions(JSON.stringify([trip.data, list.data])),
+      ...decodePreviewRoute(list.data.cards[0].previewRoute).flat(),
+    ];
+    expect(trip.data.view.route.segments).not.toEqual([]);
+    expect(findLeaks(positions, [filterTrack(track)])).toEqual([]);
+  },
+);
 
-test.each(['big_sur_gps_offset.jpg', 'rome_gps_no_offset.jpg'])('%s loses its metadata and keeps its pixels', name => {
-  const original = readFileSync(getRealDataPath(`photos/${name}`));
+test.each(['big_sur_gps_offset.jpg', 'rome_gps_no_offset.jpg'])(
+  '%s loses its metadata and keeps its pixels',
+  name => {
+    const original = readFileSync(getRealDataPath(`photos/${name}`));
 
-  const stripped = stripJpegMetadata(original)!;
+    const stripped = stripJpegMetadata(original)!;
 
-  const {exif, gps, xmp} = ExifReader.load(stripped, {expanded: true});
-  expect([exif, gps, xmp]).toEqual([undefined, undefined, undefined]);
-  expect(decode(stripped).data.equals(decode(original).data)).toBe(true);
-});
+    const {exif, gps, xmp} = ExifReader.load(stripped, {expanded: true});
+    expect([exif, gps, xmp]).toEqual([undefined, undefined, undefined]);
+    expect(decode(stripped).data.equals(decode(original).data)).toBe(true);
+  },
+);

@@ -46,13 +46,33 @@ export function buildTrack(corners: number[][], startAt?: number): Track {
 /** Ten minutes of standing at home with 8 m between fixes, then 2 km north. */
 export function buildJitterTrack(): Track {
   const jitter = Array.from({length: 120}, (_, index) => offsetFromHome(0, index % 2 ? 4 : -4));
-  return [buildPoints([...jitter, ...tracePath([[0, 0], [2000, 0]])])];
+  return [
+    buildPoints([
+      ...jitter,
+      ...tracePath([
+        [0, 0],
+        [2000, 0],
+      ]),
+    ]),
+  ];
 }
 
-export const STRAIGHT_CORNERS = [[0, 0], [2000, 0]];
+export const STRAIGHT_CORNERS = [
+  [0, 0],
+  [2000, 0],
+];
 
 /** Passes 100 m from home halfway, and ends there. */
-export const LOOP_CORNERS = [[0, 0], [1000, 0], [1000, 600], [100, 600], [100, -600], [-1000, -600], [-1000, 0], [0, 0]];
+export const LOOP_CORNERS = [
+  [0, 0],
+  [1000, 0],
+  [1000, 600],
+  [100, 600],
+  [100, -600],
+  [-1000, -600],
+  [-1000, 0],
+  [0, 0],
+];
 
 function measurePoints(track: Track) {
   let distanceM = 0;
@@ -77,8 +97,13 @@ export function findLeaks(positions: LatLon[], tracks: Track[]): LatLon[] {
   const measured = tracks.flatMap(measurePoints);
   const endPoints = measured.filter(entry => entry.isInEnd);
   const otherPoints = measured.filter(entry => !entry.isInEnd);
+  // The latitude comparison, about 3 m, only spares the trigonometry.
   const isOn = (position: LatLon, entries: typeof measured) =>
-    entries.some(({point}) => computeDistanceM(point, position) <= MATCH_DISTANCE_M);
+    entries.some(
+      ({point}) =>
+        (point.lat - position.lat) ** 2 < 1e-9 &&
+        computeDistanceM(point, position) <= MATCH_DISTANCE_M,
+    );
   return positions.filter(
     position =>
       ends.some(end => computeDistanceM(end, position) <= 200) ||

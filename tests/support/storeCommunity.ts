@@ -21,7 +21,12 @@ export async function storeFriends(firestore: Firestore, viewerId: string, owner
     const userId = getOwnerId(index, ownerCount);
     const userIds = [viewerId, userId].sort();
     batch.set(firestore.doc(`profiles/${userId}`), {userId, displayName: userId, handle: userId});
-    batch.set(firestore.doc(`friendships/${userIds.join('~')}`), {userIds, state: 'accepted', requesterId: viewerId, blockerIds: []});
+    batch.set(firestore.doc(`friendships/${userIds.join('~')}`), {
+      userIds,
+      state: 'accepted',
+      requesterId: viewerId,
+      blockerIds: [],
+    });
   }
   await batch.commit();
 }
@@ -30,7 +35,11 @@ export async function storeFriends(firestore: Firestore, viewerId: string, owner
  * Stores public trips without tracks, and their index entries, in batches: the trigger would take
  * minutes. Trip N starts later than trip N − 3, and three trips share each start time.
  */
-export async function storePublicTrips(firestore: Firestore, range: {from: number; to: number}, ownerCount: number) {
+export async function storePublicTrips(
+  firestore: Firestore,
+  range: {from: number; to: number},
+  ownerCount: number,
+) {
   for (let start = range.from; start < range.to; start += BATCH_SIZE) {
     const [tripBatch, cardBatch] = [firestore.batch(), firestore.batch()];
     const entries = Array.from({length: Math.min(BATCH_SIZE, range.to - start)}, (_, offset) => {
@@ -39,7 +48,10 @@ export async function storePublicTrips(firestore: Firestore, range: {from: numbe
       const trip = buildTrip({id: `trip${index}`, visibility: 'public', summary: {startAt}});
       const reference = {ownerId: getOwnerId(index, ownerCount), tripId: trip.id};
       const {id, ...fields} = trip;
-      tripBatch.set(firestore.doc(getTripPath(reference)), applyChanges(createEmptyRecord(id), fields, 0, 'test'));
+      tripBatch.set(
+        firestore.doc(getTripPath(reference)),
+        applyChanges(createEmptyRecord(id), fields, 0, 'test'),
+      );
       const contents = {trip, parts: [{trip, track: []}], moments: [], chargeStops: []};
       const card = buildTripOutline(redactTrip(contents, () => null));
       return {...reference, startAt, card, searchKeys: buildSearchKeys(card)};
