@@ -76,7 +76,7 @@ export const SAMPLE_JOURNEY_PARTS: SampleTrip[] = [
         kind: 'photo',
         caption: 'First snow above the Julier Pass',
         timeFraction: 0.7,
-        picture: ['glacier', 11],
+        picture: ['alpineLake', 4],
       },
       {kind: 'place', caption: 'Julier Pass', timeFraction: 0.9},
     ],
@@ -117,9 +117,9 @@ export const SAMPLE_JOURNEY_PARTS: SampleTrip[] = [
     moments: [
       {
         kind: 'photo',
-        caption: 'A still morning in the national park',
+        caption: 'A clear morning in the national park',
         timeFraction: 0.2,
-        picture: ['alpineLake', 4],
+        picture: ['glacier', 11],
       },
       {
         kind: 'note',

@@ -30,8 +30,8 @@ function buildGpsTags({lat, lon}: LatLon) {
   };
 }
 
-/** Returns `jpeg` with the given EXIF tags. */
-export function buildPhoto(tags: PhotoTags = {}, jpeg: Buffer = GREY_JPEG): Buffer {
+/** Returns a small JPEG with the given EXIF tags. */
+export function buildPhoto(tags: PhotoTags = {}): Buffer {
   const exifEntries = [
     [piexif.ExifIFD.DateTimeOriginal, tags.dateTimeOriginal],
     [OFFSET_TIME_ORIGINAL_TAG, tags.offsetTimeOriginal],
@@ -41,7 +41,7 @@ export function buildPhoto(tags: PhotoTags = {}, jpeg: Buffer = GREY_JPEG): Buff
     Exif: Object.fromEntries(exifEntries),
     GPS: tags.position ? buildGpsTags(tags.position) : {},
   });
-  return Buffer.from(piexif.insert(exif, jpeg.toString('binary')), 'binary');
+  return Buffer.from(piexif.insert(exif, GREY_JPEG.toString('binary')), 'binary');
 }
 
 export function toPhotoUri(bytes: Buffer): string {

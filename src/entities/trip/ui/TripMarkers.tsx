@@ -17,25 +17,25 @@ export const MOMENT_ICONS: Record<MomentView['kind'], LucideIcon> = {
 
 export function MomentMarker({moment}: {moment: MomentView}): ReactElement {
   return moment.imageUri ? (
-    <View className="size-11 overflow-hidden rounded-input bg-white p-[3px]">
+    <View className="size-10 overflow-hidden rounded-input bg-white p-[3px]">
       <Image
         source={{uri: moment.imageUri}}
         resizeMethod="resize"
         fadeDuration={0}
-        style={{width: 38, height: 38, borderRadius: 9}}
+        style={{width: 34, height: 34, borderRadius: 9}}
       />
     </View>
   ) : (
-    <View className="size-8 items-center justify-center rounded-full border-2 border-white bg-primaryAction">
-      <Icon as={MOMENT_ICONS[moment.kind]} size={16} color="onPrimaryAction" />
+    <View className="size-6 items-center justify-center rounded-full border-2 border-white bg-primaryAction">
+      <Icon as={MOMENT_ICONS[moment.kind]} size={12} color="onPrimaryAction" />
     </View>
   );
 }
 
 export function ChargeStopMarker(): ReactElement {
   return (
-    <View className="size-8 items-center justify-center rounded-full border-2 border-white bg-headerBackground">
-      <Icon as={Zap} size={15} color="accent" isFilled />
+    <View className="size-7 items-center justify-center rounded-full border-2 border-white bg-headerBackground">
+      <Icon as={Zap} size={13} color="accent" isFilled />
     </View>
   );
 }

@@ -21,7 +21,7 @@ interface TripSheetsProps {
   actions: TripActions;
   openSheet: TripSheetName | null;
   onChangeSheet: (name: TripSheetName | null) => void;
-  /** Menu rows for a trip that has its own track. */
+  /** Menu rows that work on the track. */
   trackActions: ReactNode;
 }
 
@@ -54,7 +54,8 @@ export function TripSheets(props: TripSheetsProps): ReactElement {
             title="Compare with another trip"
             onPress={closeAndRun(openCompare)}
           />
-          {isJourney(trip) ? (
+          {trackActions}
+{isJourney(trip) ? (
             <>
               <ListRow icon={Plus} title="Add a trip" onPress={() => onChangeSheet('add-part')} />
               <ListRow
@@ -70,17 +71,13 @@ export function TripSheets(props: TripSheetsProps): ReactElement {
               />
             </>
           ) : (
-            <>
-              {trackActions}
               <ListRow
                 icon={Trash}
                 title="Delete trip"
                 isDestructive
                 onPress={closeAndRun(actions.confirmDeletion)}
               />
-            </>
-          )}
-        </View>
+            )}</View>
       </Sheet>
       <Sheet
         isOpen={openSheet === 'delete-journey'}
