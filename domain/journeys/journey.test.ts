@@ -7,19 +7,42 @@ import {findMainActivity, getTripParts, summarizeJourney} from './journey';
 
 const HOUR_MS = 3_600_000;
 
-function buildPart(id: string, startHour: number, endHour: number, summary: Partial<TripSummary> = {}): Trip {
+function buildPart(
+  id: string,
+  startHour: number,
+  endHour: number,
+  summary: Partial<TripSummary> = {},
+): Trip {
   const times = {startAt: START_TIME + startHour * HOUR_MS, endAt: START_TIME + endHour * HOUR_MS};
   return buildTrip({id, title: id, summary: {...times, ...summary}});
 }
 
 describe('summarizeJourney', () => {
   const summary = summarizeJourney([
-    buildPart('a', 0, 1, {distanceM: 3_000, movingTimeS: 600, maxSpeedMps: 12, stopCount: 1, countries: ['DE', 'CH']}),
-    buildPart('b', 2, 3, {distanceM: 5_000, movingTimeS: 900, maxSpeedMps: 9, stopCount: 2, countries: ['CH', 'IT']}),
+    buildPart('a', 0, 1, {
+      distanceM: 3_000,
+      movingTimeS: 600,
+      maxSpeedMps: 12,
+      stopCount: 1,
+      countries: ['DE', 'CH'],
+    }),
+    buildPart('b', 2, 3, {
+      distanceM: 5_000,
+      movingTimeS: 900,
+      maxSpeedMps: 9,
+      stopCount: 2,
+      countries: ['CH', 'IT'],
+    }),
   ]);
 
   test('sums the totals of the parts', () => {
-    expect(summary).toMatchObject({distanceM: 8_000, movingTimeS: 1_500, ascentM: 200, descentM: 200, stopCount: 3});
+    expect(summary).toMatchObject({
+      distanceM: 8_000,
+      movingTimeS: 1_500,
+      ascentM: 200,
+      descentM: 200,
+      stopCount: 3,
+    });
   });
 
   test('takes the maximum speed of the parts', () => {
@@ -59,7 +82,10 @@ test('a plain trip is its own single part', () => {
 test('a new journey is private with hidden ends, although its parts are public', () => {
   const part = buildTrip({visibility: 'public', hideEnds: false});
 
-  expect(createJourney({id: 'j', title: 'J'}, [part])).toMatchObject({visibility: 'private', hideEnds: true});
+  expect(createJourney({id: 'j', title: 'J'}, [part])).toMatchObject({
+    visibility: 'private',
+    hideEnds: true,
+  });
 });
 
 test.each([
@@ -70,13 +96,19 @@ test.each([
 });
 
 describe('planCombination', () => {
-  const parts = [buildPart('a', 0, 1), buildPart('c', 4, 5)].map(part => ({...part, parentJourneyId: 'j'}));
+  const parts = [buildPart('a', 0, 1), buildPart('c', 4, 5)].map(part => ({
+    ...part,
+    parentJourneyId: 'j',
+  }));
   const journey = createJourney({id: 'j', title: 'J'}, parts);
 
   test('orders parts by start time', () => {
     const trips = [buildPart('late', 2, 3), buildPart('early', 0, 1)];
 
-    expect(planCombination(trips, trips)).toMatchObject({kind: 'create', parts: [{id: 'early'}, {id: 'late'}]});
+    expect(planCombination(trips, trips)).toMatchObject({
+      kind: 'create',
+      parts: [{id: 'early'}, {id: 'late'}],
+    });
   });
 
   test('accepts parts that only touch in time', () => {
@@ -88,7 +120,11 @@ describe('planCombination', () => {
   test('rejects an overlap and names both trips', () => {
     const trips = [buildPart('a', 0, 1), buildPart('b', 2, 4), buildPart('c', 3, 5)];
 
-    expect(planCombination(trips, trips)).toMatchObject({kind: 'overlap', first: {id: 'b'}, second: {id: 'c'}});
+    expect(planCombination(trips, trips)).toMatchObject({
+      kind: 'overlap',
+      first: {id: 'b'},
+      second: {id: 'c'},
+    });
   });
 
   test('extends a journey with a trip that lies between its parts', () => {
@@ -119,9 +155,14 @@ describe('planCombination', () => {
     const interval = fc.tuple(fc.nat(20), fc.integer({min: 1, max: 6}));
     fc.assert(
       fc.property(fc.array(interval, {minLength: 2, maxLength: 5}), intervals => {
-        const trips = intervals.map(([start, length], index) => buildPart(`${index}`, start, start + length));
+        const trips = intervals.map(([start, length], index) =>
+          buildPart(`${index}`, start, start + length),
+        );
         const hasOverlap = trips.some(a =>
-          trips.some(b => a !== b && a.summary.startAt < b.summary.endAt && b.summary.startAt < a.summary.endAt),
+          trips.some(
+            b =>
+              a !== b && a.summary.startAt < b.summary.endAt && b.summary.startAt < a.summary.endAt,
+          ),
         );
 
         expect(planCombination(trips, trips).kind).toBe(hasOverlap ? 'overlap' : 'create');

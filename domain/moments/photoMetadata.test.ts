@@ -10,24 +10,35 @@ function readCaptureTime(tags: Parameters<typeof buildPhoto>[0], tripUtcOffsetMi
 }
 
 test("capture time uses OffsetTimeOriginal before the trip's offset", () => {
-  expect(readCaptureTime({dateTimeOriginal, offsetTimeOriginal: '-03:30'}, 120)).toBe('2019-10-22T20:12:19.000Z');
+  expect(readCaptureTime({dateTimeOriginal, offsetTimeOriginal: '-03:30'}, 120)).toBe(
+    '2019-10-22T20:12:19.000Z',
+  );
 });
 
 test('an OffsetTimeOriginal of +00:00 is not treated as missing', () => {
-  expect(readCaptureTime({dateTimeOriginal, offsetTimeOriginal: '+00:00'}, 120)).toBe('2019-10-22T16:42:19.000Z');
+  expect(readCaptureTime({dateTimeOriginal, offsetTimeOriginal: '+00:00'}, 120)).toBe(
+    '2019-10-22T16:42:19.000Z',
+  );
 });
 
 test("capture time ignores OffsetTime and uses the trip's offset", () => {
-  expect(readCaptureTime({dateTimeOriginal, offsetTime: '+09:00'}, -420)).toBe('2019-10-22T23:42:19.000Z');
+  expect(readCaptureTime({dateTimeOriginal, offsetTime: '+09:00'}, -420)).toBe(
+    '2019-10-22T23:42:19.000Z',
+  );
 });
 
 test("a blank OffsetTimeOriginal falls back to the trip's offset", () => {
-  expect(readCaptureTime({dateTimeOriginal, offsetTimeOriginal: '   :  '}, -420)).toBe('2019-10-22T23:42:19.000Z');
+  expect(readCaptureTime({dateTimeOriginal, offsetTimeOriginal: '   :  '}, -420)).toBe(
+    '2019-10-22T23:42:19.000Z',
+  );
 });
 
-test.each([undefined, '0000:00:00 00:00:00', '    :  :     :  :  '])('DateTimeOriginal %j gives no capture time', text => {
-  expect(readCaptureTime({dateTimeOriginal: text}, 0)).toBeNull();
-});
+test.each([undefined, '0000:00:00 00:00:00', '    :  :     :  :  '])(
+  'DateTimeOriginal %j gives no capture time',
+  text => {
+    expect(readCaptureTime({dateTimeOriginal: text}, 0)).toBeNull();
+  },
+);
 
 test('reads a position in the southern and western hemispheres', () => {
   const position = {lat: -33.5, lon: -70.25};

@@ -3,7 +3,14 @@ import {encodePreviewRoute} from '../track/previewRoute';
 import {findPartForPhoto, placeByTime} from './placePhoto';
 
 describe('placeByTime', () => {
-  const buildPoint = (t: number, lat: number) => ({t, lat, lon: 8, altM: null, speedMps: null, accuracyM: null});
+  const buildPoint = (t: number, lat: number) => ({
+    t,
+    lat,
+    lon: 8,
+    altM: null,
+    speedMps: null,
+    accuracyM: null,
+  });
   const track = [[buildPoint(1_000, 1), buildPoint(2_000, 2)], [buildPoint(9_000, 3)]];
 
   test.each([
@@ -22,12 +29,22 @@ describe('placeByTime', () => {
 });
 
 describe('findPartForPhoto', () => {
-  const buildLine = (lon: number) => encodePreviewRoute([[{lat: 47, lon}, {lat: 47.1, lon}]]);
+  const buildLine = (lon: number) =>
+    encodePreviewRoute([
+      [
+        {lat: 47, lon},
+        {lat: 47.1, lon},
+      ],
+    ]);
   const parts = [
     buildTrip({id: 'first', summary: {previewRoute: buildLine(8)}}),
     buildTrip({
       id: 'second',
-      summary: {startAt: START_TIME + 86_400_000, utcOffsetMinutes: -600, previewRoute: buildLine(9)},
+      summary: {
+        startAt: START_TIME + 86_400_000,
+        utcOffsetMinutes: -600,
+        previewRoute: buildLine(9),
+      },
     }),
   ];
   const noMetadata = {position: null, localTime: null, utcOffsetMinutes: null};
@@ -39,7 +56,9 @@ describe('findPartForPhoto', () => {
   });
 
   test('uses the position when there is no capture time', () => {
-    expect(findPartForPhoto(parts, {...noMetadata, position: {lat: 47, lon: 8.9}}).id).toBe('second');
+    expect(findPartForPhoto(parts, {...noMetadata, position: {lat: 47, lon: 8.9}}).id).toBe(
+      'second',
+    );
   });
 
   test('takes the first part for a photo without metadata', () => {

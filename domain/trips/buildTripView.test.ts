@@ -18,10 +18,19 @@ function buildPart(id: string, startAt: number, lon: number): TripPart {
   };
 }
 
-const parts = [buildPart('trip-1', START_TIME, 0), buildPart('trip-2', START_TIME + 2 * HOUR_MS, 5)];
+const parts = [
+  buildPart('trip-1', START_TIME, 0),
+  buildPart('trip-2', START_TIME + 2 * HOUR_MS, 5),
+];
 
 function buildJourneyView(moments: Moment[], chargeStops: ChargeStop[] = []) {
-  return buildTripView(buildTrip({id: 'journey', source: 'combined'}), parts, moments, chargeStops, () => 'uri');
+  return buildTripView(
+    buildTrip({id: 'journey', source: 'combined'}),
+    parts,
+    moments,
+    chargeStops,
+    () => 'uri',
+  );
 }
 
 function locateMoment(overrides: Partial<Moment>) {
@@ -33,7 +42,10 @@ test("a journey's stats are the sums of its parts", () => {
 });
 
 test('a moment without a placement is located by its time', () => {
-  expect(locateMoment({takenAt: START_TIME + HOUR_MS / 2})).toMatchObject({lat: 0.5, distanceM: 500});
+  expect(locateMoment({takenAt: START_TIME + HOUR_MS / 2})).toMatchObject({
+    lat: 0.5,
+    distanceM: 500,
+  });
 });
 
 test('a moment taken between two parts has no location', () => {
@@ -41,7 +53,9 @@ test('a moment taken between two parts has no location', () => {
 });
 
 test('a moment placed by time has no location once its time is trimmed off', () => {
-  expect(locateMoment({takenAt: START_TIME - 1, placement: {lat: 0, lon: 0, placedBy: 'time'}})).toBeNull();
+  expect(
+    locateMoment({takenAt: START_TIME - 1, placement: {lat: 0, lon: 0, placedBy: 'time'}}),
+  ).toBeNull();
 });
 
 test('a GPS placement keeps its position off the route', () => {
@@ -71,7 +85,10 @@ test('lists moments in time order, without those of other trips', () => {
 });
 
 test('only a charge during its trip has a location', () => {
-  const view = buildJourneyView([], [buildChargeStop(), buildChargeStop({at: START_TIME + 1.5 * HOUR_MS})]);
+  const view = buildJourneyView(
+    [],
+    [buildChargeStop(), buildChargeStop({at: START_TIME + 1.5 * HOUR_MS})],
+  );
 
   expect(view.chargeStops.map(({location}) => location?.distanceM)).toEqual([500, undefined]);
 });

@@ -20,7 +20,12 @@ const hike = buildTrip({
   parentJourneyId: 'journey',
   summary: {startAt: START_TIME + DAY_MS, distanceM: 10_000, countries: ['IT']},
 });
-const ride = buildTrip({id: 'ride', title: 'Озеро', notes: 'Flat tyre', summary: {startAt: START_TIME + 5 * DAY_MS}});
+const ride = buildTrip({
+  id: 'ride',
+  title: 'Озеро',
+  notes: 'Flat tyre',
+  summary: {startAt: START_TIME + 5 * DAY_MS},
+});
 
 function buildEntries(records: Trip[], moments: Moment[] = []) {
   return buildJournalEntries(listFinishedTrips(records), moments);
@@ -51,7 +56,9 @@ test("derives a journey's totals from its current parts", () => {
 });
 
 test("takes the month from the trip's own UTC offset", () => {
-  const trip = buildTrip({summary: {startAt: Date.parse('2026-10-01T03:00:00Z'), utcOffsetMinutes: -420}});
+  const trip = buildTrip({
+    summary: {startAt: Date.parse('2026-10-01T03:00:00Z'), utcOffsetMinutes: -420},
+  });
 
   expect(buildEntries([trip])[0].month).toBe('September 2026');
 });
@@ -67,7 +74,10 @@ test('the cover is the earliest photo of any part', () => {
 });
 
 describe('filterJournalEntries', () => {
-  const entries = buildEntries([journey, drive, hike, ride], [buildMoment({tripId: 'hike', caption: 'Café Berg'})]);
+  const entries = buildEntries(
+    [journey, drive, hike, ride],
+    [buildMoment({tripId: 'hike', caption: 'Café Berg'})],
+  );
 
   test.each([
     ['  ZURICH ', ['journey']],
@@ -93,7 +103,10 @@ describe('filterJournalEntries', () => {
 });
 
 test('totals cover the latest year, and count each part once and never the journey', () => {
-  const oldTrip = buildTrip({id: 'old', summary: {startAt: START_TIME - 365 * DAY_MS, countries: ['FR']}});
+  const oldTrip = buildTrip({
+    id: 'old',
+    summary: {startAt: START_TIME - 365 * DAY_MS, countries: ['FR']},
+  });
 
   expect(computeLatestYearTotals(buildEntries([journey, drive, hike, oldTrip]))).toEqual({
     year: 2026,

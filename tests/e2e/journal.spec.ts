@@ -2,7 +2,13 @@ import type {Page} from '@playwright/test';
 import {computeDistanceM} from '@/domain/geo/coordinates';
 import {expect, openApp, openTab, test} from '../support/browser';
 import {START_TIME} from '../support/builders';
-import {addLibraryPhotos, getButton, getMarkerPositions, openTrip, selectTrips} from '../support/journal';
+import {
+  addLibraryPhotos,
+  getButton,
+  getMarkerPositions,
+  openTrip,
+  selectTrips,
+} from '../support/journal';
 import {buildPhoto} from '../support/photos';
 import {seedApp} from '../support/seedApp';
 import {ORIGIN, saveStraightTrip} from '../support/straightTrips';
@@ -14,7 +20,11 @@ async function openJournal(page: Page) {
   await openApp(page, {device: {isOnline: false}});
   await seedApp(page, async container => {
     await saveStraightTrip(container, {title: 'Short ride', distanceM: 3_000});
-    await saveStraightTrip(container, {title: 'Long ride', distanceM: 5_000, startAt: START_TIME + 3_600_000});
+    await saveStraightTrip(container, {
+      title: 'Long ride',
+      distanceM: 5_000,
+      startAt: START_TIME + 3_600_000,
+    });
   });
   await openTab(page, 'Journal');
 }
@@ -23,12 +33,17 @@ function getStat(page: Page, name: string) {
   return page.getByRole('group', {name: new RegExp(`^${name}`)});
 }
 
-test('acceptance 6: a photo without GPS appears at the route point of its capture time', async ({page}) => {
+test('acceptance 6: a photo without GPS appears at the route point of its capture time', async ({
+  page,
+}) => {
   await openJournal(page);
   await openTrip(page, 'Short ride');
   await openTab(page, 'Moments');
 
-  await addLibraryPhotos(page, [buildPhoto({dateTimeOriginal: '2026:09:12 10:04:00'}), Buffer.from('text')]);
+  await addLibraryPhotos(page, [
+    buildPhoto({dateTimeOriginal: '2026:09:12 10:04:00'}),
+    Buffer.from('text'),
+  ]);
 
   await expect(page.getByText("Added 1 photo. We couldn't read 1 photo.")).toBeVisible();
   await expect(page.getByText('10:04 · 1.2 km')).toBeVisible();
@@ -86,7 +101,9 @@ test('scrubbing a chart moves a marker along the route', async ({page}) => {
     const {y, height} = (await locator.boundingBox())!;
     return y + height / 2;
   };
-  await expect.poll(async () => Math.abs((await getCenterY(marker)) - (await getCenterY(finish)))).toBeLessThan(2);
+  await expect
+    .poll(async () => Math.abs((await getCenterY(marker)) - (await getCenterY(finish))))
+    .toBeLessThan(2);
   await page.mouse.up();
   await expect(marker).toBeHidden();
 });

@@ -11,7 +11,11 @@ const HOUR_MS = 3_600_000;
 async function saveTwoTrips(container: AppContainer, walkStartAt = START_TIME + HOUR_MS) {
   return [
     await saveStraightTrip(container, {title: 'Morning ride'}),
-    await saveStraightTrip(container, {title: 'Lunch walk', activity: 'walking', startAt: walkStartAt}),
+    await saveStraightTrip(container, {
+      title: 'Lunch walk',
+      activity: 'walking',
+      startAt: walkStartAt,
+    }),
   ];
 }
 
@@ -59,7 +63,11 @@ test('combining overlapping trips is refused with both named', async () => {
 test('adding a trip to a public journey asks first, and keeps its title', async () => {
   await openJournal({
     async prepare(container) {
-      await saveJourney(container, {id: 'journey', title: 'Weekend'}, await saveTwoTrips(container));
+      await saveJourney(
+        container,
+        {id: 'journey', title: 'Weekend'},
+        await saveTwoTrips(container),
+      );
       await container.repositories.trips.update('journey', {visibility: 'public'});
       await saveStraightTrip(container, {title: 'Ride home', startAt: START_TIME + 2 * HOUR_MS});
     },
@@ -77,7 +85,8 @@ test('adding a trip to a public journey asks first, and keeps its title', async 
 
 test('deleting a journey can keep its trips', async () => {
   await openJournal({
-    prepare: async container => saveJourney(container, {id: 'journey', title: 'Weekend'}, await saveTwoTrips(container)),
+    prepare: async container =>
+      saveJourney(container, {id: 'journey', title: 'Weekend'}, await saveTwoTrips(container)),
   });
   await press('button', /^Weekend/);
   await press('button', 'More actions');

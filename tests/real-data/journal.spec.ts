@@ -14,9 +14,13 @@ const BIG_SUR_POSITION = {lat: 36.35753, lon: -121.90277};
 const BIG_SUR_PHOTOS = ['gps_offset', 'derived_no_gps_offset', 'derived_no_gps_no_offset'];
 
 async function openRealTrip(page: Page, name: string, activity: Activity) {
-  const track = extractUsableTrack(parseGpx(readFileSync(getRealDataPath(`tracks/${name}.gpx`), 'utf8')));
+  const track = extractUsableTrack(
+    parseGpx(readFileSync(getRealDataPath(`tracks/${name}.gpx`), 'utf8')),
+  );
   await openApp(page, {device: {isOnline: false}});
-  await seedApp(page, container => saveTrackAsTrip(container, track, {title: name, activity, source: 'gpx'}));
+  await seedApp(page, container =>
+    saveTrackAsTrip(container, track, {title: name, activity, source: 'gpx'}),
+  );
   await openTab(page, 'Journal');
   await openTrip(page, name);
 }
@@ -29,11 +33,16 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Kolkata']) {
       await openRealTrip(page, 'cycle_us_big_sur', 'cycling');
       await openTab(page, 'Moments');
 
-      await addLibraryPhotos(page, BIG_SUR_PHOTOS.map(name => readFileSync(getRealDataPath(`photos/big_sur_${name}.jpg`))));
+      await addLibraryPhotos(
+        page,
+        BIG_SUR_PHOTOS.map(name => readFileSync(getRealDataPath(`photos/big_sur_${name}.jpg`))),
+      );
 
       await expect(page.getByText('Added 3 photos.', {exact: true})).toBeVisible();
       const positions = await getMarkerPositions(page, 'Photo', 3);
-      expect(Math.max(...positions.map(position => computeDistanceM(position, BIG_SUR_POSITION)))).toBeLessThan(50);
+      expect(
+        Math.max(...positions.map(position => computeDistanceM(position, BIG_SUR_POSITION))),
+      ).toBeLessThan(50);
     });
   });
 }

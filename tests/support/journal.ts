@@ -31,6 +31,10 @@ export async function addLibraryPhotos(page: Page, photos: Buffer[]) {
 export async function getMarkerPositions(page: Page, label: string, count: number) {
   const markers = page.locator(`[data-position][aria-label="${label}"]`);
   await expect(markers).toHaveCount(count);
-  const positions = await markers.evaluateAll(elements => elements.map(element => element.getAttribute('data-position')!));
-  return positions.map(position => position.split(',').map(Number)).map(([lat, lon]) => ({lat, lon}));
+  const positions = await markers.evaluateAll(elements =>
+    elements.map(element => element.getAttribute('data-position')!),
+  );
+  return positions
+    .map(position => position.split(',').map(Number))
+    .map(([lat, lon]) => ({lat, lon}));
 }

@@ -21,12 +21,19 @@ Object.assign(piexif.TAGS.Exif, {
 
 const GREY_JPEG = encode({data: Buffer.alloc(16 * 16 * 4, 128), width: 16, height: 16}).data;
 
+/** A camera without a fix writes 0/0, which reads as NaN. */
+function toRationals(degrees: number) {
+  return Number.isNaN(degrees)
+    ? Array(3).fill([0, 0])
+    : piexif.GPSHelper.degToDmsRational(Math.abs(degrees));
+}
+
 function buildGpsTags({lat, lon}: LatLon) {
   return {
     [piexif.GPSIFD.GPSLatitudeRef]: lat < 0 ? 'S' : 'N',
-    [piexif.GPSIFD.GPSLatitude]: piexif.GPSHelper.degToDmsRational(Math.abs(lat)),
+    [piexif.GPSIFD.GPSLatitude]: toRationals(lat),
     [piexif.GPSIFD.GPSLongitudeRef]: lon < 0 ? 'W' : 'E',
-    [piexif.GPSIFD.GPSLongitude]: piexif.GPSHelper.degToDmsRational(Math.abs(lon)),
+    [piexif.GPSIFD.GPSLongitude]: toRationals(lon),
   };
 }
 

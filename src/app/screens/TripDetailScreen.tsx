@@ -3,6 +3,7 @@ import {EnergyTab} from '@/features/energy/ui/EnergyTab';
 import {MomentsTab} from '@/features/moments/ui/MomentsTab';
 import {SharingTab} from '@/features/sharing/ui/SharingTab';
 import {TripDetail} from '@/features/trip-detail/ui/TripDetail';
+import {TrackActions} from '@/features/trip-track/ui/TrackActions';
 import type {ScreenProps} from '@/shared/navigation/routes';
 
 export function TripDetailScreen({route}: ScreenProps<'TripDetail'>): ReactElement {
@@ -14,7 +15,7 @@ export function TripDetailScreen({route}: ScreenProps<'TripDetail'>): ReactEleme
       energyTab={<EnergyTab tripId={tripId} />}
       sharingTab={<SharingTab tripId={tripId} />}
       renderMomentsTab={(view, openPhoto) => <MomentsTab view={view} onPressPhoto={openPhoto} />}
-      renderTrackActions={() => null}
+      renderTrackActions={closeMenu => <TrackActions tripId={tripId} onDone={closeMenu} />}
     />
   );
 }

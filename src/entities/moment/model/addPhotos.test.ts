@@ -51,7 +51,11 @@ test('stores a copy without EXIF at a relative path', async () => {
   const [{id, mediaUri}] = moments.list();
   const bytes = await services.photos.readHeader(services.files.getUri(mediaUri!), 1e6);
   expect(mediaUri).toBe(`trips/trip-1/${id}.jpg`);
-  expect(readPhotoMetadata(bytes)).toEqual({position: null, localTime: null, utcOffsetMinutes: null});
+  expect(readPhotoMetadata(bytes)).toEqual({
+    position: null,
+    localTime: null,
+    utcOffsetMinutes: null,
+  });
 });
 
 test('reports an unreadable photo and adds the others', async () => {
@@ -78,14 +82,19 @@ describe('with 99 photos on the first part of a journey', () => {
 
     const outcomes = await addPhotos(container, parts, Array(3).fill(HALFWAY_PHOTO), LIBRARY);
 
-    expect(describePhotoOutcomes(outcomes)).toBe('Added 1 photo. Skipped 2 photos: a trip holds 100.');
+    expect(describePhotoOutcomes(outcomes)).toBe(
+      'Added 1 photo. Skipped 2 photos: a trip holds 100.',
+    );
   });
 
   test('the second part has its own limit', async () => {
     const {container, parts} = await createNearlyFullJourney();
     const laterPhoto = toPhotoUri(buildPhoto({dateTimeOriginal: '2026:09:12 11:05:00'}));
 
-    expect(await addPhotos(container, parts, [HALFWAY_PHOTO, laterPhoto], LIBRARY)).toEqual(['placed', 'placed']);
+    expect(await addPhotos(container, parts, [HALFWAY_PHOTO, laterPhoto], LIBRARY)).toEqual([
+      'placed',
+      'placed',
+    ]);
   });
 });
 
@@ -127,6 +136,8 @@ test('a photo moved to another part takes its file along', async () => {
 
   await moveMoment(container, moments.list()[0], 'trip-2', {lat: 1, lon: 2});
 
-  expect(moments.list()).toMatchObject([{tripId: 'trip-2', placement: {lat: 1, lon: 2, placedBy: 'manual'}}]);
+  expect(moments.list()).toMatchObject([
+    {tripId: 'trip-2', placement: {lat: 1, lon: 2, placedBy: 'manual'}},
+  ]);
   expect(services.files.listPaths()).toEqual([`trips/trip-2/${moments.list()[0].id}.jpg`]);
 });

@@ -59,7 +59,13 @@ test('deleting a trip removes its moments, charge stops, track and files, and no
 
   await deleteTrip(container, trips.get('a')!);
 
-  expect(await listStoredIds()).toEqual({trips: ['b', 'journey'], moments: ['b'], chargeStops: ['b'], tracks: ['b'], files: ['b']});
+  expect(await listStoredIds()).toEqual({
+    trips: ['b', 'journey'],
+    moments: ['b'],
+    chargeStops: ['b'],
+    tracks: ['b'],
+    files: ['b'],
+  });
 });
 
 test('deleting the last part removes the journey', async () => {
@@ -76,5 +82,11 @@ test('deleting a journey removes everything of its parts', async () => {
 
   await deleteTrip(container, trips.get('journey')!);
 
-  expect(await listStoredIds()).toEqual({trips: [], moments: [], chargeStops: [], tracks: [], files: []});
+  expect(await listStoredIds()).toEqual({
+    trips: [],
+    moments: [],
+    chargeStops: [],
+    tracks: [],
+    files: [],
+  });
 });

@@ -37,7 +37,12 @@ const MIN_ELEVATION_SPAN_M = 50;
 
 /** Speed changes quickly, so each value is the mean of several samples. */
 function sampleMeanSpeeds(route: Route): number[] {
-  const speeds = sampleProfile(route, 'speedMps', 'distanceM', PROFILE_SAMPLE_COUNT * SAMPLES_PER_MEAN);
+  const speeds = sampleProfile(
+    route,
+    'speedMps',
+    'distanceM',
+    PROFILE_SAMPLE_COUNT * SAMPLES_PER_MEAN,
+  );
   return Array.from({length: speeds.length / SAMPLES_PER_MEAN}, (_, index) => {
     const window = speeds.slice(index * SAMPLES_PER_MEAN, (index + 1) * SAMPLES_PER_MEAN);
     return window.reduce((sum, speed) => sum + speed) / SAMPLES_PER_MEAN;

@@ -55,7 +55,7 @@ export function TripSheets(props: TripSheetsProps): ReactElement {
             onPress={closeAndRun(openCompare)}
           />
           {trackActions}
-{isJourney(trip) ? (
+          {isJourney(trip) ? (
             <>
               <ListRow icon={Plus} title="Add a trip" onPress={() => onChangeSheet('add-part')} />
               <ListRow
@@ -71,13 +71,14 @@ export function TripSheets(props: TripSheetsProps): ReactElement {
               />
             </>
           ) : (
-              <ListRow
-                icon={Trash}
-                title="Delete trip"
-                isDestructive
-                onPress={closeAndRun(actions.confirmDeletion)}
-              />
-            )}</View>
+            <ListRow
+              icon={Trash}
+              title="Delete trip"
+              isDestructive
+              onPress={closeAndRun(actions.confirmDeletion)}
+            />
+          )}
+        </View>
       </Sheet>
       <Sheet
         isOpen={openSheet === 'delete-journey'}
