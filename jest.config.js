@@ -64,7 +64,9 @@ module.exports = {
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    defineNodeProject('unit', ['<rootDir>/{domain,src,functions,web,dev,scripts}/**/*.test.ts']),
+    defineNodeProject('unit', [
+      '<rootDir>/{domain,src,functions,web,dev,scripts,tests/native}/**/*.test.ts',
+    ]),
     definePhoneProject('ios'),
     definePhoneProject('android'),
     defineNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),

@@ -8,7 +8,7 @@ import {createDevAlertDependencies} from './alertDependencies';
 import {createDevFeedDependencies} from './feedDependencies';
 import {createDevViewerDependencies} from './viewerDependencies';
 
-/** Needs the emulator variables of `emulatorEnvironment.ts` in the process environment. */
+/** The Admin SDK finds the emulators by the variables that the Firebase CLI sets. */
 export function createDevDependencies(addresses: DevAddresses): Dependencies {
   const {projectId, apiUrl} = addresses;
   return {

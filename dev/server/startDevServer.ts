@@ -19,7 +19,7 @@ export async function startDevServer(
     .use(await createFeedDevRouter(dependencies, addresses))
     .use(await createAccountDevRouter(dependencies, addresses))
     .use(await createPushDevRouter(dependencies, addresses))
-    .listen(Number(new URL(addresses.devServerUrl).port), '127.0.0.1');
+    .listen(Number(new URL(addresses.devServerUrl).port), addresses.host);
   await once(server, 'listening');
   await Promise.all([
     startPolling(dependencies),

@@ -1,4 +1,4 @@
-import {captureScreen, openApp, test} from '../support/browser';
+import {captureScreen, openApp, openDrawerItem, test} from '../support/browser';
 
 test('tour, drawer and settings', async ({page}) => {
   await openApp(page, {settings: {tourDone: false}});
@@ -14,4 +14,18 @@ test('tour, drawer and settings', async ({page}) => {
   await captureScreen(page, 'drawer');
   await page.getByRole('button', {name: 'Settings', exact: true}).click();
   await captureScreen(page, 'settings');
+});
+
+test('licences and diagnostics', async ({page}) => {
+  await openApp(page);
+  await openDrawerItem(page, 'Settings');
+  await page.getByRole('button', {name: /^Diagnostics/}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-end');
+  await page.getByRole('button', {name: /^Diagnostics/}).click();
+  await captureScreen(page, 'diagnostics');
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Licences'}).click();
+  await captureScreen(page, 'licences');
+  await page.getByRole('button', {name: /^@gorhom\/bottom-sheet/}).click();
+  await captureScreen(page, 'licence-text');
 });

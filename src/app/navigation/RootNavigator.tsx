@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {useSetting} from '@/entities/settings/model/settingsStore';
+import {DiagnosticsScreen} from '@/features/settings/ui/DiagnosticsScreen';
+import {LicencesScreen} from '@/features/settings/ui/LicencesScreen';
 import {TourScreen} from '@/features/tour/ui/TourScreen';
 import type {StackRoutes} from '@/shared/navigation/routes';
 import {SettingsScreen} from '../screens/SettingsScreen';
@@ -22,6 +24,8 @@ const screens: StackScreens = {
   Main: MainDrawer,
   Tour: TourScreen,
   Settings: SettingsScreen,
+  Licences: LicencesScreen,
+  Diagnostics: DiagnosticsScreen,
   ...accountScreens,
   ...alertScreens,
   ...chargingScreens,

@@ -1,4 +1,6 @@
+import Scale from 'lucide-react-native/icons/scale';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type {ReactElement} from 'react';
 import {AccountSettings} from '@/features/account/ui/AccountSettings';
 import {StationSettings} from '@/features/charging/ui/StationSettings';
@@ -21,6 +23,13 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           icon={Sparkles}
           title="Show the tour again"
           onPress={() => navigation.navigate('Tour')}
+        />
+        <ListRow icon={Scale} title="Licences" onPress={() => navigation.navigate('Licences')} />
+        <ListRow
+          icon={Stethoscope}
+          title="Diagnostics"
+          subtitle="Details to share when something goes wrong"
+          onPress={() => navigation.navigate('Diagnostics')}
         />
       </Section>
     </Screen>

@@ -1,0 +1,4 @@
+import {writeFileSync} from 'node:fs';
+import {LICENCES_PATH, listLicences} from './licences/listLicences';
+
+writeFileSync(LICENCES_PATH, `${JSON.stringify(listLicences(), null, 2)}\n`);
