@@ -2,14 +2,14 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {browserLocalPersistence} from 'firebase/auth';
 import type {ReactElement} from 'react';
 import {View, type ViewStyle} from 'react-native';
-import type {PlatformMapProps} from "@/shared/services/mapTypes";
+import type {PlatformMapProps} from '@/shared/services/mapTypes';
 import type {LinearGradientProps} from '@/shared/services/platformComponents';
 import type {DevAddresses} from '../addresses';
 import {connectToEmulators} from '../connectToEmulators';
 import {createDevice} from '../fakes/core/deviceState';
 import {fakeComponents} from '../fakes/core/fakeComponents';
 import {createFakeServices, type FakeServices} from '../fakes/createFakeServices';
-import {GoogleMap} from "../../web/map/GoogleMap";
+import {GoogleMap} from '../../web/map/GoogleMap';
 import {createBrowserAccountServices} from './account/createBrowserAccountServices';
 import {PreviewMap} from './map/PreviewMap';
 import {createBrowserPhotoServices} from './photo/createBrowserPhotoServices';
@@ -38,7 +38,11 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Fa
   const fakes = await createFakeServices({
     device,
     addresses: DEV_ADDRESSES,
-    components: {...fakeComponents, MapView: import.meta.env.GOOGLE_MAPS_WEB_API_KEY ? ConfiguredGoogleMap : PreviewMap, LinearGradient: CssGradient},
+    components: {
+      ...fakeComponents,
+      MapView: import.meta.env.GOOGLE_MAPS_WEB_API_KEY ? ConfiguredGoogleMap : PreviewMap,
+      LinearGradient: CssGradient,
+    },
     backend: connectToEmulators(DEV_ADDRESSES, browserLocalPersistence),
     disk: {
       app: createAsyncStorage('app'),

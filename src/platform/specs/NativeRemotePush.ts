@@ -16,7 +16,8 @@ export interface Spec extends TurboModule {
    * `registration_failed`, and stays pending while the push service is unreachable.
    */
   registerDevice(vapidPublicKey: string): Promise<string>;
-  unregisterDevice(): Promise<void>;
+  /** Shows `message` as if it had been pushed, for an Android phone without a distributor. */
+  showNotification(message: string): Promise<void>;
   /** Returns the `url` of the last tapped notification, once. Android opens it by an intent. */
   takeTappedUrl(): Promise<string | null>;
   /** Emitted when `takeTappedUrl` has a value. */
