@@ -18,7 +18,7 @@ export async function startDevServer(
     .use(cors())
     .use(await createFeedDevRouter(dependencies, addresses))
     .use(await createAccountDevRouter(dependencies, addresses))
-    .use(await createPushDevRouter(dependencies, addresses))
+    .use(createPushDevRouter())
     .listen(Number(new URL(addresses.devServerUrl).port), addresses.host);
   await once(server, 'listening');
   await Promise.all([

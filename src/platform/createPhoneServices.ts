@@ -41,7 +41,7 @@ export function createPhoneServices(
     ...createAccountServices(core),
     ...createPhotoServices(),
     ...createPushServices(core),
-    ...createRecordingServices(core),
+    ...createRecordingServices(),
     ...createVideoServices(core),
   };
 }

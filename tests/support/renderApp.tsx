@@ -1,9 +1,13 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {terminate, type Firestore} from 'firebase/firestore';
 import {App} from '@/app/App';
 import {getSettingsStore, type Settings} from '@/entities/settings/model/settingsStore';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {fakeComponents} from '../../dev/fakes/core/fakeComponents';
 import {createFakePhone, type FakePhoneOptions} from './fakePhone';
+
+const firestores: Firestore[] = [];
+afterEach(() => Promise.all(firestores.splice(0).map(terminate)));
 
 interface RenderOptions extends FakePhoneOptions {
   settings?: Partial<Settings>;
@@ -44,6 +48,7 @@ export async function renderApp({settings, prepare, ...phoneOptions}: RenderOpti
   if (!phoneOptions.disk) {
     await getSettingsStore(container).save({tourDone: true, ...settings});
   }
+  firestores.push(phone.services.firestore);
   await prepare?.(container);
   render(<App services={phone.services} />);
   await screen.findAllByRole('button');

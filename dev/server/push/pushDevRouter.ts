@@ -2,7 +2,7 @@ import {json, Router} from 'express';
 import type {PushPayload} from '../../../domain/alerts/pushPayload';
 
 /** Stands in for the push servers: `/pushes/:token` records and lists the payloads for a device. */
-export function createPushDevRouter(_dependencies: object, _addresses: object): Router {
+export function createPushDevRouter(): Router {
   const payloadsByToken = new Map<string, PushPayload[]>();
   const listPayloads = (token: string): PushPayload[] => payloadsByToken.get(token) ?? [];
   return Router()

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FocusedStatusBar} from '../FocusedStatusBar';
 import {BackButton} from '../Header';
-import {SheetBackground, SheetHandle} from '../sheet/SheetChrome';
+import {PanelBackground, SheetHandle} from '../sheet/SheetChrome';
 
 interface MapPanelLayoutProps {
   /** A `MapView`. It fills the space above the panel. */
@@ -58,7 +58,7 @@ export function MapPanelLayout({
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         handleComponent={SheetHandle}
-        backgroundComponent={SheetBackground}
+        backgroundComponent={PanelBackground}
         onChange={index => setSnapIndex(Math.max(0, index))}>
         <View className="flex-1">{children}</View>
       </BottomSheet>

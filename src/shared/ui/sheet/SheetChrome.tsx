@@ -16,3 +16,13 @@ export function SheetBackground({style}: BottomSheetBackgroundProps): ReactEleme
     <View className="pointer-events-none rounded-t-sheet bg-card" style={[style, floatingShadow]} />
   );
 }
+
+/** For a panel that holds cards. */
+export function PanelBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View
+      className="pointer-events-none rounded-t-sheet bg-background"
+      style={[style, floatingShadow]}
+    />
+  );
+}
