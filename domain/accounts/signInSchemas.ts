@@ -12,8 +12,7 @@ export type CodeChannel = (typeof CODE_CHANNELS)[number];
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com.';
 
 const emailSchema = string()
-  .trim()
-  .lowercase()
+  .transform(value => (typeof value === 'string' ? value.trim().toLowerCase() : value))
   .max(254, INVALID_EMAIL_MESSAGE)
   .email(INVALID_EMAIL_MESSAGE)
   .matches(/@.+\..+$/, INVALID_EMAIL_MESSAGE)
@@ -26,7 +25,7 @@ function normalizePhoneNumber(text: string): string {
 }
 
 const phoneNumberSchema = string()
-  .transform(value => normalizePhoneNumber(String(value)))
+  .transform(value => (typeof value === 'string' ? normalizePhoneNumber(value) : value))
   .required('Enter the number with its country code, such as +41 79 123 45 67.');
 
 export const recipientSchemas = {
@@ -42,7 +41,7 @@ export const codeRequestSchema = lazy(body =>
 
 export const codeSchema = object({
   code: string()
-    .transform(value => String(value).replace(/[\s-]/g, ''))
+    .transform(value => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
     .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of the code.`)
     .defined(),
 });
@@ -81,5 +80,5 @@ export const passkeyVerificationSchema = object({
 });
 
 export const passkeyRegistrationSchema = passkeyVerificationSchema.shape({
-  deviceName: string().trim().max(100).required(),
+  deviceName: string().max(100).required(),
 });

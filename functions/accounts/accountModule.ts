@@ -32,7 +32,7 @@ const environmentSchema = object({
   PUBLIC_BASE_URL: string().required(),
   SMTP_URL: string().required(),
   MAIL_FROM: string().required(),
-  SMS_GATEWAY_ADDRESS: string().matches(/\{number\}.*@/, {excludeEmptyString: true}),
+  SMS_GATEWAY_ADDRESS: string().matches(/\{number\}.*@/),
   SIGN_IN_CODE_SECRET: string().min(32).required(),
   TRUSTED_PROXY_COUNT: number().integer().min(1).default(1),
   ANDROID_CERT_FINGERPRINTS: string().default(''),
@@ -56,7 +56,9 @@ function toAndroidOrigin(fingerprint: string): string {
 }
 
 export function loadAccountDependencies(environment: NodeJS.ProcessEnv): AccountDependencies {
-  const settings = environmentSchema.validateSync({...environment});
+  const settings = environmentSchema.validateSync(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
+  );
   const {hostname, origin} = new URL(settings.PUBLIC_BASE_URL);
   const fingerprints = settings.ANDROID_CERT_FINGERPRINTS.split(',').filter(Boolean);
   return {
@@ -69,7 +71,7 @@ export function loadAccountDependencies(environment: NodeJS.ProcessEnv): Account
       }),
     ),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    smsGatewayAddress: settings.SMS_GATEWAY_ADDRESS || null,
+    smsGatewayAddress: settings.SMS_GATEWAY_ADDRESS ?? null,
     signInSecret: settings.SIGN_IN_CODE_SECRET,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     passkeyRelyingParty: {id: hostname, origins: [origin, ...fingerprints.map(toAndroidOrigin)]},

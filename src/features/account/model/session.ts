@@ -2,6 +2,7 @@ import {signOut} from 'firebase/auth';
 import {getTripDirectory} from '@/domain/trips/tripFiles';
 import {listRepositories} from '@/entities/account/model/pendingChanges';
 import {getProfileStore} from '@/entities/account/model/profileStore';
+import {unregisterPushDevice} from '@/entities/push/model/pushRegistration';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {belongsToRunningRecording} from '@/shared/storage/runningRecording';
@@ -37,6 +38,7 @@ async function closePartition(container: AppContainer): Promise<void> {
 
 /** The user's records, unsynced ones included, stay on the phone for their return. */
 export async function signOutUser(container: AppContainer): Promise<void> {
+  await unregisterPushDevice(container);
   await closePartition(container);
 }
 

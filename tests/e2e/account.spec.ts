@@ -1,0 +1,116 @@
+import {randomUUID} from 'node:crypto';
+import type {Page} from '@playwright/test';
+import {
+  addVirtualAuthenticator,
+  getButton,
+  readInbox,
+  requestEmailCode,
+  submitCode,
+} from '../support/accountPages';
+import {expect, openApp, openDrawerItem, openTab, test} from '../support/browser';
+import {signIn} from '../support/signIn';
+
+const createEmail = () => `${randomUUID()}@example.com`;
+
+async function signOutAndOpenSignIn(page: Page) {
+  await getButton(page, 'Sign out').click();
+  await page.getByRole('button', {name: /^(Yes, sign out|Sign out anyway)$/}).click();
+  await expect(page.getByText("You're browsing as a guest")).toBeVisible();
+  await getButton(page, 'Sign in').click();
+}
+
+test('an e-mailed code signs in, and a passkey added then signs in again', async ({page}) => {
+  const email = createEmail();
+  await addVirtualAuthenticator(page);
+  await openApp(page);
+  await openDrawerItem(page, 'Sign in');
+  await submitCode(page, await requestEmailCode(page, email));
+  await openDrawerItem(page, 'Account');
+
+  await page.getByRole('button', {name: /^Add a passkey/}).click();
+  await expect(page.getByText('Passkey added just now')).toBeVisible();
+  await signOutAndOpenSignIn(page);
+  await getButton(page, 'Use a passkey').click();
+
+  await expect(page.getByText(email)).toBeVisible();
+});
+
+test('a new account stays signed in, edits its profile, resets its password and is deleted', async ({
+  page,
+}) => {
+  const email = createEmail();
+  const handle = `mia_${randomUUID().slice(0, 8)}`;
+  await openApp(page);
+  await openDrawerItem(page, 'Sign in');
+  await getButton(page, 'Create account').click();
+  await page.getByLabel('Name', {exact: true}).fill('Mia Brunner');
+  await page.getByLabel('E-mail', {exact: true}).fill(email);
+  await page.getByLabel('Password', {exact: true}).fill('a long password');
+  await getButton(page, 'Create account').click();
+  await expect(getButton(page, 'Open menu')).toBeVisible();
+
+  await page.reload();
+  await openDrawerItem(page, 'Account');
+  await getButton(page, 'Edit profile').click();
+  await page.getByLabel('Handle').fill('@Anna');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Someone else has this handle')).toBeVisible();
+  await page.getByLabel('Handle').fill(handle);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(`@${handle}`).last()).toBeVisible();
+
+  await signOutAndOpenSignIn(page);
+  await page.getByLabel('E-mail', {exact: true}).fill(email);
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, 'Send link').click();
+  await getButton(page, 'Back to sign in').click();
+  const resetLink = (await readInbox(page, email))[0].text;
+  await page.request.get(
+    resetLink.replace(/&newPassword=.*?(?=&|$)/, '') + '&newPassword=another-one',
+  );
+  await page.getByLabel('Password', {exact: true}).fill('another-one');
+  await getButton(page, 'Sign in').click();
+
+  await getButton(page, 'Delete account').click();
+  await page.getByRole('switch', {name: "I know this can't be undone"}).click();
+  await getButton(page, 'Delete for good').click();
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+});
+
+test('Apple and Google sign in, and an unreachable server leaves a guest', async ({page}) => {
+  const oauthEmail = createEmail();
+  await openApp(page);
+  await page.evaluate(state => window.services.accountOutcomes.setState(state), {oauthEmail});
+  await openDrawerItem(page, 'Sign in');
+  await page.route('**/identitytoolkit.googleapis.com/**', route => route.abort(), {times: 1});
+  await getButton(page, 'Continue with Apple').click();
+  await expect(page.getByText("We can't reach Wayvolt")).toBeVisible();
+
+  await getButton(page, 'Continue with Apple').click();
+  await openDrawerItem(page, 'Account');
+  await expect(page.getByText(oauthEmail)).toBeVisible();
+  await signOutAndOpenSignIn(page);
+  await getButton(page, 'Continue with Google').click();
+
+  await expect(page.getByText(oauthEmail)).toBeVisible();
+});
+
+test("a guest's journal moves into the account and opens on a second phone", async ({
+  page,
+  browser,
+}) => {
+  await openApp(page, {hasSampleJournal: true});
+  const login = await signIn(page);
+  await openDrawerItem(page, 'Account');
+  await expect(page.getByText('Everything is synced')).toBeVisible({timeout: 90_000});
+
+  const secondPage = await browser.newPage();
+  await openApp(secondPage);
+  await signIn(secondPage, login);
+  await openTab(secondPage, 'Journal');
+  await secondPage.getByRole('button', {name: /^Over the Alps to Cortina/}).click();
+  await secondPage.getByRole('tab', {name: 'Moments'}).click();
+
+  await expect(secondPage.locator('img[src^="data:image/jpeg"]').last()).toBeAttached();
+  await secondPage.close();
+});
