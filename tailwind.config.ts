@@ -27,7 +27,8 @@ export default {
   theme: {
     colors: {...colors, white: '#FFFFFF', black: '#000000', transparent: 'transparent'},
     spacing,
-    fontFamily: {sans: ['Roboto']},
+    // On the phone, NativeWind's preset extends `sans` with the system font.
+    extend: {fontFamily: {sans: ['Roboto']}},
     fontSize: {
       hero: defineFontSize(64, 70),
       display: defineFontSize(40, 46),
