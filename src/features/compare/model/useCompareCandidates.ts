@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import {buildJournalEntries, filterJournalEntries} from '@/domain/trips/journalEntries';
 import type {Trip} from '@/domain/trips/trip';
 import {useTrips} from '@/entities/trip/model/useTrips';
 import type {TripSource} from '@/shared/navigation/tripSource';
@@ -10,15 +11,18 @@ interface CompareCandidates {
   setQuery: (query: string) => void;
 }
 
-/** Returns the user's trips other than `first`. */
+/** Returns the user's trips, journeys and journey parts, other than `first`. */
 export function useCompareCandidates(first: TripSource): CompareCandidates {
   const trips = useTrips();
   const [query, setQuery] = useState('');
   const firstId = first.kind === 'own' ? first.tripId : null;
-  const candidates = useMemo(() => trips.filter(({id}) => id !== firstId), [trips, firstId]);
+  const entries = useMemo(() => buildJournalEntries(trips, []), [trips]);
   const matches = useMemo(
-    () => candidates.filter(({title}) => title.toLowerCase().includes(query.trim().toLowerCase())),
-    [candidates, query],
+    () =>
+      filterJournalEntries(entries, {query, activity: null})
+        .flatMap(({trip, parts}) => [...new Set([trip, ...parts])])
+        .filter(({id}) => id !== firstId),
+    [entries, query, firstId],
   );
-  return {hasCandidates: candidates.length > 0, matches, query, setQuery};
+  return {hasCandidates: trips.some(({id}) => id !== firstId), matches, query, setQuery};
 }
