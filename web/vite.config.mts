@@ -1,10 +1,12 @@
 import {resolve} from 'node:path';
 import {mergeConfig, type UserConfig} from 'vite';
+import {createViewerBundlePlugin} from '../scripts/build/viewerBundlePlugin';
 import {createViteConfig} from '../scripts/build/viteConfig';
 
 export default mergeConfig(createViteConfig(), {
   // The function can live under a path prefix, so files refer to each other by relative URL.
   base: './',
+  plugins: [createViewerBundlePlugin()],
   publicDir: resolve('web/public'),
   cacheDir: resolve('node_modules/.cache/vite-viewer'),
   build: {
@@ -15,6 +17,7 @@ export default mergeConfig(createViteConfig(), {
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
+      input: resolve('web/main.tsx'),
       // The function's HTML names these two files, so they have no hash.
       output: {
         entryFileNames: 'viewer.js',

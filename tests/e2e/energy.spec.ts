@@ -45,7 +45,7 @@ test('acceptance 8: 200 km from 80 % to 30 % with a 10 kWh charge shows 20 kWh/1
 test('a long stop at a cached station suggests a charge at its tariff, offline', async ({page}) => {
   const station = {...DRIVE_STOP_POSITION, id: randomUUID(), name: 'Forest Hub', country: 'DE'};
   await putStations([buildStation(station)]);
-  await openApp(page, {device: {position: DRIVE_STOP_POSITION}});
+  await openApp(page, {device: {position: {...DRIVE_STOP_POSITION, accuracyM: 5}}});
   await seedApp(page, saveDrive);
   await page
     .getByRole('button', {name: /^Forest Hub/})

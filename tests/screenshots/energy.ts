@@ -56,7 +56,7 @@ test('garage, insights, EV tab and compare with the sample journal', async ({pag
 test('empty states, forms and a charge suggestion', async ({page}) => {
   const station = {...DRIVE_STOP_POSITION, id: randomUUID(), name: 'Forest Hub', country: 'DE'};
   await putStations([buildStation(station)]);
-  await openApp(page, {device: {position: DRIVE_STOP_POSITION}});
+  await openApp(page, {device: {position: {...DRIVE_STOP_POSITION, accuracyM: 5}}});
   for (const name of ['Garage', 'Insights']) {
     await openDrawerItem(page, name);
     await captureScreen(page, `${name.toLowerCase()}-empty`);
