@@ -1,4 +1,4 @@
-import type {Bounds, LatLon} from '../geo/coordinates';
+import {computeDistanceM, type Bounds, type LatLon} from '../geo/coordinates';
 import {projectMercator, unprojectMercator, WORLD_SIZE_AT_ZOOM_ZERO} from '../geo/mercator';
 import {createClusterGrid, type Cell, type ClusterGrid} from './clusterGrid';
 import type {Station} from './station';
@@ -14,6 +14,10 @@ export interface StationCluster extends LatLon, Pick<Cell, 'count' | 'stations' 
 
 /** From this zoom on, a cluster lists every station, so that those at one spot can be chosen. */
 const MIN_ITEMIZED_ZOOM = 12;
+
+const MAX_SEPARATING_ZOOM = 18;
+/** Stations this close to their cluster's centre overlap even at `MAX_SEPARATING_ZOOM`. */
+const SAME_SPOT_RADIUS_M = 15;
 
 /** The extent of a marker around its position, in points. A pin stands above its position. */
 const PIN_EXTENT = {halfWidth: 52, top: 40, bottom: 0};
@@ -118,4 +122,13 @@ export function clusterStations(
   }
   unloadedTiles.forEach(tile => addArea(grid, tile.bounds, tile.stationCount));
   return mergeOverlappingCells(grid.listOccupiedCells(), worldSize).map(toCluster);
+}
+
+/** Returns whether zooming in cannot split `cluster`, so that its stations have to be listed. */
+export function isInseparable(cluster: StationCluster, zoom: number): boolean {
+  return (
+    cluster.areas.length === 0 &&
+    (zoom >= MAX_SEPARATING_ZOOM ||
+      cluster.stations.every(station => computeDistanceM(cluster, station) <= SAME_SPOT_RADIUS_M))
+  );
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Header, MenuButton} from '@/shared/ui/Header';
+import {ChargingScreen} from '@/features/charging/ui/ChargingScreen';
 
 export function ChargeScreen(): ReactElement {
-  return <Header title="Charge" leading={<MenuButton />} />;
+  return <ChargingScreen />;
 }

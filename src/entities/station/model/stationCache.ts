@@ -157,15 +157,17 @@ export const getStationCache = defineSingleton(({services, database}) =>
   createStationCache(createTileStorage(services.storage, database.quarantine)),
 );
 
+export function findStationTile(
+  tiles: StationCacheState['tiles'],
+  stationId: string,
+): DecodedTile | undefined {
+  return [...tiles.values()].find(tile => tile.indexesByStationId.has(stationId));
+}
+
 export function findCachedStation(
   tiles: StationCacheState['tiles'],
   stationId: string,
 ): Station | undefined {
-  for (const tile of tiles.values()) {
-    const index = tile.indexesByStationId.get(stationId);
-    if (index !== undefined) {
-      return tile.stations[index];
-    }
-  }
-  return undefined;
+  const tile = findStationTile(tiles, stationId);
+  return tile?.stations[tile.indexesByStationId.get(stationId)!];
 }

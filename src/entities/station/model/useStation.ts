@@ -19,6 +19,8 @@ export interface StationResult {
   /** Whether the feed no longer lists the station. */
   isRemoved: boolean;
   isLoading: boolean;
+  /** Whether the server's first answer since mounting is on its way. */
+  isAwaitingStatus: boolean;
   error: Error | null;
   retry: () => void;
 }
@@ -69,6 +71,7 @@ export function useStation(stationId: string): StationResult {
     isRemoved,
     isStale: !station || isRemoved || isStatusStale(station),
     isLoading: !station && (query.isLoading || !isRestored),
+    isAwaitingStatus: query.isFetching && !query.isFetchedAfterMount,
     error: query.error,
     retry: () => void query.refetch(),
   };

@@ -1,0 +1,44 @@
+import type {TileData} from './tile';
+
+export interface CurrencyOption {
+  currency: string;
+  /** The price slider's increment: 0.05 for euros, 0.5 for kronor, 50 for forints. */
+  priceStep: number;
+}
+
+const EURO_PRICE_STEP = 0.05;
+const TYPICAL_EURO_PRICE = 0.5;
+
+/** Returns the operators' names, from the one with the most stations. */
+export function listOperatorNames(tiles: readonly TileData[]): string[] {
+  const countsByName = new Map<string, number>();
+  for (const {records, layouts} of tiles) {
+    for (const record of records) {
+      const {operatorName} = layouts[record[5]];
+      countsByName.set(operatorName, (countsByName.get(operatorName) ?? 0) + 1);
+    }
+  }
+  return [...countsByName].sort((a, b) => b[1] - a[1]).map(([name]) => name);
+}
+
+/** Returns the currencies that have prices, from the most common one. */
+export function listCurrencyOptions(tiles: readonly TileData[]): CurrencyOption[] {
+  const pricesByCurrency = new Map<string, number[]>();
+  for (const {tariff} of tiles.flatMap(tile => tile.connectorKinds)) {
+    if (tariff?.pricePerKwh) {
+      const prices = pricesByCurrency.get(tariff.currency) ?? [];
+      prices.push(tariff.pricePerKwh);
+      pricesByCurrency.set(tariff.currency, prices);
+    }
+  }
+  return [...pricesByCurrency]
+    .sort((a, b) => b[1].length - a[1].length)
+    .map(([currency, prices]) => {
+      const magnitudeSum = prices.reduce(
+        (sum, price) => sum + Math.log10(price / TYPICAL_EURO_PRICE),
+        0,
+      );
+      const magnitude = Math.max(0, Math.round(magnitudeSum / prices.length));
+      return {currency, priceStep: EURO_PRICE_STEP * 10 ** magnitude};
+    });
+}
