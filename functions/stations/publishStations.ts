@@ -1,16 +1,10 @@
-import {createHash} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
 import type {FeedInfo} from '@/domain/feeds/feedInfo';
-import {computeBounds} from '@/domain/geo/coordinates';
-import {encodeTileData, encodeTileStatus} from '@/domain/stations/encodeTile';
 import {splitIntoTiles} from '@/domain/stations/splitIntoTiles';
 import type {Station} from '@/domain/stations/station';
 import type {CoreDependencies} from '../coreDependencies';
+import {buildTile, computeVersion} from './buildTile';
 import {getStationCollections, parsePublishedTiles, type PublishedTile} from './stationCollections';
-
-function computeVersion(content: string): string {
-  return createHash('sha256').update(content).digest('base64url').slice(0, 12);
-}
 
 /** A feed's configuration extends `FeedInfo` with its token, which must not be published. */
 function pickFeedInfo({id, name, credit, licence, websiteUrl, pollIntervalS}: FeedInfo): FeedInfo {
@@ -35,25 +29,17 @@ export async function publishStations(
   const batch = firestore.batch();
 
   const publishedTiles = [...stationsByTileId].map(([id, tileStations]): PublishedTile => {
-    const dataJson = JSON.stringify(encodeTileData(tileStations));
-    const version = computeVersion(dataJson);
-    const status = {...encodeTileStatus(tileStations), feedId: feed.id, version};
-    const statusVersion = computeVersion(JSON.stringify(status));
+    const {summary, dataJson, status} = buildTile(id, tileStations);
+    const {version} = summary;
+    const statusDocument = {...status, feedId: feed.id, version};
+    const statusVersion = computeVersion(JSON.stringify(statusDocument));
     if (version !== previousTiles.get(id)?.version) {
       batch.set(tiles.doc(id), {version, gzippedData: gzipSync(dataJson)});
     }
     if (statusVersion !== previousTiles.get(id)?.statusVersion) {
-      batch.set(statuses.doc(id), status);
+      batch.set(statuses.doc(id), statusDocument);
     }
-    return {
-      id,
-      version,
-      statusVersion,
-      country: tileStations[0].country,
-      stationCount: tileStations.length,
-      byteCount: dataJson.length,
-      bounds: computeBounds(tileStations)!,
-    };
+    return {...summary, statusVersion};
   });
 
   for (const id of previousTiles.keys()) {

@@ -53,14 +53,18 @@ export function findSyncStep(situation: SyncSituation): SyncStep | null {
   const missingTiles = plannedTiles.filter(
     tile => cachedTiles.get(tile.id)?.version !== tile.version && !situation.wasRequested(tile),
   );
-  if (selectViewportTiles(manifestTiles, demand.viewport, demand.isFiltered).includes(missingTiles[0])) {
+  if (
+    selectViewportTiles(manifestTiles, demand.viewport, demand.isFiltered).includes(missingTiles[0])
+  ) {
     return buildDownloadStep(missingTiles, obsoleteIds);
   }
 
   const loadedTiles = [...situation.tiles.values()];
   const findStatusStep = (tiles: TileSummary[], maxAgeMs: number): SyncStep | null => {
     const dueTiles = tiles.filter(tile => getStatusAgeMs(tile.id) >= maxAgeMs);
-    return dueTiles.length ? {kind: 'status', tiles: dueTiles.slice(0, TILES_PER_STATUS_STEP)} : null;
+    return dueTiles.length
+      ? {kind: 'status', tiles: dueTiles.slice(0, TILES_PER_STATUS_STEP)}
+      : null;
   };
   const nearbyTiles = selectNearbyTiles(loadedTiles, demand.viewport);
   return (

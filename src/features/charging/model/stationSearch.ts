@@ -32,11 +32,16 @@ export function createStationSearch(cache: StationCache): StationSearch {
       index.search(query, origin, (tileId, stationIndex) => {
         const tile = tiles.get(tileId);
         const isCurrent = tile !== undefined && tile.version === indexedVersions.get(tileId);
-        return isCurrent && accepts(tile.stations[stationIndex]) ? tile.stations[stationIndex] : null;
+        return isCurrent && accepts(tile.stations[stationIndex])
+          ? tile.stations[stationIndex]
+          : null;
       });
   }
 
-  const store = createStore<StationSearchState>(() => ({search: createSearch(), isIndexing: false}));
+  const store = createStore<StationSearchState>(() => ({
+    search: createSearch(),
+    isIndexing: false,
+  }));
 
   /** Returns false when the index already matches the cache. */
   function indexNextTile(): boolean {

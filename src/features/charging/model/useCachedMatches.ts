@@ -7,7 +7,10 @@ import type {StationMatcher} from './useStationMatcher';
 /** Returns the matches in the whole cache; none unless `isEnabled`, since it visits every tile. */
 export function useCachedMatches(matcher: StationMatcher, isEnabled: boolean): StationSelection[] {
   const tiles = useStationCache(state => (isEnabled ? state.tiles : null));
-  return useMemo(() => (tiles ? [...tiles.values()].map(matcher.selectMatches) : []), [matcher, tiles]);
+  return useMemo(
+    () => (tiles ? [...tiles.values()].map(matcher.selectMatches) : []),
+    [matcher, tiles],
+  );
 }
 
 /** Returns the countries that search and the list cover, as a phrase. */

@@ -69,11 +69,15 @@ export function useEmptyNotice(
       getCountryName(country),
     );
     const namedCountries = names.slice(0, MAX_NAMED_COUNTRY_COUNT);
-    const phrase = joinNames(names.length > namedCountries.length ? [...namedCountries, 'more'] : names);
+    const phrase = joinNames(
+      names.length > namedCountries.length ? [...namedCountries, 'more'] : names,
+    );
     return {
       icon: MapPinOff,
       title: 'No station data here yet',
-      message: phrase ? `Wayvolt covers ${phrase}.` : 'No operator has sent us its stations so far.',
+      message: phrase
+        ? `Wayvolt covers ${phrase}.`
+        : 'No operator has sent us its stations so far.',
       action: phrase ? {label: 'See coverage', onPress: actions.showCoverage} : undefined,
     };
   }

@@ -66,7 +66,8 @@ export function useMapCamera(screenSize: Size): MapCamera {
       const bounds = computeBounds([...positions, ...corners]);
       if (bounds) {
         const {center, zoom} = fitPaddedCamera(bounds, mapSize.current, FIT_PADDING);
-        const camera = zoom >= minZoom ? {center, zoom} : {center: getBoundsCenter(bounds), zoom: minZoom};
+        const camera =
+          zoom >= minZoom ? {center, zoom} : {center: getBoundsCenter(bounds), zoom: minZoom};
         moveCamera(camera, MOVE_DURATION_MS);
       }
     },

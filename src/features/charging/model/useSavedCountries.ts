@@ -10,10 +10,7 @@ import {useStationCache} from '@/entities/station/model/useStationCache';
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {useConfirm} from '@/shared/ui/sheet/useConfirm';
 import {useToast} from '@/shared/ui/Toast';
-import {
-  useChargingPreference,
-  useSaveChargingPreferences,
-} from './chargingPreferences';
+import {useChargingPreference, useSaveChargingPreferences} from './chargingPreferences';
 
 export interface SavedCountries {
   saved: CountryCoverage[];
@@ -47,7 +44,9 @@ export function useSavedCountries(): SavedCountries {
       if (fitsSavedBudget(manifestTiles ?? [], [...savedCountries, country])) {
         savePreferences({savedCountries: [...savedCountries, country]});
       } else {
-        showToast({message: `${getCountryName(country)} doesn't fit. Remove another country first.`});
+        showToast({
+          message: `${getCountryName(country)} doesn't fit. Remove another country first.`,
+        });
       }
     },
     async removeCountry(coverage) {

@@ -4,10 +4,7 @@ import type {LatLon} from '@/domain/geo/coordinates';
 import {clusterStations, type StationCluster} from '@/domain/stations/clusterStations';
 import type {Station} from '@/domain/stations/station';
 import type {StationFilter} from '@/domain/stations/stationFilter';
-import {
-  findNearestStations,
-  selectStation,
-} from '@/domain/stations/stationSelection';
+import {findNearestStations, selectStation} from '@/domain/stations/stationSelection';
 import {containsPosition, intersectsBounds} from '@/domain/stations/tileGeometry';
 import {useIsDisconnected, useIsStatusStale} from '@/entities/station/model/useIsStatusStale';
 import {useUserPosition} from '@/entities/station/model/userPosition';

@@ -28,7 +28,11 @@ function useStableItems<T>(items: T[]): T[] {
 }
 
 /** Runs the station sync for the map's viewport, and returns what the cache has of it. */
-export function useViewportTiles({viewport, isFiltered, isScreenFocused}: MapDemand): ViewportTiles {
+export function useViewportTiles({
+  viewport,
+  isFiltered,
+  isScreenFocused,
+}: MapDemand): ViewportTiles {
   const sync = getStationSync(useAppContainer());
   const tiles = useStationCache(state => state.tiles);
   const manifestTiles = useStationCache(state => state.manifest?.tiles);
@@ -49,7 +53,9 @@ export function useViewportTiles({viewport, isFiltered, isScreenFocused}: MapDem
     const isMissing = ({id}: TileSummary): boolean =>
       !tiles.has(id) && !replacedTiles.some(tile => isSameArea(id, tile.id));
     const neededTiles = selectViewportTiles(manifestTiles, viewport, isFiltered);
-    const visibleTiles = manifestTiles.filter(tile => intersectsBounds(tile.bounds, viewport.bounds));
+    const visibleTiles = manifestTiles.filter(tile =>
+      intersectsBounds(tile.bounds, viewport.bounds),
+    );
     return {
       nearbyTiles,
       overviewTiles: visibleTiles.filter(tile => isMissing(tile) && !neededTiles.includes(tile)),

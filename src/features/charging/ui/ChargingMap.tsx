@@ -59,7 +59,10 @@ export function ChargingMap({model, mapStyle}: ChargingMapProps): ReactElement {
     });
     const content = <DotMarker color="userPosition" hasHalo />;
     return position
-      ? [{...position, id: 'user', label: 'Your position', content, contentKey: scheme}, ...stationMarkers]
+      ? [
+          {...position, id: 'user', label: 'Your position', content, contentKey: scheme},
+          ...stationMarkers,
+        ]
       : stationMarkers;
   }, [clusters, filter, isStale, openStation, position, scheme, showAll, viewport.zoom]);
 
@@ -79,17 +82,36 @@ export function ChargingMap({model, mapStyle}: ChargingMapProps): ReactElement {
         onGesture={camera.onGesture}
       />
       <View className="absolute right-4 gap-2.5" style={{bottom: PANEL_OVERLAP + 20}}>
-        <IconButton icon={Layers} label="Map style" isFloating onPress={() => setIsStyleSheetOpen(true)} />
-        <IconButton icon={LocateFixed} label="Show my location" isFloating onPress={model.locateUser} />
+        <IconButton
+          icon={Layers}
+          label="Map style"
+          isFloating
+          onPress={() => setIsStyleSheetOpen(true)}
+        />
+        <IconButton
+          icon={LocateFixed}
+          label="Show my location"
+          isFloating
+          onPress={model.locateUser}
+        />
       </View>
-      <MapStyleSheet isOpen={isStyleSheetOpen} mapStyle={mapStyle} onClose={() => setIsStyleSheetOpen(false)} />
+      <MapStyleSheet
+        isOpen={isStyleSheetOpen}
+        mapStyle={mapStyle}
+        onClose={() => setIsStyleSheetOpen(false)}
+      />
       <Sheet
         isOpen={stationsToChoose.length > 0}
         title={`${formatCount(stationsToChoose.length, 'station')} at this spot`}
         onClose={() => setStationsToChoose([])}>
         <View>
           {stationsToChoose.map(station => (
-            <StationRow key={station.id} station={station} filter={filter} onPress={() => chooseStation(station)} />
+            <StationRow
+              key={station.id}
+              station={station}
+              filter={filter}
+              onPress={() => chooseStation(station)}
+            />
           ))}
         </View>
       </Sheet>

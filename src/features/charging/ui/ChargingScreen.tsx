@@ -61,7 +61,10 @@ export function ChargingScreen(): ReactElement {
           activeFilterCount={listFilterLabels(results.filter).length}
           onOpenFilters={() => setIsFilterOpen(true)}
         />
-        <QuickFilters isFavoritesOnly={results.isFavoritesOnly} onToggleFavorites={model.toggleFavorites} />
+        <QuickFilters
+          isFavoritesOnly={results.isFavoritesOnly}
+          onToggleFavorites={model.toggleFavorites}
+        />
         {results.staleStation && (
           <View className="mx-4 mb-1">
             <StaleStatusBanner

@@ -32,7 +32,9 @@ function FeedCard({feed}: {feed: FeedInfo}): ReactElement {
           variant="secondary"
           size="small"
           className="mt-2 self-start"
-          onPress={() => links.open(websiteUrl).catch(() => showToast({message: "We couldn't open that page."}))}
+          onPress={() =>
+            links.open(websiteUrl).catch(() => showToast({message: "We couldn't open that page."}))
+          }
         />
       )}
     </Card>

@@ -44,7 +44,11 @@ export function FilterFields({results}: {results: StationResults}): ReactElement
     <>
       <SwitchRow
         title="Available only"
-        subtitle={results.staleStation ? 'Paused while status is unavailable' : 'At least one matching connector is free'}
+        subtitle={
+          results.staleStation
+            ? 'Paused while status is unavailable'
+            : 'At least one matching connector is free'
+        }
         isOn={filter.isAvailableOnly ?? false}
         onChange={isAvailableOnly => updateFilter({isAvailableOnly})}
       />
@@ -58,7 +62,10 @@ export function FilterFields({results}: {results: StationResults}): ReactElement
           />
         ))}
       </ChipGroup>
-      <PowerSlider minPowerKw={filter.minPowerKw} onChange={minPowerKw => updateFilter({minPowerKw})} />
+      <PowerSlider
+        minPowerKw={filter.minPowerKw}
+        onChange={minPowerKw => updateFilter({minPowerKw})}
+      />
       <PriceSlider
         maxPrice={filter.maxPrice}
         tiles={tileData}
@@ -78,13 +85,26 @@ export function FilterFields({results}: {results: StationResults}): ReactElement
         </ChipGroup>
       )}
       <ChipGroup title="Operator">
-        <Chip label="All operators" isSelected={operatorNames.length === 0} onPress={() => updateFilter({operatorNames: []})} />
+        <Chip
+          label="All operators"
+          isSelected={operatorNames.length === 0}
+          onPress={() => updateFilter({operatorNames: []})}
+        />
         {operatorNames.map(name => (
-          <Chip key={name} label={name} isSelected onPress={() => updateFilter({operatorNames: toggleValue(operatorNames, name)})} />
+          <Chip
+            key={name}
+            label={name}
+            isSelected
+            onPress={() => updateFilter({operatorNames: toggleValue(operatorNames, name)})}
+          />
         ))}
         <Chip label="Choose…" onPress={() => setIsChoosingOperators(true)} />
       </ChipGroup>
-      <Sheet isOpen={isChoosingOperators} title="Operators" onClose={closeOperators} footer={<Button label="Done" onPress={closeOperators} />}>
+      <Sheet
+        isOpen={isChoosingOperators}
+        title="Operators"
+        onClose={closeOperators}
+        footer={<Button label="Done" onPress={closeOperators} />}>
         <OperatorPicker tiles={tileData} />
       </Sheet>
     </>

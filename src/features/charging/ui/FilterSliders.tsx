@@ -53,7 +53,12 @@ interface PriceSliderProps {
 }
 
 /** Renders nothing while no cached station has a price. */
-export function PriceSlider({maxPrice, tiles, localCurrency, onChange}: PriceSliderProps): ReactElement | null {
+export function PriceSlider({
+  maxPrice,
+  tiles,
+  localCurrency,
+  onChange,
+}: PriceSliderProps): ReactElement | null {
   const options = useMemo(() => listCurrencyOptions(tiles), [tiles]);
   const [chosenCurrency, setChosenCurrency] = useState(maxPrice?.currency ?? localCurrency);
   const option = options.find(({currency}) => currency === chosenCurrency) ?? options.at(0);
@@ -86,7 +91,9 @@ export function PriceSlider({maxPrice, tiles, localCurrency, onChange}: PriceSli
           onChange={currency => changeLimit(position, currency)}
         />
       )}
-      {maxPrice && <Text variant="caption">Hides stations without a price in {maxPrice.currency}.</Text>}
+      {maxPrice && (
+        <Text variant="caption">Hides stations without a price in {maxPrice.currency}.</Text>
+      )}
     </SliderRow>
   );
 }

@@ -36,7 +36,12 @@ export function MapStyleSheet({isOpen, mapStyle, onClose}: MapStyleSheetProps): 
 
   return (
     <Sheet isOpen={isOpen} title="Map style" onClose={onClose}>
-      <ChoiceChips label="Map style" choices={STYLE_CHOICES} value={mapStyle} onChange={chooseStyle} />
+      <ChoiceChips
+        label="Map style"
+        choices={STYLE_CHOICES}
+        value={mapStyle}
+        onChange={chooseStyle}
+      />
     </Sheet>
   );
 }

@@ -67,7 +67,13 @@ export function MapSummary({model}: {model: ChargingScreenModel}): ReactElement 
     }
     if (model.offersLocation && !narrowedStations && results.viewport.zoom < MIN_LOCAL_ZOOM) {
       const action = {label: 'Near me', onPress: model.locateUser};
-      return <NoticeRow icon={LocateFixed} message="Share your location to see the nearest chargers." action={action} />;
+      return (
+        <NoticeRow
+          icon={LocateFixed}
+          message="Share your location to see the nearest chargers."
+          action={action}
+        />
+      );
     }
     return notice || !nearestStation ? (
       <SkeletonRow />

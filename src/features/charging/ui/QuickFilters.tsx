@@ -12,7 +12,10 @@ interface QuickFiltersProps {
   onToggleFavorites: () => void;
 }
 
-export function QuickFilters({isFavoritesOnly, onToggleFavorites}: QuickFiltersProps): ReactElement {
+export function QuickFilters({
+  isFavoritesOnly,
+  onToggleFavorites,
+}: QuickFiltersProps): ReactElement {
   const {filter, updateFilter} = useStationFilter();
   const {isAvailableOnly = false, minPowerKw} = filter;
   return (
@@ -21,8 +24,17 @@ export function QuickFilters({isFavoritesOnly, onToggleFavorites}: QuickFiltersP
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="gap-2 px-4">
-      <Chip label="Available" isSelected={isAvailableOnly} onPress={() => updateFilter({isAvailableOnly: !isAvailableOnly})} />
-      <Chip label="Favorites" icon={Heart} isSelected={isFavoritesOnly} onPress={onToggleFavorites} />
+      <Chip
+        label="Available"
+        isSelected={isAvailableOnly}
+        onPress={() => updateFilter({isAvailableOnly: !isAvailableOnly})}
+      />
+      <Chip
+        label="Favorites"
+        icon={Heart}
+        isSelected={isFavoritesOnly}
+        onPress={onToggleFavorites}
+      />
       <VehicleChip isSelected={filter.vehicleConnectorTypes !== undefined} />
       <Chip
         label={`${minPowerKw ?? FAST_POWER_KW}+ kW`}

@@ -43,20 +43,38 @@ export function SavedCountryCard({coverage, onRemove}: SavedCountryCardProps): R
   const progressText = useProgressText(coverage);
   return (
     <View className={clsx(CARD_CLASSES, 'flex-row items-center gap-3.5 py-2.5 pl-4 pr-2')}>
-      <Icon as={isSaved ? CircleCheck : CloudDownload} size={22} color={isSaved ? 'statusAvailable' : 'primaryAction'} />
+      <Icon
+        as={isSaved ? CircleCheck : CloudDownload}
+        size={22}
+        color={isSaved ? 'statusAvailable' : 'primaryAction'}
+      />
       <View className="flex-1">
         <Text variant="control">{name}</Text>
         <Text variant="caption">{isSaved ? describeCountrySize(coverage) : progressText}</Text>
         {!isSaved && (
           <View className="py-1.5">
-            <ProgressBar label={`Saving ${name}`} fraction={coverage.localStationCount / coverage.stationCount} />
+            <ProgressBar
+              label={`Saving ${name}`}
+              fraction={coverage.localStationCount / coverage.stationCount}
+            />
           </View>
         )}
       </View>
       {isSaved ? (
-        <IconButton icon={Trash} label={`Remove ${name}`} color="foregroundMuted" onPress={onRemove} />
+        <IconButton
+          icon={Trash}
+          label={`Remove ${name}`}
+          color="foregroundMuted"
+          onPress={onRemove}
+        />
       ) : (
-        <Button label="Cancel" accessibilityLabel={`Cancel saving ${name}`} variant="plain" size="small" onPress={onRemove} />
+        <Button
+          label="Cancel"
+          accessibilityLabel={`Cancel saving ${name}`}
+          variant="plain"
+          size="small"
+          onPress={onRemove}
+        />
       )}
     </View>
   );

@@ -18,9 +18,16 @@ interface SearchBarProps {
   onOpenFilters: () => void;
 }
 
-export function SearchBar({text, onChangeText, activeFilterCount, onOpenFilters}: SearchBarProps): ReactElement {
+export function SearchBar({
+  text,
+  onChangeText,
+  activeFilterCount,
+  onOpenFilters,
+}: SearchBarProps): ReactElement {
   return (
-    <View className="mx-4 min-h-[52px] flex-row items-center rounded-full bg-card px-1.5" style={floatingShadow}>
+    <View
+      className="mx-4 min-h-[52px] flex-row items-center rounded-full bg-card px-1.5"
+      style={floatingShadow}>
       <MenuButton />
       <TextInput
         aria-label={SEARCH_LABEL}
@@ -36,7 +43,12 @@ export function SearchBar({text, onChangeText, activeFilterCount, onOpenFilters}
         className="min-h-11 min-w-0 flex-1 px-1 font-sans text-[1rem] text-foreground web:outline-none"
       />
       {text !== '' && (
-        <IconButton icon={X} label="Clear search text" color="foregroundMuted" onPress={() => onChangeText('')} />
+        <IconButton
+          icon={X}
+          label="Clear search text"
+          color="foregroundMuted"
+          onPress={() => onChangeText('')}
+        />
       )}
       <View>
         <IconButton

@@ -20,8 +20,15 @@ const NO_SCROLL_ANCHORING = {disabled: true};
 function EmptyList({model}: {model: ChargingScreenModel}): ReactElement {
   const notice = useEmptyNotice(model.results, model);
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pt-2">
-      {notice && notice !== 'loading' ? <EmptyState {...notice} /> : <SkeletonList label="Loading stations" />}
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-4 pt-2">
+      {notice && notice !== 'loading' ? (
+        <EmptyState {...notice} />
+      ) : (
+        <SkeletonList label="Loading stations" />
+      )}
     </ScrollView>
   );
 }
@@ -71,7 +78,13 @@ export function StationList({model}: {model: ChargingScreenModel}): ReactElement
         ListFooterComponent={
           <View className="gap-2 px-4 pb-4">
             {unknownIds.map(id => (
-              <ListRow key={id} icon={Heart} title="Saved station" subtitle="Its details aren't on this phone" onPress={() => openStation({id})} />
+              <ListRow
+                key={id}
+                icon={Heart}
+                title="Saved station"
+                subtitle="Its details aren't on this phone"
+                onPress={() => openStation({id})}
+              />
             ))}
           </View>
         }

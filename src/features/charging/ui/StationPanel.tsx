@@ -15,7 +15,12 @@ interface StationPanelProps {
 }
 
 /** A summary below the map that becomes the list, by its button or by a drag. */
-export function StationPanel({model, topInset, collapsedHeight, onSummaryLayout}: StationPanelProps): ReactElement {
+export function StationPanel({
+  model,
+  topInset,
+  collapsedHeight,
+  onSummaryLayout,
+}: StationPanelProps): ReactElement {
   const {isListShown} = model;
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
 

@@ -25,7 +25,11 @@ export function StationSettings(): ReactElement {
   return (
     <Section title="Offline stations">
       {saved.map(coverage => (
-        <SavedCountryCard key={coverage.country} coverage={coverage} onRemove={() => removeCountry(coverage)} />
+        <SavedCountryCard
+          key={coverage.country}
+          coverage={coverage}
+          onRemove={() => removeCountry(coverage)}
+        />
       ))}
       <ListRow
         icon={CloudDownload}
@@ -33,7 +37,11 @@ export function StationSettings(): ReactElement {
         subtitle="Search and browse its stations without signal"
         onPress={() => setIsChoosing(true)}
       />
-      <ListRow icon={Database} title="Station data credits" onPress={() => navigation.navigate('DataCredits')} />
+      <ListRow
+        icon={Database}
+        title="Station data credits"
+        onPress={() => navigation.navigate('DataCredits')}
+      />
       <Sheet isOpen={isChoosing} title="Save a country" onClose={() => setIsChoosing(false)}>
         <View className="gap-2">
           {unsaved.map(coverage => (

@@ -65,7 +65,13 @@ export function VehicleChip({isSelected}: {isSelected: boolean}): ReactElement {
       <Sheet isOpen={isChoosing} title="Which car?" onClose={() => setIsChoosing(false)}>
         <View className="gap-2">
           {vehicles.map(vehicle => (
-            <ListRow key={vehicle.id} icon={Car} title={vehicle.name} subtitle={describePlugs(vehicle)} onPress={() => chooseVehicle(vehicle)} />
+            <ListRow
+              key={vehicle.id}
+              icon={Car}
+              title={vehicle.name}
+              subtitle={describePlugs(vehicle)}
+              onPress={() => chooseVehicle(vehicle)}
+            />
           ))}
         </View>
       </Sheet>

@@ -21,7 +21,9 @@ export function useFavorite(stationId: string, station: Station | null): Favorit
     toggleFavorite() {
       container.services.haptics.trigger('selection');
       void runSave(
-        station && !isFavorite ? addFavorite(container, station) : removeFavorite(container, stationId),
+        station && !isFavorite
+          ? addFavorite(container, station)
+          : removeFavorite(container, stationId),
       );
     },
   };

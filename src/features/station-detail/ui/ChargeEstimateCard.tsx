@@ -26,7 +26,9 @@ function describeEstimate(station: Station, vehicle: Vehicle): {title: string; c
     const amount = `${formatNumber(energyKwh)} kWh, from ${CHARGE_START_PCT}% to ${CHARGE_END_PCT}%`;
     return {
       title: `About ${formatMoney(cost, tariff.currency)} for your ${vehicle.name}`,
-      caption: [`${amount} on ${describeConnector(connector)}`, ...listTariffNotes(tariff)].join(', '),
+      caption: [`${amount} on ${describeConnector(connector)}`, ...listTariffNotes(tariff)].join(
+        ', ',
+      ),
     };
   }
   return listCompatibleConnectors(station, vehicle).length > 0
@@ -42,7 +44,12 @@ export function ChargeEstimateCard({station}: {station: Station}): ReactElement 
   const vehicle = useChargingVehicle();
   if (!vehicle) {
     return (
-      <ListRow icon={Car} title="Add your car" subtitle="See what a charge costs here" onPress={() => navigation.navigate('Garage')} />
+      <ListRow
+        icon={Car}
+        title="Add your car"
+        subtitle="See what a charge costs here"
+        onPress={() => navigation.navigate('Garage')}
+      />
     );
   }
   const {title, caption} = describeEstimate(station, vehicle);

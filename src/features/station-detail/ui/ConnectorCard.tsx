@@ -34,26 +34,38 @@ function BatteryRow({batteryPct}: {batteryPct: number}): ReactElement {
       <Icon as={BatteryCharging} size={18} color="statusOccupied" />
       <Text variant="caption">Car charging</Text>
       <View className="flex-1">
-        <ProgressBar label="Battery of the charging car" fraction={batteryPct / 100} color="statusOccupied" />
+        <ProgressBar
+          label="Battery of the charging car"
+          fraction={batteryPct / 100}
+          color="statusOccupied"
+        />
       </View>
       <Text variant="captionBold">{Math.round(batteryPct)}%</Text>
     </View>
   );
 }
 
-function ChargePointRows({connectors, stationConnectors, isStale}: ConnectorCardProps): ReactElement {
+function ChargePointRows({
+  connectors,
+  stationConnectors,
+  isStale,
+}: ConnectorCardProps): ReactElement {
   const evseIds = [...new Set(stationConnectors.map(connector => connector.evseId))];
   return (
     <>
       {connectors.map(connector => {
         const {id, evseId, status} = connector;
-        const siblings = stationConnectors.filter(other => other.evseId === evseId && other !== connector);
+        const siblings = stationConnectors.filter(
+          other => other.evseId === evseId && other !== connector,
+        );
         return (
           <View key={id} className="flex-row gap-3">
             <View className="flex-1">
               <Text variant="captionMedium">Charge point {evseIds.indexOf(evseId) + 1}</Text>
               {siblings.length > 0 && (
-                <Text variant="caption">Shared with {siblings.map(describeConnector).join(', ')}</Text>
+                <Text variant="caption">
+                  Shared with {siblings.map(describeConnector).join(', ')}
+                </Text>
               )}
             </View>
             <Text variant="captionBold" color={getStatusColor(status, isStale)}>

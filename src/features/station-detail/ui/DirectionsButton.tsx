@@ -1,7 +1,11 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import {useState, type ReactElement} from 'react';
 import {Platform, View} from 'react-native';
-import {buildDirectionsUrls, DIRECTIONS_APPS, type DirectionsApp} from '@/domain/stations/directions';
+import {
+  buildDirectionsUrls,
+  DIRECTIONS_APPS,
+  type DirectionsApp,
+} from '@/domain/stations/directions';
 import type {Station} from '@/domain/stations/station';
 import {useServices} from '@/shared/container/useAppContainer';
 import {Button} from '@/shared/ui/Button';
@@ -26,7 +30,12 @@ export function DirectionsButton({station}: {station: Station}): ReactElement {
 
   return (
     <>
-      <Button label="Directions" icon={Navigation} className="grow" onPress={() => setIsOpen(true)} />
+      <Button
+        label="Directions"
+        icon={Navigation}
+        className="grow"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} title="Get directions" onClose={() => setIsOpen(false)}>
         <View className="gap-2">
           {DIRECTIONS_APPS.map(app => (

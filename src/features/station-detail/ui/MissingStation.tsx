@@ -27,12 +27,20 @@ export function MissingStation({result, favorite}: MissingStationProps): ReactEl
         icon={CircleOff}
         title="No longer listed"
         message="The operator has removed this station, or the link is wrong."
-        action={favorite.isFavorite ? {label: 'Remove from favorites', onPress: favorite.toggleFavorite} : mapAction}
+        action={
+          favorite.isFavorite
+            ? {label: 'Remove from favorites', onPress: favorite.toggleFavorite}
+            : mapAction
+        }
       />
     );
   }
   return result.error ? (
-    <ErrorState title="Couldn't load this station" message={describeApiError(result.error)} onRetry={result.retry} />
+    <ErrorState
+      title="Couldn't load this station"
+      message={describeApiError(result.error)}
+      onRetry={result.retry}
+    />
   ) : (
     <EmptyState
       icon={WifiOff}

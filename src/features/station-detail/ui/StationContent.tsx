@@ -21,7 +21,10 @@ import {ConnectorCard} from './ConnectorCard';
 import {DirectionsButton} from './DirectionsButton';
 import {StationFacts} from './StationFacts';
 
-interface StationContentProps extends Pick<StationResult, 'isStale' | 'isRemoved' | 'isAwaitingStatus'> {
+interface StationContentProps extends Pick<
+  StationResult,
+  'isStale' | 'isRemoved' | 'isAwaitingStatus'
+> {
   station: Station;
   alertButton: ReactNode;
   alertCard: ReactNode;
@@ -30,7 +33,8 @@ interface StationContentProps extends Pick<StationResult, 'isStale' | 'isRemoved
 function StationHeading({station}: {station: Station}): ReactElement {
   const position = useUserPosition();
   const units = useUnits();
-  const distance = position && joinMeasurement(measureProximity(computeDistanceM(position, station), units));
+  const distance =
+    position && joinMeasurement(measureProximity(computeDistanceM(position, station), units));
   return (
     <View className="gap-0.5">
       <Text variant="label">{station.operatorName}</Text>
@@ -57,9 +61,15 @@ export function StationContent(props: StationContentProps): ReactElement {
           {!isRemoved && alertButton}
         </View>
         {isRemoved && (
-          <Banner icon={CircleOff} title="No longer listed" message="The operator has removed this station. These are its last known details." />
+          <Banner
+            icon={CircleOff}
+            title="No longer listed"
+            message="The operator has removed this station. These are its last known details."
+          />
         )}
-        {isStale && !isRemoved && !isAwaitingStatus && <StaleStatusBanner updatedAt={station.updatedAt} />}
+        {isStale && !isRemoved && !isAwaitingStatus && (
+          <StaleStatusBanner updatedAt={station.updatedAt} />
+        )}
         {alertCard}
         <Section title="Connectors" accessory={<Text variant="caption">Updated {age}</Text>}>
           {groupConnectors(station.connectors).map(connectors => (

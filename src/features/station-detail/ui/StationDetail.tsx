@@ -29,10 +29,16 @@ function StationMap({station, isStale}: {station: Station; isStale: boolean}): R
     () => [buildStationMarker(station, {connectors: station.connectors, isStale, scheme})],
     [isStale, scheme, station],
   );
-  return <MapView markers={markers} fittedBounds={computeBounds([station])} fitPadding={PIN_PADDING} />;
+  return (
+    <MapView markers={markers} fittedBounds={computeBounds([station])} fitPadding={PIN_PADDING} />
+  );
 }
 
-export function StationDetail({stationId, renderAlertButton, renderAlertCard}: StationDetailProps): ReactElement {
+export function StationDetail({
+  stationId,
+  renderAlertButton,
+  renderAlertCard,
+}: StationDetailProps): ReactElement {
   const result = useStation(stationId);
   const {station} = result;
   const favorite = useFavorite(stationId, station);
@@ -58,7 +64,12 @@ export function StationDetail({stationId, renderAlertButton, renderAlertCard}: S
           onPress={favorite.toggleFavorite}
         />
       }>
-      <StationContent {...result} station={station} alertButton={renderAlertButton(station)} alertCard={renderAlertCard(station)} />
+      <StationContent
+        {...result}
+        station={station}
+        alertButton={renderAlertButton(station)}
+        alertCard={renderAlertCard(station)}
+      />
     </MapPanelLayout>
   );
 }

@@ -12,7 +12,9 @@ import {Text} from '@/shared/ui/Text';
 
 export function StationFacts({station}: {station: Station}): ReactElement {
   const navigation = useAppNavigation();
-  const feed = useStationCache(state => state.manifest?.feeds.find(({id}) => id === station.feedId));
+  const feed = useStationCache(state =>
+    state.manifest?.feeds.find(({id}) => id === station.feedId),
+  );
   return (
     <>
       <Section title="Opening hours">
@@ -29,7 +31,12 @@ export function StationFacts({station}: {station: Station}): ReactElement {
           )}
         </Card>
       </Section>
-      <ListRow icon={Database} title="Data credits" subtitle={feed?.credit} onPress={() => navigation.navigate('DataCredits')} />
+      <ListRow
+        icon={Database}
+        title="Data credits"
+        subtitle={feed?.credit}
+        onPress={() => navigation.navigate('DataCredits')}
+      />
     </>
   );
 }
