@@ -68,6 +68,6 @@ body {
 }
 
 /* A browser scrolls clipped views to reveal a focused element; a phone never does. */
-#phone div:has([role='dialog']) {
+#phone div:has([role='dialog'], [data-testid='map-panel']) {
   overflow: clip !important;
 }

@@ -60,7 +60,9 @@ export function MapPanelLayout({
         handleComponent={SheetHandle}
         backgroundComponent={PanelBackground}
         onChange={index => setSnapIndex(Math.max(0, index))}>
-        <View className="flex-1">{children}</View>
+        <View testID="map-panel" className="flex-1">
+          {children}
+        </View>
       </BottomSheet>
     </View>
   );
