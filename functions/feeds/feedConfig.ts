@@ -79,7 +79,8 @@ const PRESETS: Partial<FeedConfig>[] = [
 const DEFAULT_FEEDS = [{id: 'fi'}, {id: 'nl'}];
 
 const feedListSchema = array(object({id: string().required()}))
-  .label('FEEDS')
+  // The default message would print the value, with the tokens in it.
+  .typeError('FEEDS must be a JSON array of feeds')
   .json()
   .default(DEFAULT_FEEDS)
   .test(

@@ -44,30 +44,6 @@ function findNextUrl(url: URL, linkHeader: string | undefined): URL | null {
   return nextUrl;
 }
 
-/** Yields the records of each page of the OCPI list at `path`. */
-async function* fetchOcpiPages(
-  request: FeedRequest,
-  path: string,
-  query: Record<string, string>,
-): AsyncGenerator<unknown[]> {
-  const visitedUrls = new Set<string>();
-  let nextUrl: URL | null = new URL(`${request.feed.baseUrl}${path}?${new URLSearchParams(query)}`);
-  while (nextUrl) {
-    const url: URL = nextUrl;
-    if (visitedUrls.has(url.href) || visitedUrls.size >= MAX_PAGE_COUNT) {
-      throw new Error(`The Link header of ${path} does not end after ${visitedUrls.size} pages`);
-    }
-    visitedUrls.add(url.href);
-    const page = await requestFeed(
-      request,
-      {url: url.href, headers: buildHeaders(request.feed), maxRedirects: 0},
-      response => ({records: readRecords(url, response.data), link: response.headers.link}),
-    );
-    nextUrl = findNextUrl(url, page.link);
-    yield page.records;
-  }
-}
-
 /** Returns the whole OCPI list at `path`. Each page is parsed on arrival, to free its raw records. */
 export async function fetchOcpiList<Item>(
   request: FeedRequest,
@@ -76,7 +52,21 @@ export async function fetchOcpiList<Item>(
   parsePage: (records: unknown[]) => Item[],
 ): Promise<Item[]> {
   const pages: Item[][] = [];
-  for await (const records of fetchOcpiPages(request, path, query)) {
+  let previousJson = '';
+  let nextUrl: URL | null = new URL(`${request.feed.baseUrl}${path}?${new URLSearchParams(query)}`);
+  while (nextUrl) {
+    const url: URL = nextUrl;
+    const {records, link} = await requestFeed(
+      request,
+      {url: url.href, headers: buildHeaders(request.feed), maxRedirects: 0},
+      response => ({records: readRecords(url, response.data), link: response.headers.link}),
+    );
+    nextUrl = findNextUrl(url, link);
+    const json = JSON.stringify(records);
+    if (nextUrl && (json === previousJson || pages.length >= MAX_PAGE_COUNT)) {
+      throw new Error(`The Link header of ${path} does not advance after ${pages.length} page(s)`);
+    }
+    previousJson = json;
     pages.push(parsePage(records));
   }
   return pages.flat();
