@@ -1,5 +1,6 @@
 import type {Connector, Station} from '../stations/station';
 import {buildTariffKey} from './identifiers';
+import {indexNewest} from './indexNewest';
 import {getLocalTime, type LocalTime} from './localTime';
 import type {OcpiTariff} from './ocpi/tariffSchema';
 import {resolveTariff} from './resolveTariff';
@@ -11,14 +12,13 @@ interface StationSources {
   batteryLevels: BatteryLevel[];
 }
 
-function indexNewestTariffs(tariffs: OcpiTariff[]): Map<string, OcpiTariff> {
-  const oldestFirst = [...tariffs].sort((a, b) => (a.last_updated ?? 0) - (b.last_updated ?? 0));
-  return new Map(oldestFirst.map(tariff => [buildTariffKey(tariff, tariff.id), tariff]));
-}
-
 /** Returns a station for each site that has an active connector, with the prices at `time`. */
 export function buildStations(sources: StationSources, time: number): Station[] {
-  const tariffsByKey = indexNewestTariffs(sources.tariffs);
+  const tariffsByKey = indexNewest(
+    sources.tariffs,
+    tariff => buildTariffKey(tariff, tariff.id),
+    tariff => tariff.last_updated ?? 0,
+  );
   const batteryPcts = new Map(
     sources.batteryLevels.map(level => [
       `${level.siteId}/${level.evseId}/${level.connectorId}`,

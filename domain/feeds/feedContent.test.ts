@@ -83,7 +83,10 @@ test('the stale status in a later listing does not undo a status update', () => 
 test('a status dated in the future does not block later ones', () => {
   const future = buildStatus({status: 'offline', statusAt: LISTED_AT + 1000 * HOUR_MS});
 
-  const content = applyAll([0, {...WITH_SITE, statuses: [future]}], [1, {statuses: [buildStatus()]}]);
+  const content = applyAll(
+    [0, {...WITH_SITE, statuses: [future]}],
+    [1, {statuses: [buildStatus()]}],
+  );
 
   expect(getStatus(content)).toBe('occupied');
 });

@@ -1,7 +1,8 @@
+import {indexNewest} from './indexNewest';
 import type {OcpiTariff} from './ocpi/tariffSchema';
 import type {BatteryLevel, EvseStatus, Site, StatusUpdate} from './site';
 
-export const MAX_ABSENCE_MS = 24 * 3_600_000;
+const MAX_ABSENCE_MS = 24 * 3_600_000;
 
 /** Everything that is known about a feed, accumulated over its polls. */
 export interface FeedContent {
@@ -50,6 +51,7 @@ function mergeStatuses(
 ): Site {
   const evses = site.evses.map(evse => {
     const stored = previousSite?.evses.find(({id}) => id === evse.id) ?? evse;
+    // Digitraffic lists its EVSEs without a status.
     const listed = evse.statusAt === 0 && evse.status === 'unknown' ? stored : evse;
     const known = selectNewerStatus(stored, listed, time);
     const received =
@@ -62,24 +64,22 @@ function mergeStatuses(
   return evses.every((evse, index) => evse === site.evses[index]) ? site : {...site, evses};
 }
 
-function indexNewestSites(sites: Site[]): Map<string, Site> {
-  const oldestFirst = [...sites].sort((a, b) => a.updatedAt - b.updatedAt);
-  return new Map(oldestFirst.map(site => [site.id, site]));
-}
-
-function indexNewestStatuses(statuses: StatusUpdate[]): Map<string, StatusUpdate> {
-  const oldestFirst = [...statuses].sort((a, b) => a.statusAt - b.statusAt);
-  return new Map(oldestFirst.map(status => [getStatusKey(status.siteId, status.evseId), status]));
-}
-
 /** Returns `previous` with `update` applied at `time`. Neither argument is modified. */
 export function applyFeedUpdate(
   previous: FeedContent,
   update: FeedUpdate,
   time: number,
 ): FeedContent {
-  const receivedSites = indexNewestSites(update.sites);
-  const statuses = indexNewestStatuses(update.statuses);
+  const receivedSites = indexNewest(
+    update.sites,
+    site => site.id,
+    site => site.updatedAt,
+  );
+  const statuses = indexNewest(
+    update.statuses,
+    ({siteId, evseId}) => getStatusKey(siteId, evseId),
+    ({statusAt}) => statusAt,
+  );
   const sites = new Map<string, Site>();
   const absenceTimes = new Map<string, number>();
 

@@ -76,13 +76,13 @@ const PRESETS: Partial<FeedConfig>[] = [
   },
 ];
 
-const DEFAULT_FEEDS = [{id: 'fi'}, {id: 'nl'}];
+const DEFAULT_FEEDS = '[{"id": "fi"}, {"id": "nl"}]';
 
 const feedListSchema = array(object({id: string().required()}))
   // The default message would print the value, with the tokens in it.
   .typeError('FEEDS must be a JSON array of feeds')
   .json()
-  .default(DEFAULT_FEEDS)
+  .required()
   .test(
     'unique-ids',
     'FEEDS must not repeat a feed id',
@@ -96,5 +96,5 @@ export function createFeedConfig(settings: Partial<FeedConfig>): FeedConfig {
 
 /** Reads the JSON array in `FEEDS`. Without it, the feeds are Finland and the Netherlands. */
 export function readFeedConfigs(environment: NodeJS.ProcessEnv): FeedConfig[] {
-  return feedListSchema.validateSync(environment.FEEDS || undefined).map(createFeedConfig);
+  return feedListSchema.validateSync(environment.FEEDS || DEFAULT_FEEDS).map(createFeedConfig);
 }

@@ -13,7 +13,7 @@ import type {FeedAdapter, FeedResponse} from './feedAdapter';
 import type {FeedConfig} from './feedConfig';
 import {fetchNdwFeed} from './ndw/fetchNdwFeed';
 import {fetchOcpiFeed} from './ocpi/fetchOcpiFeed';
-import {acquireLease, getPollStateReference, type Lease, type PollState} from './pollState';
+import {acquireLease, getPollStateReference, type Lease} from './pollState';
 import {deleteOtherSnapshots, loadSnapshot, saveSnapshot} from './snapshotStore';
 import {
   findOrphanedIds,
@@ -109,15 +109,14 @@ async function runPoll(poll: Poll): Promise<PollResult> {
   }
 
   await saveSnapshot(reference, lease.id, {content, stationHashes: changes.stationHashes});
-  const committedState: Partial<PollState> = {
+  await lease.update({
     snapshotId: lease.id,
     hasUncommittedWrites: false,
     succeededAt: time,
     fullPollAt: update.isComplete ? time : lease.state.fullPollAt,
     dataReceivedAt,
     cacheValidators,
-  };
-  await lease.update(committedState);
+  });
   await deleteOtherSnapshots(reference, lease.id);
   return {outcome: 'succeeded', stationCount: stations.length, writeCount};
 }

@@ -3,7 +3,7 @@ import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 import type {CacheValidators} from './feedAdapter';
 
 /** Outlasts the poller function's timeout, so that a lease expires only after its holder ends. */
-export const LEASE_DURATION_MS = 10 * 60_000;
+const LEASE_DURATION_MS = 10 * 60_000;
 
 /** The document `feedPolls/{feedId}`. Times are epoch milliseconds. */
 export interface PollState {

@@ -34,13 +34,14 @@ const changedRecords = currentStatuses.filter(
 );
 const freedRecords = changedRecords.filter(record => record.status === 'AVAILABLE');
 
-/** Returns `position type` for each connector of the EVSEs in `records`, from the raw files only. */
+/** Returns `name latitude standard` for each connector of the EVSEs in `records`, from the raw files only. */
 function listRawConnectors(records: StatusRecord[]): Set<string> {
   const keys = new Set(records.map(getEvseKey));
   const descriptions = readSwissFile('locations').flatMap(location =>
     location.evses
       .filter(evse => keys.has(`${location.party_id}/${location.id}/${evse.uid}`))
       .flatMap(evse => evse.connectors)
+      .filter(connector => Object.values(STANDARDS).includes(connector.standard))
       .map(connector => `${describeLocation(location)} ${connector.standard}`),
   );
   return new Set(descriptions);
@@ -90,9 +91,13 @@ test('two concurrent polls fire exactly the predicted alerts, once each', async 
   await feed.poll();
 
   const predicted = [...listRawConnectors(freedRecords)].sort();
-  const pushed = watches.flatMap(watch => backend.listPushes(watch.token).map(() => watch.description));
+  const pushed = watches.flatMap(watch =>
+    backend.listPushes(watch.token).map(() => watch.description),
+  );
   const alerts = await dependencies.firestore.collectionGroup('alerts').get();
   expect(watches.length).toBeGreaterThan(predicted.length);
   expect(pushed.sort()).toEqual(predicted);
-  expect(alerts.docs.filter(alert => alert.get('state') === 'fired')).toHaveLength(predicted.length);
+  expect(alerts.docs.filter(alert => alert.get('state') === 'fired')).toHaveLength(
+    predicted.length,
+  );
 });

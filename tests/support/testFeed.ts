@@ -14,7 +14,9 @@ import {startTestBackend} from './testBackend';
 /** Starts a backend with a manual clock and a recording push sender, and a server for its feeds. */
 export async function startFeedBackend(startTime = Date.parse('2026-09-12T10:00:00Z')) {
   const clock = {time: startTime, getTime: () => clock.time};
-  const send = jest.fn(async (_token: string, _payload: PushPayload): Promise<SendOutcome> => 'sent');
+  const send = jest.fn(
+    async (_token: string, _payload: PushPayload): Promise<SendOutcome> => 'sent',
+  );
   const backend = await startTestBackend({clock, pushSender: {send}, feeds: []});
   const {dependencies} = backend;
   const app = express();

@@ -104,7 +104,11 @@ test('gives an unpublished location no EVSE', () => {
 });
 
 test('keeps the newest of two EVSEs with one uid', () => {
-  const newer = buildOcpiEvse({uid: 'E1', status: 'CHARGING', last_updated: '2026-09-13T00:00:00Z'});
+  const newer = buildOcpiEvse({
+    uid: 'E1',
+    status: 'CHARGING',
+    last_updated: '2026-09-13T00:00:00Z',
+  });
 
   expect(buildSite({evses: [newer, buildOcpiEvse()]}).evses).toMatchObject([{status: 'occupied'}]);
 });

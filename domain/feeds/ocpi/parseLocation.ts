@@ -2,6 +2,7 @@ import findTimeZone from '@photostructure/tz-lookup';
 import type {OpeningPeriod} from '../../stations/station';
 import {computePowerKw} from '../computePowerKw';
 import {buildSiteId, buildTariffKey} from '../identifiers';
+import {indexNewest} from '../indexNewest';
 import {isKnownTimeZone} from '../localTime';
 import {logSkippedRecord, parseRecord, type RecordLog} from '../recordLog';
 import type {Evse, Site, SiteConnector} from '../site';
@@ -57,10 +58,12 @@ function convertEvse(evse: OcpiEvse, location: OcpiLocation, log: RecordLog): Ev
 
 /** Sorts by id, so that a feed that reorders its EVSEs changes no station. */
 function convertEvses(location: OcpiLocation, log: RecordLog): Evse[] {
-  const evses = (location.evses ?? [])
-    .map(evse => convertEvse(evse, location, log))
-    .sort((a, b) => a.statusAt - b.statusAt);
-  const newestEvses = new Map(evses.map(evse => [evse.id, evse]));
+  const evses = (location.evses ?? []).map(evse => convertEvse(evse, location, log));
+  const newestEvses = indexNewest(
+    evses,
+    evse => evse.id,
+    evse => evse.statusAt,
+  );
   return [...newestEvses.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 

@@ -1,6 +1,5 @@
 import {Platform} from 'react-native';
 import Config from 'react-native-config';
-import notifee from 'react-native-notify-kit';
 import type {CoreServices} from '@/shared/services/coreServices';
 import {NoDistributorError, type PushServices} from '@/shared/services/pushServices';
 import RemotePush from '../specs/NativeRemotePush';
@@ -22,14 +21,6 @@ export function createPushServices({permissions}: CoreServices): PushServices {
         return () => subscription.remove();
       },
     },
-    async showLocalNotification({id, title, body}) {
-      const channelId = await notifee.createChannel({id: 'alerts', name: 'Station alerts'});
-      await notifee.displayNotification({
-        id,
-        title,
-        body,
-        android: {channelId, smallIcon: 'ic_notification'},
-      });
-    },
+    showLocalNotification: payload => RemotePush.showNotification(JSON.stringify(payload)),
   };
 }

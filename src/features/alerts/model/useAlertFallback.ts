@@ -22,12 +22,14 @@ export function useAlertFallback(notify: (payload: PushPayload) => void): void {
     if (!userId || !isPushUnavailable) {
       return undefined;
     }
+    const {clock, trackRecorder} = container.services;
     const observer = new QueryObserver<ConnectorAlert[]>(queryClient, {
       queryKey: ALERTS_QUERY_KEY,
       queryFn: () => fetchAlerts(container),
       gcTime: Infinity,
     });
     let activeIds = selectActiveAlerts(observer.getCurrentResult().data).map(({id}) => id);
+    let refreshedAt = clock.getTime();
 
     function handleAlerts(alerts: ConnectorAlert[]): void {
       const firedAlerts = alerts.filter(
@@ -39,15 +41,26 @@ export function useAlertFallback(notify: (payload: PushPayload) => void): void {
 
     function refreshAlerts(): void {
       if (activeIds.length > 0) {
+        refreshedAt = clock.getTime();
         void observer.refetch({cancelRefetch: false});
       }
     }
 
     const stopObserving = observer.subscribe(({data}) => handleAlerts(data ?? []));
     const timer = setInterval(refreshAlerts, ALERT_REFRESH_INTERVAL_MS);
+    // Android suspends JS timers in the background, so a recording's points also drive the polling.
+    const stopListening = trackRecorder.subscribe({
+      onAppend() {
+        if (clock.getTime() - refreshedAt > ALERT_REFRESH_INTERVAL_MS) {
+          refreshAlerts();
+        }
+      },
+      onFailure: () => {},
+    });
     return () => {
       stopObserving();
       clearInterval(timer);
+      stopListening();
     };
   }, [container, isPushUnavailable, notify, queryClient, userId]);
 }
