@@ -1,11 +1,20 @@
 import {generateLandscape} from '../../dev/sample/generateLandscape';
 import {captureScreen, expect, openApp, openTab, test} from '../support/browser';
+import {buildTrip} from '../support/builders';
 import {addLibraryPhotos, getButton, openTrip, selectTrips} from '../support/journal';
+import {seedApp} from '../support/seedApp';
 
-test('empty journal', async ({page}) => {
-  await openApp(page);
+test('empty journal, and a trip whose route is not downloaded', async ({page}) => {
+  await openApp(page, {device: {isOnline: false}});
   await openTab(page, 'Journal');
   await captureScreen(page, 'journal-empty');
+
+  const trip = buildTrip({summary: {chunkCount: 1, bounds: {south: 47.2, west: 8.5, north: 47.4, east: 8.8}}});
+  await seedApp(page, ({repositories}) => repositories.trips.create(trip));
+  await openTab(page, 'Journal');
+  await openTrip(page, trip.title);
+  await openTab(page, 'Stats');
+  await captureScreen(page, 'trip-offline');
 });
 
 test('journal, trip detail and moments', async ({page}) => {

@@ -18,9 +18,11 @@ export interface TripActions {
 }
 
 function describeSplit(journey: Trip, parts: Trip[]): string {
+  const {title, visibility} = findPartForNotes(parts);
+  const audience = visibility === 'private' ? '' : ', which others can see';
   return [
     'Each trip goes back to your journal as it was.',
-    journey.notes && `The journey's notes become a note on “${findPartForNotes(parts).title}”.`,
+    journey.notes && `The journey's notes become a note on “${title}”${audience}.`,
     journey.visibility !== 'private' && 'The journey is no longer shared.',
   ]
     .filter(Boolean)
