@@ -90,7 +90,8 @@ test('scrubbing a chart moves a marker along the route', async ({page}) => {
   const marker = page.getByRole('img', {name: 'Position on the chart'});
   await chart.hover();
   await page.mouse.down();
-  await expect(chart).toHaveAccessibleName('Elevation chart, 430 m at 1.5 km');
+  // The mean of the last five points, which climb from 426 m to 430 m.
+  await expect(chart).toHaveAccessibleName('Elevation chart, 428 m at 1.5 km');
   await expect(marker).toBeVisible();
 
   await page.mouse.move(389, (await chart.boundingBox())!.y + 10);

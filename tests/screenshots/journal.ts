@@ -9,7 +9,9 @@ test('empty journal, and a trip whose route is not downloaded', async ({page}) =
   await openTab(page, 'Journal');
   await captureScreen(page, 'journal-empty');
 
-  const trip = buildTrip({summary: {chunkCount: 1, bounds: {south: 47.2, west: 8.5, north: 47.4, east: 8.8}}});
+  const trip = buildTrip({
+    summary: {chunkCount: 1, bounds: {south: 47.2, west: 8.5, north: 47.4, east: 8.8}},
+  });
   await seedApp(page, ({repositories}) => repositories.trips.create(trip));
   await openTab(page, 'Journal');
   await openTrip(page, trip.title);
