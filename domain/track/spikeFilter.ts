@@ -9,6 +9,7 @@ export interface SpikeRule {
 }
 
 const MAX_SPIKE_POINT_COUNT = 3;
+const MAX_EXCURSION_RATIO = 1.2;
 const MIN_POSITION_SPIKE_M = 30;
 const MAX_BRAKING_MPS2 = 6;
 const MAX_TURNAROUND_SPEED_MPS = 50;
@@ -55,7 +56,8 @@ export function createSpikeFilter(rule: SpikeRule, output: PointSink): PointSink
       const previous = held[index - 1];
       const excursion =
         (jump + rule.measureJump(previous, point) - rule.measureJump(origin, point)) / 2;
-      return excursion > getLimit(origin, held[0]);
+      // A much larger excursion belongs to a later jump, which is examined in its turn.
+      return excursion > getLimit(origin, held[0]) && excursion <= MAX_EXCURSION_RATIO * jump;
     });
   }
 

@@ -1,0 +1,142 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {serializeGpx} from '@/domain/gpx/serializeGpx';
+import {getRecorder} from '@/entities/recording/model/recorder';
+import {createAppContainer} from '@/shared/container/appContainer';
+import {createDevice, type DeviceState} from '../../dev/fakes/core/deviceState';
+import type {FakeServices} from '../../dev/fakes/createFakeServices';
+import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
+import {buildVehicle, START_TIME} from '../support/builders';
+import {createFakePhone} from '../support/fakePhone';
+import {WALK_OPTIONS} from '../support/recordingPhone';
+import {openDrawerItem, press, renderApp} from '../support/renderApp';
+
+const {permissions} = createDevice().getState();
+const WALK = generateSampleRoute('1 km walk with a stop', START_TIME);
+
+async function readTrips(services: FakeServices) {
+  return (await createAppContainer(services)).repositories.trips.list();
+}
+
+async function renderRecordTab(options: Parameters<typeof renderApp>[0] = {}) {
+  const phone = await renderApp({...options, device: {isOnline: false, ...options.device}});
+  await press('tab', 'Record');
+  return phone;
+}
+
+test('a walk is recorded offline, shows on other tabs and lands in the journal', async () => {
+  const {services} = await renderRecordTab();
+  await press('radio', 'Walking');
+  await press('button', 'Start');
+  await screen.findByText('Recording · Walking');
+  await act(() => services.routePlayer.play(WALK));
+  await press('button', 'Pause');
+  await screen.findByText('Paused · Walking');
+  await press('button', 'Resume');
+
+  await press('tab', 'Journal');
+  await press('button', /^Recording, 1\.0 km/);
+  await press('button', 'Stop');
+  await press('button', 'Finish');
+
+  await press('button', 'Back');
+  expect(await screen.findByRole('button', {name: / walk.*1\.0 km/})).toBeOnTheScreen();
+});
+
+test('a drive with an EV asks for the battery level at the start and at the end', async () => {
+  const {services} = await renderRecordTab({
+    prepare: ({repositories}) => repositories.vehicles.create(buildVehicle()),
+  });
+  await press('radio', 'Ioniq');
+  await press('button', 'Start');
+  fireEvent.changeText(await screen.findByLabelText('Battery level'), '80');
+  await press('button', 'Continue');
+  await screen.findByRole('button', {name: 'Log charge'});
+  await act(() => services.routePlayer.play(WALK));
+
+  await press('button', 'Stop');
+  await press('button', 'Finish');
+  await screen.findByText('Battery at the end');
+  fireEvent.changeText(screen.getByLabelText('Battery level'), '79,5');
+  await press('button', 'Continue');
+
+  await screen.findByRole('tab', {name: 'Stats'});
+  expect(await readTrips(services)).toMatchObject([
+    {vehicleId: 'vehicle-1', batteryKwh: 60, batteryStartPct: 80, batteryEndPct: 79.5},
+  ]);
+});
+
+test('"always" is explained once, and a refusal still starts the recording', async () => {
+  await renderRecordTab({
+    device: {permissions: {...permissions, location: 'requestable', backgroundLocation: 'requestable'}},
+  });
+  await press('button', 'Start');
+  await press('button', 'Not now');
+  await press('button', 'Stop');
+  await press('button', 'Discard');
+  await press('button', 'Discard trip');
+
+  await press('button', 'Start');
+
+  expect(await screen.findByText('Recording · Driving')).toBeOnTheScreen();
+});
+
+test('a refused permission disables Start and links to the settings', async () => {
+  const {device} = await renderRecordTab({
+    device: {permissions: {...permissions, location: 'requestable'}, permissionPromptResult: 'blocked'},
+  });
+
+  await press('button', 'Start');
+  await screen.findByText("We can't see your location");
+  await press('button', 'Settings');
+
+  expect(screen.getByRole('button', {name: 'Start'})).toBeDisabled();
+  expect(device.getState().openedUrls).toEqual(['app-settings:']);
+});
+
+test.each<[Partial<DeviceState>, string]>([
+  [{isLocationEnabled: false}, 'Location is turned off'],
+  [{isLocationPrecise: false}, 'Your location is approximate'],
+])('with %j, Start is disabled under "%s"', async (device, notice) => {
+  await renderRecordTab({device});
+
+  await screen.findByText(notice);
+
+  expect(screen.getByRole('button', {name: 'Start'})).toBeDisabled();
+});
+
+test('after a kill while paused, the next launch offers to finish the trip', async () => {
+  const killed = await createFakePhone();
+  const recorder = getRecorder(killed.container);
+  await recorder.start(WALK_OPTIONS);
+  await killed.services.routePlayer.play(WALK);
+  await recorder.pause();
+
+  const {services} = await renderApp({disk: killed.disk, device: {isOnline: false}});
+  await screen.findByText('Your trip is safe');
+  await press('button', 'Finish');
+
+  await waitFor(async () =>
+    expect(await readTrips(services)).toMatchObject([{state: 'finished', summary: {stopCount: 1}}]),
+  );
+});
+
+test('Apple Health and a GPX file import from Settings', async () => {
+  const {services} = await renderApp({device: {isOnline: false}});
+  const text = serializeGpx({title: 'Old town', activity: 'walking'}, WALK);
+  services.documentPicker.document = {name: 'a.gpx', byteCount: text.length, readText: async () => text};
+  await openDrawerItem('Settings');
+
+  await press('button', /^Import from Apple Health/);
+  await screen.findByText('2 imported');
+  await press('button', 'Done');
+  await press('button', /^Import a GPX file/);
+  await press('radio', 'Hiking');
+  await press('button', 'Add to journal');
+
+  await screen.findByRole('tab', {name: 'Stats'});
+  expect(await readTrips(services)).toMatchObject([
+    {source: 'health'},
+    {source: 'health'},
+    {source: 'gpx', title: 'Old town', activity: 'hiking'},
+  ]);
+});
