@@ -16,7 +16,7 @@ ${TEST_LOGINS.map(({email, password}) => `  ${email}  ${password}`).join('\n')}
 
 concurrently(
   [
-    {name: 'preview', command: 'vite --config dev/preview/vite.config.mts'},
+    {name: 'preview', command: 'vite --config dev/preview/vite.config.mts --logLevel error'},
     {name: 'metro', command: 'react-native start --no-interactive'},
   ],
   {killOthersOn: 'failure'},

@@ -20,8 +20,11 @@ const EXTENSIONS = [
 /** Returns the options that every React Native Web bundle of this project needs. */
 export function createViteConfig(): UserConfig {
   return {
-    plugins: [rnw({jsxImportSource: 'nativewind', jsxRuntime: 'automatic'})],
-    define: {global: 'globalThis'},
+    plugins: [
+      rnw({jsxImportSource: 'nativewind', jsxRuntime: 'automatic'}),
+      // Overrides the `window` that the plugin above defines, which a worker does not have.
+      {name: 'global', config: () => ({define: {global: 'globalThis'}})},
+    ],
     css: {postcss: resolve('.')},
     resolve: {
       extensions: EXTENSIONS,
