@@ -18,7 +18,7 @@ export interface Person extends Profile {
 
 export interface FriendList {
   /** The viewer's own profile. */
-  profile: Profile | null;
+  profile: Profile;
   people: Person[];
 }
 

@@ -3,6 +3,7 @@ import type {Profile} from '@/domain/accounts/profile';
 import {friendActionRequestSchema, type Person, type Relation} from '@/domain/friends/friendship';
 import {peopleSearchRequestSchema} from '@/domain/friends/profileSearch';
 import {documentIdSchema} from '@/domain/sharing/requests';
+import {loadOrCreateProfile} from '../accounts/profileStore';
 import type {CoreDependencies} from '../coreDependencies';
 import {requireUserId} from '../http/authenticate';
 import {HttpError} from '../http/httpError';
@@ -14,13 +15,14 @@ function toPeople(profile: Profile, relation: Relation): Person[] {
   return relation === 'blockedByOther' ? [] : [{...profile, relation}];
 }
 
-export function createFriendRouter({auth, firestore}: CoreDependencies): Router {
+export function createFriendRouter(dependencies: CoreDependencies): Router {
+  const {auth, firestore} = dependencies;
   const router = Router();
 
   router.get('/friends', async (request, response) => {
     const userId = await requireUserId(auth, request);
     const relations = await loadRelations(firestore, userId);
-    const [ownProfile = null] = await loadProfiles(firestore, [userId]);
+    const ownProfile = await loadOrCreateProfile(dependencies, userId);
     const profiles = await loadProfiles(firestore, [...relations.keys()]);
     const people = profiles
       .flatMap(profile => toPeople(profile, relations.get(profile.userId)!))

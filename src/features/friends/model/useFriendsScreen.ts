@@ -59,7 +59,7 @@ export function useFriendsScreen(): FriendsScreenState {
     setSearchText,
     isSearching,
     items: isSearching ? people : groupByRelation(people),
-    ownHandle: friends.data?.profile?.handle ?? null,
+    ownHandle: friends.data?.profile.handle ?? null,
     isLoading: isPending,
     error: error && describeApiError(error),
     retry: () => void refetch(),
