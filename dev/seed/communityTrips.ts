@@ -128,4 +128,13 @@ export const COMMUNITY_TRIPS: CommunityTrip[] = [
       [46.473, 6.797, 390],
     ],
   },
+  {
+    ownerHandle: 'dario',
+    fields: {id: 'bakery', title: 'To the bakery', activity: 'walking', visibility: 'friends'},
+    startTime: '2026-09-13T08:00:00+02:00',
+    waypoints: [
+      [47.05, 8.305, 440],
+      [47.054, 8.308, 446],
+    ],
+  },
 ];

@@ -1,4 +1,4 @@
-import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import type {CollectionReference, Firestore, Timestamp} from 'firebase-admin/firestore';
 import {buildTripOutline} from '@/domain/sharing/buildTripOutline';
 import {buildSearchKeys} from '@/domain/sharing/discoverIndex';
 import {redactTrip} from '@/domain/sharing/redactTrip';
@@ -20,7 +20,7 @@ export function getCardCollection(firestore: Firestore): CollectionReference {
   return firestore.collection('tripCards');
 }
 
-export async function buildCardDocument(
+async function buildCardDocument(
   {firestore, clock}: CoreDependencies,
   stored: StoredTrip,
 ): Promise<CardDocument> {
@@ -40,22 +40,18 @@ export async function buildCardDocument(
   };
 }
 
-/** Writes or deletes the trip's index entry to match the trip as it is now. */
-export async function updateCardIndex(
-  dependencies: CoreDependencies,
+/** Writes `entry`, or deletes it when null, unless the trip has changed since `tripUpdateTime`. */
+function saveCardDocument(
+  firestore: Firestore,
   reference: TripReference,
+  tripUpdateTime: Timestamp | undefined,
+  entry: CardDocument | null,
 ): Promise<void> {
-  const {firestore} = dependencies;
-  const tripDocument = firestore.doc(getTripPath(reference));
-  const {updateTime} = await tripDocument.get();
-  const stored = await loadStoredTrip(firestore, reference);
-  const isShared = stored !== null && stored.trip.visibility !== 'private';
-  const entry = isShared ? await buildCardDocument(dependencies, stored) : null;
   const cardDocument = getCardCollection(firestore).doc(getCardId(reference));
-
-  await firestore.runTransaction(async transaction => {
+  return firestore.runTransaction(async transaction => {
+    const {updateTime} = await transaction.get(firestore.doc(getTripPath(reference)));
     // Triggers run in any order. After a newer write, that write's trigger decides.
-    if ((await transaction.get(tripDocument)).updateTime?.valueOf() !== updateTime?.valueOf()) {
+    if (updateTime?.valueOf() !== tripUpdateTime?.valueOf()) {
       return;
     }
     if (entry) {
@@ -64,4 +60,30 @@ export async function updateCardIndex(
       transaction.delete(cardDocument);
     }
   });
+}
+
+/** Builds the card of `stored`, and indexes it unless the trip is private. */
+export async function rebuildCard(
+  dependencies: CoreDependencies,
+  stored: StoredTrip,
+): Promise<TripOutline> {
+  const entry = await buildCardDocument(dependencies, stored);
+  const isShared = stored.trip.visibility !== 'private';
+  await saveCardDocument(dependencies.firestore, entry, stored.updateTime, isShared ? entry : null);
+  return entry.card;
+}
+
+/** Writes or deletes the trip's index entry to match the trip as it is now. */
+export async function updateCardIndex(
+  dependencies: CoreDependencies,
+  reference: TripReference,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const {updateTime} = await firestore.doc(getTripPath(reference)).get();
+  const stored = await loadStoredTrip(firestore, reference);
+  if (stored && stored.trip.visibility !== 'private') {
+    await rebuildCard(dependencies, stored);
+  } else {
+    await saveCardDocument(firestore, reference, updateTime, null);
+  }
 }

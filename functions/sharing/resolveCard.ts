@@ -2,7 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {momentSchema, type Moment} from '@/domain/moments/moment';
 import type {SharedTripCard, TripReference} from '@/domain/sharing/sharedTrip';
 import type {CoreDependencies} from '../coreDependencies';
-import {buildCardDocument, type CardDocument} from './cardIndex';
+import {rebuildCard, type CardDocument} from './cardIndex';
 import type {PhotoUrlSigner} from './photoUrls';
 import {isUploadedPhoto, parseRecords, queryPartRecords, type StoredTrip} from './storedTrips';
 import {findVisibleTrip} from './visibleTrips';
@@ -47,7 +47,7 @@ export async function resolveCard(
   }
   try {
     const isCurrent = entry?.version === visible.version;
-    const {card} = isCurrent ? entry : await buildCardDocument(dependencies, visible);
+    const card = isCurrent ? entry.card : await rebuildCard(dependencies, visible);
     const cover = await findCover(firestore, visible);
     const coverUri = cover && signer.createUrl(viewerId, {ownerId, tripId, momentId: cover.id});
     return {...card, owner: visible.owner, coverUri: coverUri ?? null};

@@ -1,4 +1,4 @@
-import type {DocumentSnapshot, Firestore, Query} from 'firebase-admin/firestore';
+import type {DocumentSnapshot, Firestore, Query, Timestamp} from 'firebase-admin/firestore';
 import type {Schema} from 'yup';
 import {chargeStopSchema} from '@/domain/energy/chargeStop';
 import {momentSchema, type Moment} from '@/domain/moments/moment';
@@ -20,6 +20,8 @@ export interface StoredTrip {
   parts: Trip[];
   /** Changes whenever the trip or one of its parts is written. */
   version: string;
+  /** When the trip's own document was last written. */
+  updateTime: Timestamp | undefined;
 }
 
 /** Several times what the longest allowed track needs. */
@@ -54,14 +56,19 @@ export async function loadStoredTrip(
     return null;
   }
   const snapshot = await firestore.doc(getTripPath(reference)).get();
+  const {updateTime} = snapshot;
   const [trip] = parseFinishedTrips([snapshot]);
   if (!trip || !isJourney(trip)) {
-    return trip ? {ownerId, trip, parts: [trip], version: formatVersion([snapshot])} : null;
+    return trip
+      ? {ownerId, trip, parts: [trip], version: formatVersion([snapshot]), updateTime}
+      : null;
   }
   const {docs} = await snapshot.ref.parent.where('fields.parentJourneyId', '==', tripId).get();
   const parts = sortByStartTime(parseFinishedTrips(docs));
   const version = formatVersion([snapshot, ...docs]);
-  return parts.length > 0 ? {ownerId, trip: resolveJourney(trip, parts), parts, version} : null;
+  return parts.length > 0
+    ? {ownerId, trip: resolveJourney(trip, parts), parts, version, updateTime}
+    : null;
 }
 
 async function loadTrack(firestore: Firestore, ownerId: string, part: Trip): Promise<Track> {

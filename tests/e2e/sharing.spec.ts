@@ -25,7 +25,9 @@ test('a copied link opens the trip until it goes private', async ({page, request
   await expect.poll(async () => (await request.get(url)).status()).toBe(404);
 });
 
-test('sharing as photos gives a summary card and the chosen photo, without EXIF', async ({page}) => {
+test('sharing as photos gives a summary card and the chosen photo, without EXIF', async ({
+  page,
+}) => {
   await openApp(page, {hasSampleJournal: true});
   await openSharingTab(page, 'Evening by the Walensee');
 
@@ -40,7 +42,9 @@ test('sharing as photos gives a summary card and the chosen photo, without EXIF'
   expect(images.map(image => image.includes('Exif'))).toEqual([false, false]);
 });
 
-test('a guest finds a public trip by filter and area, replays it and compares it', async ({page}) => {
+test('a guest finds a public trip by filter and area, replays it and compares it', async ({
+  page,
+}) => {
   await openApp(page, {hasSampleJournal: true});
   await openTab(page, 'Explore');
 

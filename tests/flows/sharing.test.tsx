@@ -32,9 +32,17 @@ test('a guest is asked to sign in and gets no visibility choice', async () => {
 });
 
 test('the owner of a 799 m trip is told why others see no route', async () => {
-  await openSharingTab({corners: [[0, 0], [799, 0]], isSignedIn: false});
+  await openSharingTab({
+    corners: [
+      [0, 0],
+      [799, 0],
+    ],
+    isSignedIn: false,
+  });
 
-  expect(await screen.findByText('Others see no route, because it is shorter than 800 m.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Others see no route, because it is shorter than 800 m.'),
+  ).toBeOnTheScreen();
 });
 
 test('a visibility change made offline is pending until the server has it', async () => {
@@ -56,7 +64,9 @@ test('showing the ends of a shared trip needs a confirmation', async () => {
   await press('switch', 'Hide start and finish');
   await press('button', 'Cancel');
 
-  expect(screen.getByRole('switch', {name: 'Hide start and finish', includeHiddenElements: true})).toBeChecked();
+  expect(
+    screen.getByRole('switch', {name: 'Hide start and finish', includeHiddenElements: true}),
+  ).toBeChecked();
 });
 
 test('a trip saved in Discover is in the saved list', async () => {
@@ -66,7 +76,9 @@ test('a trip saved in Discover is in the saved list', async () => {
   await press('button', 'Save to favorites: Klausen Pass from Altdorf');
   await press('tab', 'Saved');
 
-  expect(await screen.findByRole('button', {name: /^Klausen Pass from Altdorf, Cycling/})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: /^Klausen Pass from Altdorf, Cycling/}),
+  ).toBeOnTheScreen();
 });
 
 test('a saved trip that is no longer shared is counted and can be removed', async () => {
@@ -89,7 +101,9 @@ test('a friend request can be sent from a search and cancelled', async () => {
   fireEvent.changeText(screen.getByLabelText('Search by name or handle'), 'Bianchi');
 
   await press('button', 'Add: Dario Bianchi');
-  await waitFor(() => expect(screen.getByRole('button', {name: 'Cancel: Dario Bianchi'})).toBeEnabled());
+  await waitFor(() =>
+    expect(screen.getByRole('button', {name: 'Cancel: Dario Bianchi'})).toBeEnabled(),
+  );
   await press('button', 'Cancel: Dario Bianchi');
 
   expect(await screen.findByRole('button', {name: 'Add: Dario Bianchi'})).toBeOnTheScreen();

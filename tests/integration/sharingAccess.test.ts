@@ -236,7 +236,18 @@ describe('ending access', () => {
     expect(computeDistanceM(HOME, data.cards[0].position)).toBeCloseTo(400, -2);
   });
 
-  test('an old link stays dead when the trip is public again', async () => {
+  test('a request repairs an outdated index entry', async () => {
+    await writeTrip({title: 'Renamed'});
+
+    await friend.client.post('/cards/feed', {});
+
+    const entry = await backend.dependencies.firestore
+      .doc(`tripCards/${owner.userId}~${trip.id}`)
+      .get();
+    expect(entry.get('card.title')).toBe('Renamed');
+  });
+
+  test('an old link stays revoked when the trip is public again', async () => {
     await writeTrip({visibility: 'private'});
     await runTrigger();
     await writeTrip({visibility: 'public'});

@@ -1,6 +1,14 @@
 import type {Page} from '@playwright/test';
 import {TEST_LOGINS} from '../../dev/seed/testLogins';
-import {addresses, captureScreen, expect, openApp, openTab, setDevice, test} from '../support/browser';
+import {
+  addresses,
+  captureScreen,
+  expect,
+  openApp,
+  openTab,
+  setDevice,
+  test,
+} from '../support/browser';
 import {signIn, submitSignIn} from '../support/signIn';
 import {createLogin} from '../support/testUsers';
 
@@ -30,6 +38,12 @@ test('Explore as a guest', async ({page}) => {
   await captureScreen(page, 'feed-signed-out');
   await openTab(page, 'Saved');
   await captureScreen(page, 'saved-empty');
+  await openTab(page, 'Discover');
+  await getButton(page, /^Save to favorites: Klausen/).click();
+  await getButton(page, /^Remove from saved: Klausen/).waitFor();
+  await openTab(page, 'Saved');
+  await getButton(page, /^Klausen Pass/).waitFor();
+  await captureScreen(page, 'saved');
   await page.route('**/cards/discover', route => route.abort());
   await openTab(page, 'Discover');
   await getButton(page, 'Retry').waitFor();
@@ -56,6 +70,11 @@ test('feed, a shared trip and friends', async ({page}) => {
   await getButton(page, 'Report this trip').click();
   await captureScreen(page, 'shared-trip-report');
   await getButton(page, 'Close').last().click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^To the bakery/).click();
+  await page.getByText('The route is hidden').waitFor();
+  await captureScreen(page, 'shared-trip-no-route');
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Open friends').click();
@@ -98,4 +117,13 @@ test('the Sharing tab', async ({page}) => {
   await expect(getButton(page, 'Share 1 image')).toBeEnabled();
   await page.getByRole('img', {name: /^Summary card/}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'share-photos-card');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Explore');
+  await getButton(page, 'Find friends').waitFor();
+  await captureScreen(page, 'feed-empty');
+  await getButton(page, 'Find friends').click();
+  await getButton(page, 'Send my handle').waitFor();
+  await captureScreen(page, 'friends-empty');
 });

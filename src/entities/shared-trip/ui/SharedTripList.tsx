@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {RefreshControl, ScrollView, View} from 'react-native';
 import {useIsOnline} from '@/shared/container/useAppContainer';
 import {Banner} from '@/shared/ui/Banner';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -18,7 +18,7 @@ interface SharedTripListProps {
   notice?: ReactNode;
 }
 
-const CONTENT_STYLE = {paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16};
+const CONTENT_STYLE = {paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16};
 
 function ListPlaceholder({pages, emptyState}: SharedTripListProps): ReactElement {
   const isOnline = useIsOnline();
@@ -51,10 +51,23 @@ function ListFooter({pages}: {pages: CardPages}): ReactElement | null {
 export function SharedTripList(props: SharedTripListProps): ReactElement {
   const {pages, notice} = props;
   const isOnline = useIsOnline();
-  const hasCards = pages.cards.length > 0;
+  const refreshProps = {refreshing: pages.isRefreshing && isOnline, onRefresh: pages.refresh};
+
+  if (pages.cards.length === 0) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        contentContainerClassName="grow gap-3 p-4"
+        refreshControl={<RefreshControl {...refreshProps} />}>
+        {notice}
+        <ListPlaceholder {...props} />
+      </ScrollView>
+    );
+  }
   return (
     <View className="flex-1">
       <FlashList
+        {...refreshProps}
         data={pages.cards}
         keyExtractor={getCardKey}
         getItemType={card => (card.coverUri ? 'cover' : 'compact')}
@@ -65,12 +78,10 @@ export function SharedTripList(props: SharedTripListProps): ReactElement {
         )}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={{disabled: true}}
-        refreshing={pages.isRefreshing && isOnline}
-        onRefresh={pages.refresh}
         onEndReached={pages.loadMore}
         ListHeaderComponent={
-          <View className="gap-2">
-            {hasCards && !isOnline && (
+          <View className="gap-2 py-1.5">
+            {!isOnline && (
               <Banner
                 icon={WifiOff}
                 title="You're offline"
@@ -80,12 +91,7 @@ export function SharedTripList(props: SharedTripListProps): ReactElement {
             {notice}
           </View>
         }
-        ListEmptyComponent={
-          <View className="pt-2">
-            <ListPlaceholder {...props} />
-          </View>
-        }
-        ListFooterComponent={hasCards ? <ListFooter pages={pages} /> : null}
+        ListFooterComponent={<ListFooter pages={pages} />}
       />
     </View>
   );

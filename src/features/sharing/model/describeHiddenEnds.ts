@@ -7,7 +7,7 @@ function formatLength(lengthM: number, units: Units): string {
 }
 
 export function describeHiddenEnds(units: Units): string {
-  return `Removes the first and last ${formatLength(HIDDEN_END_LENGTH_M, units)}, and everything within ${formatLength(HIDDEN_RADIUS_M, units)} of both ends, from whatever you share.`;
+  return `Others don't see the first and last ${formatLength(HIDDEN_END_LENGTH_M, units)} or anything within ${formatLength(HIDDEN_RADIUS_M, units)} of either end. Images and videos follow this too.`;
 }
 
 /** Tells the owner why nothing of a route of `distanceM` is left for others to see. */

@@ -92,7 +92,7 @@ function SharePhotosForm({view}: {view: TripView}): ReactElement {
             cardUri ? 'Summary card with the route and stats' : 'Drawing the summary card'
           }
           className={clsx(
-            'w-3/4 self-center overflow-hidden rounded-card bg-cardMuted',
+            'w-2/3 self-center overflow-hidden rounded-card bg-cardMuted',
             !state.hasCard && 'opacity-40',
           )}
           style={{aspectRatio: CARD_SIZE.width / CARD_SIZE.height}}>
