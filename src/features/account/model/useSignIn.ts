@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {UserCredential} from 'firebase/auth';
+import {Keyboard} from 'react-native';
 import {formatCount} from '@/domain/format/measurements';
 import {describeSignInError} from '@/entities/account/model/describeSignInError';
 import {useAppContainer} from '@/shared/container/useAppContainer';
@@ -17,6 +18,7 @@ interface SignInAttempt {
 export interface SignInController {
   attempt: (method: string, authenticate: SignInAttempt['authenticate']) => void;
   busyMethod: string | null;
+  failedMethod: string | null;
   errorMessage: string | null;
   clearError: () => void;
 }
@@ -60,10 +62,12 @@ export function useSignIn(): SignInController {
   return {
     attempt(method, authenticate) {
       if (!isPending) {
+        Keyboard.dismiss();
         mutate({method, authenticate});
       }
     },
     busyMethod: isPending ? variables.method : null,
+    failedMethod: error ? variables.method : null,
     errorMessage: error ? describeSignInError(error) : null,
     clearError() {
       if (!isPending) {

@@ -12,6 +12,7 @@ import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
 import {fetchHasPhoneCodes, signInWithOAuth, signInWithPasskey} from '../../api/signInRequests';
 import type {SignInController} from '../../model/useSignIn';
+import {ErrorBanner} from '../ErrorBanner';
 import {ProviderLogo} from './ProviderLogo';
 
 const PROVIDER_LABELS = {'apple.com': 'Continue with Apple', 'google.com': 'Continue with Google'};
@@ -54,6 +55,7 @@ export function OtherMethods({signIn, onChooseCode}: OtherMethodsProps): ReactEl
 
   return (
     <Section title="Or without a password">
+      <ErrorBanner message={signIn.failedMethod === 'password' ? null : signIn.errorMessage} />
       {oauth.providerIds.map(providerId => (
         <MethodButton
           key={providerId}

@@ -39,7 +39,7 @@ export function PasswordStep({email, signIn, onNavigate}: SignInStepProps): Reac
           autoComplete="current-password"
           onSubmitEditing={() => submit()}
         />
-        <ErrorBanner message={signIn.errorMessage} />
+        <ErrorBanner message={signIn.failedMethod === 'password' ? signIn.errorMessage : null} />
         <Button label="Sign in" isBusy={signIn.busyMethod === 'password'} onPress={submit} />
         <View className="-mx-3 -my-2 flex-row flex-wrap justify-between">
           <Button
