@@ -16,7 +16,7 @@ test('a replay plays, follows a drag on the timeline and shows the photo there',
   await page.getByRole('button', {name: 'Pause'}).click();
 
   await seekTo(page, 'Timeline', 0.25);
-  await expect(timeline).toHaveAttribute('aria-valuetext', /^10:(09|10)$/);
+  await expect(timeline).toHaveAttribute('aria-valuetext', '10:11');
   const markerBox = (await marker.boundingBox())!;
 
   const {x, y, width} = (await timeline.boundingBox())!;

@@ -8,7 +8,11 @@ import {FORMAT_JPEG} from './skiaEnums';
 const JPEG_QUALITY = 90;
 
 /** Rejects when the file is missing or is not an image. The caller disposes of the result. */
-export async function loadImage({skia}: Graphics, files: Files, uri: string): Promise<SkImage> {
+export async function loadImage(
+  {skia}: Graphics,
+  files: Pick<Files, 'read'>,
+  uri: string,
+): Promise<SkImage> {
   // Skia's own Data.fromURI dereferences a null stream on the phone when the file is missing.
   const data = skia.Data.fromBase64(await files.read(uri, 'base64'));
   const image = skia.Image.MakeImageFromEncoded(data);

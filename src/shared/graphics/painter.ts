@@ -95,18 +95,25 @@ export function drawLines(
 /** Fills `rect` with evenly spaced `colors`, from top to bottom. */
 export function drawGradient(painter: Painter, rect: SkRect, colors: string[]): void {
   const {skia, canvas} = painter;
-  const shader = skia.Shader.MakeLinearGradient(
-    {x: rect.x, y: rect.y},
-    {x: rect.x, y: rect.y + rect.height},
-    colors.map(color => skia.Color(color)),
-    null,
-    TILE_CLAMP,
-  );
-  usingPaint(painter, {color: 'black'}, paint => {
-    paint.setShader(shader);
-    canvas.drawRect(rect, paint);
-  });
-  shader.dispose();
+  const height = rect.height / (colors.length - 1);
+  // Two-colour strips take a fraction of the time of one shader that searches its stops per pixel.
+  for (let index = 1; index < colors.length; index += 1) {
+    const strip = {...rect, y: rect.y + (index - 1) * height, height};
+    const shader = skia.Shader.MakeLinearGradient(
+      {x: strip.x, y: strip.y},
+      {x: strip.x, y: strip.y + height},
+      [skia.Color(colors[index - 1]), skia.Color(colors[index])],
+      null,
+      TILE_CLAMP,
+    );
+    usingPaint(painter, {color: 'black'}, paint => {
+      // Anti-aliased edges would leave a seam between strips.
+      paint.setAntiAlias(false);
+      paint.setShader(shader);
+      canvas.drawRect(strip, paint);
+    });
+    shader.dispose();
+  }
 }
 
 interface ImageStyle {
@@ -124,16 +131,20 @@ export function drawImage(
   {opacity, radius, zoom = 1}: ImageStyle = {},
 ): void {
   const {canvas} = painter;
-  const scale = Math.min(image.width() / rect.width, image.height() / rect.height) / zoom;
-  const width = rect.width * scale;
-  const height = rect.height * scale;
-  const source = {x: (image.width() - width) / 2, y: (image.height() - height) / 2, width, height};
+  const scale = Math.max(rect.width / image.width(), rect.height / image.height()) * zoom;
   canvas.save();
   if (radius) {
     canvas.clipRRect({rect, rx: radius, ry: radius}, CLIP_INTERSECT, true);
+  } else {
+    canvas.clipRect(rect, CLIP_INTERSECT, false);
   }
+  // Drawing from a source rectangle would turn mipmaps off, and thumbnails would alias.
+  canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
+  canvas.scale(scale, scale);
+  const x = -image.width() / 2;
+  const y = -image.height() / 2;
   usingPaint(painter, {color: 'black', opacity}, paint =>
-    canvas.drawImageRectOptions(image, source, rect, FILTER_LINEAR, MIPMAP_NEAREST, paint),
+    canvas.drawImageOptions(image, x, y, FILTER_LINEAR, MIPMAP_NEAREST, paint),
   );
   canvas.restore();
 }

@@ -3,6 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {removeOverlaps, type TimedMoment} from '@/domain/replay/replayChart';
 import {getReplayFraction} from '@/domain/replay/replayTimeline';
 import type {MomentView, TripView} from '@/domain/trips/tripView';
 import {buildTripMarkers} from '@/entities/trip/ui/buildTripMarkers';
@@ -14,15 +15,31 @@ import {MapView} from '@/shared/ui/map/MapView';
 import type {ReplayPlayer} from '../model/replayPlayer';
 import {POSITION_MARKER_ID, useReplayMap} from '../model/useReplayMap';
 
-function buildMarkers(view: TripView, player: ReplayPlayer): MapMarker[] {
+/** Closer photos would hide the line. The timeline and the popup still show every moment. */
+const MIN_PHOTO_GAP_FRACTION = 0.12;
+
+interface ReplayMapProps {
+  view: TripView;
+  moments: readonly TimedMoment[];
+  player: ReplayPlayer;
+}
+
+function buildMarkers({view, moments, player}: ReplayMapProps): MapMarker[] {
   function seekToLocation({location}: Pick<MomentView, 'location'>): void {
     if (location) {
       player.seek(getReplayFraction(player.timeline, location.t));
     }
   }
+  const photos = removeOverlaps(
+    moments.filter(({moment}) => moment.imageUri),
+    MIN_PHOTO_GAP_FRACTION,
+  );
   const {lat, lon} = player.store.getState().position.sample;
   return [
-    ...buildTripMarkers(view, {onPressMoment: seekToLocation, onPressChargeStop: seekToLocation}),
+    ...buildTripMarkers(
+      {...view, moments: photos.map(({moment}) => moment)},
+      {onPressMoment: seekToLocation, onPressChargeStop: seekToLocation},
+    ),
     {
       id: POSITION_MARKER_ID,
       label: 'Replay position',
@@ -35,10 +52,10 @@ function buildMarkers(view: TripView, player: ReplayPlayer): MapMarker[] {
   ];
 }
 
-export function ReplayMap({view, player}: {view: TripView; player: ReplayPlayer}): ReactElement {
+export function ReplayMap({view, moments, player}: ReplayMapProps): ReactElement {
   const {top} = useSafeAreaInsets();
   const {isFollowing, toggleFollowing, ...mapProps} = useReplayMap(view, player);
-  const markers = useMemo(() => buildMarkers(view, player), [view, player]);
+  const markers = useMemo(() => buildMarkers({view, moments, player}), [view, moments, player]);
   return (
     <>
       <MapView

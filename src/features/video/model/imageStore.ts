@@ -11,10 +11,13 @@ export interface ImageStore {
   retain(uris: readonly string[]): Promise<string[]>;
 }
 
+/** The largest photo card, with its slow zoom. */
+export const MAX_PHOTO_SIDE = 1024;
+
 /** With `maxSide`, a larger image is reduced to that many pixels on its longer side. */
 export function createImageStore(
   graphics: Graphics,
-  files: Files,
+  files: Pick<Files, 'read'>,
   maxSide: number = Infinity,
 ): ImageStore {
   const images = new Map<string, SkImage>();

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {Graphics} from '@/shared/graphics/graphics';
-import type {ImageStore} from './imageStore';
+import {MAX_PHOTO_SIDE, type ImageStore} from './imageStore';
 import {useImageStore} from './useImageStore';
 
 interface PhotoImages {
@@ -8,9 +8,6 @@ interface PhotoImages {
   isLoading: boolean;
   unreadableUris: readonly string[];
 }
-
-/** The largest photo card, with its slow zoom. */
-const MAX_PHOTO_SIDE = 1024;
 
 /** Keeps exactly the photos at `uris`, a memoised array, in memory. */
 export function usePhotoImages(graphics: Graphics, uris: readonly string[]): PhotoImages {

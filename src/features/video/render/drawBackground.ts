@@ -1,3 +1,4 @@
+import {interpolate} from '@/domain/route/locateOnRoute';
 import {projectToFrame} from '@/domain/video/cameraPlan';
 import {FRAME, type Point} from '@/domain/video/videoFormat';
 import {drawGradient, drawImage, drawLines} from '@/shared/graphics/painter';
@@ -61,13 +62,18 @@ export function drawBackground(context: FrameContext): void {
   }
 }
 
-const SCRIM_OPACITIES = [0.88, 0.84, 0.76, 0.6, 0.28, 0.07, 0];
-const SCRIM_HEIGHT = 720;
+/** From the edge of the frame inwards. */
+const SCRIM_OPACITIES = [0.86, 0.86, 0.86, 0.85, 0.82, 0.72, 0.44, 0.13, 0];
+const SCRIM_HEIGHTS = {short: 580, tall: 740};
 
 /** Fades the map behind the title and the stats, so that they read on any imagery. */
 export function drawScrims(context: FrameContext): void {
-  const colors = SCRIM_OPACITIES.map(opacity => applyOpacity(context.palette.background, opacity));
-  const rect = {...FRAME, height: SCRIM_HEIGHT};
-  drawGradient(context, rect, colors);
-  drawGradient(context, {...rect, y: FRAME.height - SCRIM_HEIGHT}, colors.reverse());
+  const {palette, scene} = context;
+  const colors = SCRIM_OPACITIES.map(opacity => applyOpacity(palette.background, opacity));
+  const {short, tall} = SCRIM_HEIGHTS;
+  const topHeight = interpolate(short, tall, scene.titleOpacity);
+  drawGradient(context, {...FRAME, height: topHeight}, colors);
+  const bottomHeight = interpolate(tall, short, scene.titleOpacity);
+  const bottom = {...FRAME, y: FRAME.height - bottomHeight, height: bottomHeight};
+  drawGradient(context, bottom, colors.reverse());
 }

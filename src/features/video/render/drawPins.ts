@@ -1,7 +1,7 @@
 import {projectToFrame} from '@/domain/video/cameraPlan';
 import {clamp} from '@/domain/video/easing';
 import type {VideoMoment} from '@/domain/video/storyboard';
-import {SAFE_AREA, type Point} from '@/domain/video/videoFormat';
+import {SAFE_AREA, type Point, type Rect} from '@/domain/video/videoFormat';
 import {drawText, measureText, type TextBlock} from '@/shared/graphics/drawText';
 import {drawBox, drawImage, drawLines} from '@/shared/graphics/painter';
 import {drawDot} from './drawRoute';
@@ -40,7 +40,7 @@ function drawMomentPin(context: FrameContext, {imageUri}: VideoMoment, center: P
     drawDot(context, center, context.palette.primaryAction, 20);
     return;
   }
-  const buildSquare = (size: number): Parameters<typeof drawBox>[1] => ({
+  const buildSquare = (size: number): Rect => ({
     x: center.x - size / 2,
     y: center.y - size / 2,
     width: size,

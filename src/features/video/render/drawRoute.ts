@@ -68,9 +68,10 @@ export function drawRoute(context: FrameContext): void {
 export function drawMarker(context: FrameContext): void {
   const {scene, palette} = context;
   const center = projectToFrame(scene.marker, scene.viewport);
+  const scale = 1 - scene.routePreviewOpacity;
   drawCircle(context, center, DOT_RADIUS + 56 * scene.pulse, {
     color: palette.routeLine,
-    opacity: 0.45 * (1 - scene.pulse),
+    opacity: 0.45 * (1 - scene.pulse) * scale,
   });
-  drawDot(context, center, palette.routeLine, DOT_RADIUS * (1 - scene.routePreviewOpacity));
+  drawDot(context, center, palette.routeLine, DOT_RADIUS * scale);
 }

@@ -1,0 +1,109 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import type {Services} from '@/shared/services/services';
+import {createSolidJpeg} from '../support/createSolidJpeg';
+import {loadNodeGraphics} from '../support/loadNodeGraphics';
+import {generateWalk, saveTripWithPhotos, type TripPhoto} from '../support/playbackTrips';
+import {press, renderApp} from '../support/renderApp';
+
+const PHOTO = {
+  caption: 'The bridge',
+  jpegBase64: createSolidJpeg([90, 140, 200]),
+  timeFraction: 0.5,
+};
+
+/** Opens the Trip detail of a walk, offline, so that the video needs no map. */
+async function openWalk({lengthM = 3000, photos = [] as TripPhoto[]} = {}) {
+  const phone = await renderApp({
+    device: {isOnline: false},
+    async prepare(container) {
+      container.services.loadGraphics = loadNodeGraphics;
+      await saveTripWithPhotos(container, generateWalk(lengthM), {title: 'Morning walk'}, photos);
+    },
+  });
+  await press('tab', 'Journal');
+  await press('button', /^Morning walk/);
+  return phone;
+}
+
+/** Starts an export that waits in its first frame, and returns the function that lets it go on. */
+async function startStalledExport({videoEncoder}: Services) {
+  let resume = () => {};
+  const appendFrame = jest
+    .spyOn(videoEncoder, 'appendFrame')
+    .mockImplementation(() => new Promise(resolve => (resume = resolve)));
+  await press('button', 'Make a video');
+  await press('button', 'Pause preview');
+  await screen.findByRole('button', {name: /^Create video/, disabled: false});
+  await press('button', /^Create video/);
+  await waitFor(() => expect(appendFrame).toHaveBeenCalled());
+  return () => act(async () => resume());
+}
+
+test('a screen reader can step through a replay', async () => {
+  await openWalk();
+  await press('button', 'Replay');
+  await press('radio', '1× speed');
+  await press('button', 'Pause');
+  const timeline = screen.getByRole('slider', {name: 'Timeline'});
+
+  for (const actionName of ['decrement', 'increment', 'increment']) {
+    fireEvent(timeline, 'accessibilityAction', {nativeEvent: {actionName}});
+  }
+
+  expect(screen.getByLabelText('Time 10:04')).toBeOnTheScreen();
+});
+
+test('a short trip gets a video only after its ends are shown', async () => {
+  await openWalk({lengthM: 700});
+  await press('button', 'Make a video');
+  expect(await screen.findByText('No route left to show')).toBeOnTheScreen();
+
+  await press('switch', 'Hide start and end');
+
+  expect(await screen.findByRole('button', {name: 'Create video · 15 s'})).toBeOnTheScreen();
+});
+
+test('missing and corrupt photos are reported, and the others are used', async () => {
+  await openWalk({photos: [PHOTO, {...PHOTO, jpegBase64: null}, {...PHOTO, jpegBase64: 'AAAA'}]});
+  await press('button', 'Make a video');
+
+  expect(await screen.findByText("2 photos aren't available")).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Create video · 19 s'})).toBeOnTheScreen();
+});
+
+test('a map without tiles gives way to the plain background, with a notice', async () => {
+  const {device} = await openWalk();
+  await press('button', 'Make a video');
+  await press('button', 'Pause preview');
+  expect(screen.getByText('The video uses a plain background instead of a map.')).toBeOnTheScreen();
+
+  await act(async () => device.setState({isOnline: true}));
+  for (const surface of screen.getAllByTestId('map-surface', {includeHiddenElements: true})) {
+    fireEvent(surface, 'layout', {nativeEvent: {layout: {width: 432, height: 768}}});
+  }
+
+  expect(await screen.findByText("The map didn't load")).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /^Create video/})).toBeEnabled();
+});
+
+test('Cancel returns to the options and discards the encoded frames', async () => {
+  const {services} = await openWalk();
+  const resume = await startStalledExport(services);
+
+  await press('button', 'Cancel');
+  await resume();
+
+  expect(await screen.findByRole('button', {name: /^Create video/})).toBeEnabled();
+  expect(services.videoState.getState().pendingFrameCount).toBeNull();
+});
+
+test('going to the background stops the export and says so', async () => {
+  const {services, device} = await openWalk();
+  const resume = await startStalledExport(services);
+
+  await act(async () => device.setState({isForeground: false}));
+  await resume();
+
+  expect(await screen.findByText('The video was interrupted')).toBeOnTheScreen();
+  expect(services.files.listPaths()).toEqual([]);
+});
