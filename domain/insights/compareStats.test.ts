@@ -18,7 +18,7 @@ test('scales each pair to its greater value, in the chosen units', () => {
 test('trips without moving time have an average speed of zero', () => {
   const stats = buildTripSummary({movingTimeS: 0});
 
-  const row = compareStats(stats, stats, 'metric').find(({label}) => label === 'Average speed');
+  const row = compareStats(stats, stats, 'metric').find(({label}) => label === 'Avg speed');
 
   expect(row?.first).toEqual({measurement: {value: '0', unit: 'km/h'}, fraction: 0});
 });

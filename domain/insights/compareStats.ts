@@ -31,7 +31,7 @@ const STAT_DEFINITIONS: StatDefinition[] = [
   {label: 'Distance', getValue: stats => stats.distanceM, measure: measureDistance},
   {label: 'Moving', getValue: stats => stats.movingTimeS, measure: measureDuration},
   {
-    label: 'Average speed',
+    label: 'Avg speed',
     getValue: ({distanceM, movingTimeS}) => (movingTimeS > 0 ? distanceM / movingTimeS : 0),
     measure: measureSpeed,
   },

@@ -67,6 +67,7 @@ test('share links', async ({page}) => {
 
 test('own trips', async ({page}) => {
   const {userId, email, password} = await createLogin();
+  await storeOwnerProfile(dependencies, userId);
   await openPage(page, `${addresses.apiUrl}/me`);
   await page.getByLabel('E-mail').fill(email);
   await page.getByRole('button', {name: 'Sign in'}).click();

@@ -8,6 +8,7 @@ import {Section} from '@/shared/ui/Section';
 import {useViewer} from '../page/ViewerProvider';
 import {ChargeList} from './ChargeList';
 import {MomentDialog} from './MomentDialog';
+import {PhotoStrip} from './PhotoStrip';
 import {TripHeading} from './TripHeading';
 import {TripMap} from './TripMap';
 
@@ -31,6 +32,7 @@ export function TripArticle({trip, leading}: TripArticleProps): ReactElement {
       <div className="mx-auto flex w-full max-w-2xl flex-col gap-4 px-4 pb-8 pt-5 lg:px-6">
         {leading}
         <TripHeading trip={trip} />
+        <PhotoStrip moments={view.moments} onPress={setOpenMoment} />
         <TripStatsPanel view={view} units={units} onScrub={setCursor} />
         <ChargeList view={view} />
         {view.moments.length > 0 && (

@@ -16,21 +16,23 @@ interface CompareMapProps {
 }
 
 /** Where the routes share a road, the first shows as a rim around the second. */
-const FIRST_ROUTE_EXTRA_WIDTH = 4;
+const FIRST_ROUTE_EXTRA_WIDTH = 3;
+/** The letters sit at different points along the routes, so that they rarely cover each other. */
+const LETTER_FRACTIONS = [1 / 3, 2 / 3];
 
-function buildStartMarkers(views: ViewPair): MapMarker[] {
+function buildLetterMarkers(views: ViewPair): MapMarker[] {
   return views.flatMap((view, index) => {
-    const start = view.route.segments.at(0)?.at(0);
+    const samples = view.route.segments.flat();
+    const sample = samples.at(Math.floor(samples.length * LETTER_FRACTIONS[index]));
     const side = SIDES[index];
-    return start
+    return sample
       ? {
           id: side.letter,
-          label: `Start of ${view.title}`,
-          lat: start.lat,
-          lon: start.lon,
+          label: `Route ${side.letter}: ${view.title}`,
+          lat: sample.lat,
+          lon: sample.lon,
           content: <SideBadge side={side} />,
           contentKey: side.letter,
-          anchor: index === 0 ? 'bottom' : 'center',
         }
       : [];
   });
@@ -39,7 +41,7 @@ function buildStartMarkers(views: ViewPair): MapMarker[] {
 export function CompareMap({views, focusedIndex}: CompareMapProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const markers = useMemo(() => buildStartMarkers(views), [views]);
+  const markers = useMemo(() => buildLetterMarkers(views), [views]);
   const polylines = useMemo(() => {
     const [firstLines, secondLines] = views.map((view, index) =>
       buildRoutePolylines(view.route, palette, SIDES[index].color).filter(

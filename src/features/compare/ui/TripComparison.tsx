@@ -1,12 +1,11 @@
-import Replace from 'lucide-react-native/icons/replace';
 import {useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useUnits} from '@/entities/settings/model/settingsStore';
 import {useTripView} from '@/entities/trip/model/useTripView';
 import type {TripSource} from '@/shared/navigation/tripSource';
+import {Button} from '@/shared/ui/Button';
 import {ErrorState} from '@/shared/ui/ErrorState';
-import {IconButton} from '@/shared/ui/IconButton';
 import {MapPanelLayout} from '@/shared/ui/map/MapPanelLayout';
 import {Screen} from '@/shared/ui/Screen';
 import {SkeletonList} from '@/shared/ui/SkeletonList';
@@ -49,20 +48,21 @@ export function TripComparison({first, second, onChangeSecond}: TripComparisonPr
   return (
     <MapPanelLayout
       panelFraction={0.6}
-      map={<CompareMap views={views} focusedIndex={focusedIndex} />}
-      actions={
-        <IconButton
-          icon={Replace}
-          label="Compare with another trip"
-          isFloating
-          onPress={onChangeSecond}
-        />
-      }>
+      map={<CompareMap views={views} focusedIndex={focusedIndex} />}>
       <ScrollView>
         <View className="gap-3 px-4" style={{paddingBottom: insets.bottom + 16}}>
-          <Text variant="header" role="heading" className="px-1">
-            Compare
-          </Text>
+          <View className="-mb-1 flex-row items-center justify-between pl-1">
+            <Text variant="header" role="heading">
+              Compare
+            </Text>
+            <Button
+              label="Change B"
+              accessibilityLabel="Change trip B"
+              variant="plain"
+              size="small"
+              onPress={onChangeSecond}
+            />
+          </View>
           <CompareLegend views={views} focusedIndex={focusedIndex} onFocus={setFocusedIndex} />
           <ComparisonTable views={views} units={units} />
           <ElevationComparison views={views} units={units} />

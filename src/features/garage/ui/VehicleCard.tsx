@@ -36,7 +36,7 @@ function RangePanel({rangeM, kwhPer100Km, measuredDistanceM}: MeasuredRange): Re
           />
           <Stat label="Consumption" measurement={measureConsumption(kwhPer100Km, units)} />
         </View>
-        <Text variant="caption">{`On a full battery, from your readings over ${measuredDistance}.`}</Text>
+        <Text variant="caption">{`Full battery, based on ${measuredDistance} driven`}</Text>
       </View>
     </ThemeScope>
   );

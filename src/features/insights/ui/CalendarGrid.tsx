@@ -40,15 +40,19 @@ export function CalendarGrid({year, distancesByDay}: CalendarGridProps): ReactEl
     [year, distancesByDay],
   );
   const activeDays = days.filter(day => day.intensity > 0);
-  const focusX = ((activeDays.at(-1)?.weekIndex ?? 0) + TRAILING_WEEK_COUNT) * CELL_PITCH;
-  const width = weekCount * CELL_PITCH;
+  const focusWeekCount = Math.min(
+    weekCount,
+    (activeDays.at(-1)?.weekIndex ?? 0) + TRAILING_WEEK_COUNT,
+  );
+  // Scaled so that a whole number of weeks fits the width.
+  const pitch = size ? size.width / Math.ceil(size.width / CELL_PITCH) : CELL_PITCH;
 
   useEffect(() => {
     if (size) {
-      const x = Math.max(0, Math.min(width, focusX) - size.width);
-      scrollView.current?.scrollTo({x: Math.ceil(x / CELL_PITCH) * CELL_PITCH, animated: false});
+      const x = Math.max(0, focusWeekCount * pitch - size.width);
+      scrollView.current?.scrollTo({x, animated: false});
     }
-  }, [size, width, focusX]);
+  }, [size, pitch, focusWeekCount]);
 
   return (
     <ScrollView
@@ -61,7 +65,10 @@ export function CalendarGrid({year, distancesByDay}: CalendarGridProps): ReactEl
         accessible
         role="img"
         aria-label={`Calendar of ${year} with ${formatCount(activeDays.length, 'active day')}`}>
-        <Svg width={width} height={DAYS_PER_WEEK * CELL_PITCH}>
+        <Svg
+          width={weekCount * pitch}
+          height={DAYS_PER_WEEK * pitch}
+          viewBox={`0 0 ${weekCount * CELL_PITCH} ${DAYS_PER_WEEK * CELL_PITCH}`}>
           {OPACITIES_BY_INTENSITY.map((opacity, intensity) => (
             <Path
               key={intensity}
@@ -81,7 +88,7 @@ export function CalendarGrid({year, distancesByDay}: CalendarGridProps): ReactEl
               variant="small"
               color="foregroundMuted"
               style={{
-                width: ((months[index + 1]?.weekIndex ?? weekCount) - weekIndex) * CELL_PITCH,
+                width: ((months[index + 1]?.weekIndex ?? weekCount) - weekIndex) * pitch,
               }}>
               {label}
             </Text>
