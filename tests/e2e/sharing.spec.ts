@@ -61,7 +61,7 @@ test('a guest finds a public trip by filter and area, replays it and compares it
 
   await page.getByRole('button', {name: 'Replay'}).click();
   await expect(page.getByRole('slider')).toBeVisible();
-  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Close'}).click();
   await page.getByRole('button', {name: 'More options'}).click();
   await page.getByRole('button', {name: 'Compare with my trip'}).click();
   await page.getByRole('button', {name: /Rigi ridge at sunrise/}).click();

@@ -21,7 +21,7 @@ test('Explore as a guest', async ({page}) => {
   await openTab(page, 'Explore');
   await getButton(page, /^Klausen Pass/).waitFor();
   await captureScreen(page, 'discover-map');
-  await getButton(page, 'Show Sunday along the Aare').click();
+  await getButton(page, 'Show Through the Lavaux vineyards').click();
   await captureScreen(page, 'discover-selected');
   await getButton(page, 'Country').click();
   await captureScreen(page, 'discover-country');

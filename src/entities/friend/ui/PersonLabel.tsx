@@ -15,9 +15,9 @@ export function PersonLabel({
   const handle = <Text variant="caption" numberOfLines={1}>{`@${profile.handle}`}</Text>;
   return (
     <View className="flex-1 flex-row items-center gap-2.5">
-      <Avatar displayName={profile.displayName} size={isCompact ? 32 : 44} />
+      <Avatar displayName={profile.displayName} size={isCompact ? 34 : 44} />
       <View className="flex-1">
-        <Text variant={isCompact ? 'captionBold' : 'rowTitle'} numberOfLines={1}>
+        <Text variant={isCompact ? 'captionBold' : 'rowTitle'} numberOfLines={isCompact ? 1 : 2}>
           {profile.displayName}
           {isCompact && <> {handle}</>}
         </Text>

@@ -7,13 +7,7 @@ import {TripCard} from '@/entities/trip/ui/TripCard';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {SaveRouteButton} from './SaveRouteButton';
 
-export function SharedTripRow({
-  card,
-  hasCover = true,
-}: {
-  card: SharedTripCard;
-  hasCover?: boolean;
-}): ReactElement {
+export function SharedTripRow({card}: {card: SharedTripCard}): ReactElement {
   const navigation = useAppNavigation();
   const units = useUnits();
   const reference = getCardReference(card);
@@ -28,7 +22,7 @@ export function SharedTripRow({
       <TripCard
         trip={{title, activity, summary}}
         units={units}
-        coverUri={hasCover ? card.coverUri : null}
+        coverUri={card.coverUri}
         onPress={() => navigation.navigate('SharedTrip', reference)}
       />
     </View>

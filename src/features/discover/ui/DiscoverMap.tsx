@@ -6,13 +6,13 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {Bounds} from '@/domain/geo/coordinates';
 import type {SharedTripCard} from '@/domain/sharing/sharedTrip';
 import {getCardKey} from '@/entities/shared-trip/model/useCardPages';
-import {SharedTripRow} from '@/entities/shared-trip/ui/SharedTripRow';
 import {Banner, type Action} from '@/shared/ui/Banner';
 import {Chip} from '@/shared/ui/Chip';
 import {MapView} from '@/shared/ui/map/MapView';
 import {SkeletonList} from '@/shared/ui/SkeletonList';
 import type {DiscoverState} from '../model/useDiscover';
 import {useDiscoverLayers} from '../model/useDiscoverLayers';
+import {MapTripCard} from './MapTripCard';
 
 interface DiscoverMapProps {
   discover: DiscoverState;
@@ -26,7 +26,7 @@ const NEXT_CARD_WIDTH = 20;
 const CAROUSEL_STYLE = {
   paddingLeft: SCREEN_MARGIN,
   paddingRight: NEXT_CARD_WIDTH,
-  paddingBottom: 12,
+  paddingVertical: 12,
 };
 
 /** The trips on a map, above a row of cards. A pin and its card select each other. */
@@ -44,7 +44,7 @@ export function DiscoverMap({discover, emptyNotice}: DiscoverMapProps): ReactEle
   const selectPin = useCallback(
     (index: number) => {
       setSelection({filter, index});
-      carousel.current?.scrollToIndex({index, viewOffset: 0, animated: false});
+      carousel.current?.scrollToIndex({index, animated: false});
     },
     [filter],
   );
@@ -87,7 +87,7 @@ export function DiscoverMap({discover, emptyNotice}: DiscoverMapProps): ReactEle
             keyExtractor={getCardKey}
             renderItem={({item}) => (
               <View style={{width: cardStep, paddingRight: CARD_GAP}}>
-                <SharedTripRow card={item} hasCover={false} />
+                <MapTripCard card={item} />
               </View>
             )}
             getItemLayout={(_, index) => ({index, length: cardStep, offset: cardStep * index})}
@@ -102,7 +102,7 @@ export function DiscoverMap({discover, emptyNotice}: DiscoverMapProps): ReactEle
           />
         </View>
       ) : (
-        <View className="min-h-40 justify-center px-4">
+        <View className="min-h-28 justify-center px-4 py-3">
           {pages.isLoading ? (
             <SkeletonList label="Loading trips" rowCount={1} />
           ) : (

@@ -95,7 +95,7 @@ function SignedInFriends(): ReactElement {
           onChangeText={state.setSearchText}
         />
         {state.ownHandle && !state.isSearching && (
-          <Text variant="caption" numberOfLines={1} className="px-1">
+          <Text variant="caption" className="px-1">
             Friends find you as <Text variant="captionBold">@{state.ownHandle}</Text>
           </Text>
         )}

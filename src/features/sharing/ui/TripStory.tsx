@@ -27,6 +27,11 @@ export function TripStory({
   onOpenPhoto: (momentId: string) => void;
 }): ReactElement {
   const units = useUnits();
+  const stats = [
+    {label: 'Distance', measurement: measureDistance(view.stats.distanceM, units)},
+    {label: 'Moving', measurement: measureDuration(view.stats.movingTimeS)},
+    {label: 'Climb', measurement: measureElevation(view.stats.ascentM, units)},
+  ];
   const chargeRows = view.chargeStops.map(chargeStop => ({
     icon: Zap,
     title: chargeStop.stationName ?? 'Charge',
@@ -37,13 +42,7 @@ export function TripStory({
   return (
     <View className="gap-4">
       <Card className="gap-3">
-        <StatGrid
-          stats={[
-            {label: 'Distance', measurement: measureDistance(view.stats.distanceM, units)},
-            {label: 'Moving', measurement: measureDuration(view.stats.movingTimeS)},
-            {label: 'Climb', measurement: measureElevation(view.stats.ascentM, units)},
-          ]}
-        />
+        <StatGrid stats={stats.map(stat => ({...stat, size: 'subheader'}))} />
         {view.notes !== '' && <Text>{view.notes}</Text>}
       </Card>
       {view.moments.length > 0 && (
