@@ -5,7 +5,7 @@ import {START_TIME} from '../support/builders';
 import {
   addLibraryPhotos,
   getButton,
-  getMarkerPositions,
+  getMarkerPosition,
   openTrip,
   selectTrips,
 } from '../support/journal';
@@ -47,7 +47,7 @@ test('acceptance 6: a photo without GPS appears at the route point of its captur
 
   await expect(page.getByText("Added 1 photo. We couldn't read 1 photo.")).toBeVisible();
   await expect(page.getByText('10:04 · 1.2 km')).toBeVisible();
-  const [position] = await getMarkerPositions(page, 'Photo', 1);
+  const position = await getMarkerPosition(page, 'Photo');
   expect(computeDistanceM(ORIGIN, position)).toBeCloseTo(1_200, 0);
 });
 

@@ -3,10 +3,11 @@ import type {Page} from '@playwright/test';
 import {computeDistanceM} from '@/domain/geo/coordinates';
 import {extractUsableTrack} from '@/domain/gpx/extractUsableTrack';
 import {parseGpx} from '@/domain/gpx/gpxParser';
+import type {MomentPlacement} from '@/domain/moments/moment';
 import type {Activity} from '@/domain/trips/trip';
 import {saveTrackAsTrip} from '@/entities/trip/model/saveTrackAsTrip';
 import {captureScreen, expect, openApp, openTab, test} from '../support/browser';
-import {addLibraryPhotos, getMarkerPositions, openTrip} from '../support/journal';
+import {addLibraryPhotos, openTrip} from '../support/journal';
 import {getRealDataPath} from '../support/realData';
 import {seedApp} from '../support/seedApp';
 
@@ -25,6 +26,16 @@ async function openRealTrip(page: Page, name: string, activity: Activity) {
   await openTrip(page, name);
 }
 
+function readPlacements(page: Page): Promise<MomentPlacement[]> {
+  return page.evaluate(async () => {
+    const {storage} = window.services;
+    const keys = (await storage.getAllKeys()).filter(key => key.startsWith('guest/moments/'));
+    return Object.values(await storage.getMany(keys)).map(
+      text => JSON.parse(text!).fields.placement,
+    );
+  });
+}
+
 for (const timezoneId of ['America/Los_Angeles', 'Asia/Kolkata']) {
   test.describe(`on a phone in ${timezoneId}`, () => {
     test.use({timezoneId});
@@ -39,7 +50,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Kolkata']) {
       );
 
       await expect(page.getByText('Added 3 photos.', {exact: true})).toBeVisible();
-      const positions = await getMarkerPositions(page, 'Photo', 3);
+      await expect(page.getByRole('button', {name: '3 photos'})).toBeVisible();
+      const positions = await readPlacements(page);
+      expect(positions.map(({placedBy}) => placedBy).sort()).toEqual(['gps', 'time', 'time']);
       expect(
         Math.max(...positions.map(position => computeDistanceM(position, BIG_SUR_POSITION))),
       ).toBeLessThan(50);

@@ -26,7 +26,7 @@ test('journal, trip detail and moments', async ({page}) => {
 
   await test.step('list', async () => {
     await expect(page.getByRole('heading', {name: 'September 2026'})).toBeVisible();
-    await expect(page.locator('.maplibregl-map:visible')).toHaveCount(0, {timeout: 120_000});
+    await expect(page.getByTestId('thumbnail-renderer')).toHaveCount(0, {timeout: 120_000});
     await captureScreen(page, 'journal');
     await getButton(page, 'Search').click();
     await page.getByRole('textbox', {name: 'Search trips'}).fill('sahara');

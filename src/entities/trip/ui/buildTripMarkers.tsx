@@ -1,16 +1,25 @@
 import {joinMeasurement, measureDuration} from '@/domain/format/measurements';
+import type {LatLon} from '@/domain/geo/coordinates';
+import {groupOverlapping} from '@/domain/geo/groupOverlapping';
+import {fitCamera} from '@/domain/geo/mercator';
 import type {Route, Stop} from '@/domain/track/track';
 import type {ChargeStopView, MomentView, TripView} from '@/domain/trips/tripView';
 import type {MapMarker} from '@/shared/services/mapTypes';
 import {DotMarker} from '@/shared/ui/map/DotMarker';
-import {ChargeStopMarker, MomentMarker, StopMarker} from './TripMarkers';
+import {ChargeStopMarker, MomentMarker, PhotoMarker, StopMarker} from './TripMarkers';
 
-interface TripMarkerCallbacks {
+interface TripMarkerOptions {
+  /** Markers that would overlap at this zoom merge. Defaults to a view of the whole trip. */
+  zoom?: number;
   onPressMoment?: (moment: MomentView) => void;
   onPressChargeStop?: (chargeStop: ChargeStopView) => void;
 }
 
-const Z_INDEXES = {stop: 1, end: 2, moment: 3, chargeStop: 4};
+const Z_INDEXES = {stop: 1, moment: 2, photo: 3, end: 4, chargeStop: 5};
+const PHOTO_SIZE_PT = 40;
+const DOT_SIZE_PT = 20;
+const TYPICAL_MAP_SIZE = {width: 320, height: 240};
+const STREET_ZOOM = 16;
 const MOMENT_LABELS = {photo: 'Photo', note: 'Note', place: 'Place'};
 
 /** Returns "Photo", or "Photo: Sunrise" when the moment has a caption. */
@@ -18,7 +27,7 @@ export function describeMoment({kind, caption}: Pick<MomentView, 'kind' | 'capti
   return caption ? `${MOMENT_LABELS[kind]}: ${caption}` : MOMENT_LABELS[kind];
 }
 
-export function describeStop({startAt, endAt}: Stop): string {
+function describeStop({startAt, endAt}: Stop): string {
   return `Stop for ${joinMeasurement(measureDuration((endAt - startAt) / 1000))}`;
 }
 
@@ -42,12 +51,55 @@ export function buildEndMarkers({segments}: Pick<Route, 'segments'>): MapMarker[
   );
 }
 
-/** Returns the markers of a trip's ends, stops, moments and charge stops. */
-export function buildTripMarkers(
-  {route, moments, chargeStops}: TripView,
-  {onPressMoment, onPressChargeStop}: TripMarkerCallbacks = {},
+type LocatedMoment = MomentView & LatLon;
+
+function toMarkerBase(
+  moment: LocatedMoment,
+  {onPressMoment}: TripMarkerOptions,
+): Omit<MapMarker, 'content' | 'contentKey'> {
+  return {
+    id: `moment-${moment.id}`,
+    label: describeMoment(moment),
+    lat: moment.lat,
+    lon: moment.lon,
+    onPress: onPressMoment && (() => onPressMoment(moment)),
+  };
+}
+
+function buildPhotoMarkers(
+  moments: LocatedMoment[],
+  zoom: number,
+  options: TripMarkerOptions,
 ): MapMarker[] {
-  const stopMarkers = route.stops.map((stop): MapMarker => ({
+  const photos = moments.flatMap(moment =>
+    moment.imageUri ? {...moment, uri: moment.imageUri} : [],
+  );
+  return groupOverlapping(photos, zoom, PHOTO_SIZE_PT).map(group => ({
+    ...toMarkerBase(group[0], options),
+    ...(group.length > 1 && {label: `${group.length} photos`}),
+    content: <PhotoMarker uri={group[0].uri} count={group.length} />,
+    contentKey: `photos-${group.length}`,
+    anchor: 'bottom',
+    zIndex: Z_INDEXES.photo,
+  }));
+}
+
+/** Returns the markers that sit on the line. Where they overlap, a moment hides a stop. */
+function buildDotMarkers(
+  route: Route,
+  moments: LocatedMoment[],
+  zoom: number,
+  options: TripMarkerOptions,
+): MapMarker[] {
+  const momentMarkers = moments
+    .filter(moment => !moment.imageUri)
+    .map(moment => ({
+      ...toMarkerBase(moment, options),
+      content: <MomentMarker kind={moment.kind} />,
+      contentKey: moment.kind,
+      zIndex: Z_INDEXES.moment,
+    }));
+  const stopMarkers = route.stops.map(stop => ({
     id: `stop-${stop.startAt}`,
     label: describeStop(stop),
     lat: stop.lat,
@@ -56,21 +108,16 @@ export function buildTripMarkers(
     contentKey: 'stop',
     zIndex: Z_INDEXES.stop,
   }));
-  const momentMarkers = moments.flatMap((moment): MapMarker | [] =>
-    moment.location
-      ? {
-          id: `moment-${moment.id}`,
-          label: describeMoment(moment),
-          lat: moment.location.lat,
-          lon: moment.location.lon,
-          content: <MomentMarker moment={moment} />,
-          contentKey: moment.imageUri ? 'image' : moment.kind,
-          zIndex: Z_INDEXES.moment,
-          onPress: onPressMoment && (() => onPressMoment(moment)),
-        }
-      : [],
+  return groupOverlapping<MapMarker>([...momentMarkers, ...stopMarkers], zoom, DOT_SIZE_PT).map(
+    ([first]) => first,
   );
-  const chargeStopMarkers = chargeStops.flatMap((chargeStop): MapMarker | [] =>
+}
+
+function buildChargeStopMarkers(
+  chargeStops: ChargeStopView[],
+  {onPressChargeStop}: TripMarkerOptions,
+): MapMarker[] {
+  return chargeStops.flatMap(chargeStop =>
     chargeStop.location
       ? {
           id: `charge-${chargeStop.id}`,
@@ -84,5 +131,19 @@ export function buildTripMarkers(
         }
       : [],
   );
-  return [...stopMarkers, ...buildEndMarkers(route), ...momentMarkers, ...chargeStopMarkers];
+}
+
+/** Returns the markers of a trip's ends, stops, moments and charge stops. */
+export function buildTripMarkers(view: TripView, options: TripMarkerOptions = {}): MapMarker[] {
+  const {route, bounds, chargeStops} = view;
+  const zoom = options.zoom ?? (bounds ? fitCamera(bounds, TYPICAL_MAP_SIZE).zoom : STREET_ZOOM);
+  const moments = view.moments.flatMap(moment =>
+    moment.location ? {...moment, lat: moment.location.lat, lon: moment.location.lon} : [],
+  );
+  return [
+    ...buildDotMarkers(route, moments, zoom, options),
+    ...buildPhotoMarkers(moments, zoom, options),
+    ...buildEndMarkers(route),
+    ...buildChargeStopMarkers(chargeStops, options),
+  ];
 }

@@ -34,7 +34,11 @@ function ThumbnailMap({request}: {request: ThumbnailRequest}): ReactElement {
   }, [isMapReady, request, saveThumbnail, skipThumbnail]);
 
   return (
-    <View aria-hidden className="absolute" style={[MAP_SIZE, {pointerEvents: 'none'}]}>
+    <View
+      testID="thumbnail-renderer"
+      aria-hidden
+      className="absolute"
+      style={[MAP_SIZE, {pointerEvents: 'none'}]}>
       <MapView
         mapRef={mapRef}
         initialCamera={fitCamera(request.bounds, ROUTE_SIZE)}

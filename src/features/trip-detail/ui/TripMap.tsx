@@ -4,6 +4,7 @@ import type {Bounds} from '@/domain/geo/coordinates';
 import type {MomentView, TripView} from '@/domain/trips/tripView';
 import {buildRoutePolylines} from '@/entities/trip/ui/buildRoutePolylines';
 import {buildTripMarkers} from '@/entities/trip/ui/buildTripMarkers';
+import {useMarkerZoom} from '@/entities/trip/ui/useMarkerZoom';
 import type {MapHandle, MapMarker} from '@/shared/services/mapTypes';
 import {usePalette} from '@/shared/theme/ThemeScope';
 import {PANEL_OVERLAP} from '@/shared/ui/map/MapPanelLayout';
@@ -25,14 +26,15 @@ export function TripMap(props: TripMapProps): ReactElement {
   const {view, bounds, mapRef, scrubMarker, onPressMoment, onPressChargeStop} = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const {zoom, onViewportChange} = useMarkerZoom();
   const route = view?.route;
   const polylines = useMemo(() => route && buildRoutePolylines(route, palette), [route, palette]);
   const markers = useMemo(
     () => [
-      ...(view ? buildTripMarkers(view, {onPressMoment, onPressChargeStop}) : []),
+      ...(view ? buildTripMarkers(view, {zoom, onPressMoment, onPressChargeStop}) : []),
       ...(scrubMarker ? [scrubMarker] : []),
     ],
-    [view, scrubMarker, onPressMoment, onPressChargeStop],
+    [view, zoom, scrubMarker, onPressMoment, onPressChargeStop],
   );
   return (
     <MapView
@@ -46,6 +48,7 @@ export function TripMap(props: TripMapProps): ReactElement {
       }}
       polylines={polylines}
       markers={markers}
+      onViewportChange={onViewportChange}
     />
   );
 }
