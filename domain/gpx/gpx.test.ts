@@ -35,10 +35,16 @@ test.each([
   ['blank lines before the declaration', `\n\n${CLEAN_GPX}`],
   ['CRLF line ends', CLEAN_GPX.replaceAll('\n', '\r\n')],
   ['namespace prefixes', CLEAN_GPX.replace(/<(\/?)(\w)/g, '<$1g:$2').replace('xmlns', 'xmlns:g')],
-  ['whitespace around values', CLEAN_GPX.replace(/>([^<\n]+)</g, '>\n  $1\n<').replaceAll('lat="', 'lat=" ')],
+  [
+    'whitespace around values',
+    CLEAN_GPX.replace(/>([^<\n]+)</g, '>\n  $1\n<').replaceAll('lat="', 'lat=" '),
+  ],
   ['CDATA', CLEAN_GPX.replace('Rigi &amp; back', '<![CDATA[Rigi & back]]>')],
   ['decimal commas', CLEAN_GPX.replace('400.5', '400,5').replaceAll('47.5', '47,5')],
-  ['a timed route instead of a track', CLEAN_GPX.replace(/<\/?trkseg>/g, '').replaceAll('trk', 'rte')],
+  [
+    'a timed route instead of a track',
+    CLEAN_GPX.replace(/<\/?trkseg>/g, '').replaceAll('trk', 'rte'),
+  ],
 ])('parses a file with %s', (_, text) => {
   expect(parseGpx(text)).toEqual(EXPECTED_DOCUMENT);
 });
@@ -73,7 +79,11 @@ test.each([
   ['has a mismatched tag', CLEAN_GPX.replace('</ele>', '</alt>'), 'damaged on line 6'],
   ['has only waypoints', CLEAN_GPX.replace(/<trk>.*<\/trk>/s, ''), 'no track points'],
   ['has no times', CLEAN_GPX.replace(/<time>.*?<\/time>/g, ''), 'no timestamps'],
-  ['has an ambiguous date', CLEAN_GPX.replace('2026-09-12T', '12/09/2026 '), '"12/09/2026 08:00:00Z" on line 6'],
+  [
+    'has an ambiguous date',
+    CLEAN_GPX.replace('2026-09-12T', '12/09/2026 '),
+    '"12/09/2026 08:00:00Z" on line 6',
+  ],
   ['has an impossible date', CLEAN_GPX.replace('2026-09-12', '2026-02-30'), 'on line 6'],
   ['has one valid point', CLEAN_GPX.replace('47.5001', 'north'), 'fewer than two usable points'],
   ['uses a declared entity', `<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>&a;</gpx>`, 'undefined entity'],
@@ -87,7 +97,10 @@ test('refuses a file over 50 MB', () => {
 });
 
 test('orders segments by their start', () => {
-  const text = serializeGpx({title: 'Trip', activity: 'walking'}, [[buildPoint(60, 0)], [buildPoint(0, 0)]]);
+  const text = serializeGpx({title: 'Trip', activity: 'walking'}, [
+    [buildPoint(60, 0)],
+    [buildPoint(0, 0)],
+  ]);
 
   expect(parseGpx(text).track.map(([{t}]) => t)).toEqual([1789200000000, 1789200060000]);
 });
@@ -95,14 +108,18 @@ test('orders segments by their start', () => {
 test('every track survives export and import', () => {
   fc.assert(
     fc.property(trackArbitrary, track => {
-      expect(parseGpx(serializeGpx({title: 'Trip', activity: 'hiking'}, track)).track).toEqual(track);
+      expect(parseGpx(serializeGpx({title: 'Trip', activity: 'hiking'}, track)).track).toEqual(
+        track,
+      );
     }),
     {seed: 1},
   );
 });
 
 test('markup in a title stays text, and control characters are removed', () => {
-  const text = serializeGpx({title: '</name>&amp; "Zürich" ⚡\u0001', activity: 'hiking'}, [[buildPoint(0, 0)]]);
+  const text = serializeGpx({title: '</name>&amp; "Zürich" ⚡\u0001', activity: 'hiking'}, [
+    [buildPoint(0, 0)],
+  ]);
 
   expect(parseGpx(text)).toMatchObject({name: '</name>&amp; "Zürich" ⚡', type: 'hiking'});
 });

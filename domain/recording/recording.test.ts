@@ -55,7 +55,9 @@ test.each([
 });
 
 test("suggests a title from the trip's local time", () => {
-  expect(suggestTitle('cycling', {startAt: START_TIME, utcOffsetMinutes: 660})).toBe('Evening ride');
+  expect(suggestTitle('cycling', {startAt: START_TIME, utcOffsetMinutes: 660})).toBe(
+    'Evening ride',
+  );
 });
 
 test.each([
@@ -68,5 +70,7 @@ test.each([
   const startAt = START_TIME + offsetS * 1000;
   const workout = {activity, startAt, endAt: startAt + 3_600_000};
 
-  expect(findDuplicateTrip([buildTrip({activity: 'hiking'})], workout) !== undefined).toBe(expected);
+  expect(findDuplicateTrip([buildTrip({activity: 'hiking'})], workout) !== undefined).toBe(
+    expected,
+  );
 });

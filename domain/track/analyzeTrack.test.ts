@@ -128,7 +128,9 @@ describe('stops', () => {
 
 describe('elevation', () => {
   function analyzeElevations(count: number, getAltM: (index: number) => number) {
-    const points = buildPoints(count, index => buildPoint(5 * index, 10 * index, {altM: getAltM(index)}));
+    const points = buildPoints(count, index =>
+      buildPoint(5 * index, 10 * index, {altM: getAltM(index)}),
+    );
     return analyzeTrack([points], 'hiking');
   }
 

@@ -48,7 +48,10 @@ test.each(['', 'not a chunk', '2|||||||', '1||ACA|||||', '1||A*A|ACA|ACA|||'])(
 );
 
 test('a stored route keeps its gaps and distances', () => {
-  const {route} = analyzeTrack([[buildPoint(0, 0), buildPoint(10, 50), buildPoint(70, 500)]], 'cycling');
+  const {route} = analyzeTrack(
+    [[buildPoint(0, 0), buildPoint(10, 50), buildPoint(70, 500)]],
+    'cycling',
+  );
 
   expect(decodeRoute(encodeRoute(route)).segments).toMatchObject([
     [

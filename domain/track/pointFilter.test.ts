@@ -40,7 +40,9 @@ test('drops a spike of three points', () => {
 });
 
 test('drops a spike at motorway speed, and nothing else', () => {
-  const points = buildPoints(7, index => buildPoint(index, 35 * index, {eastM: index === 3 ? 400 : 0}));
+  const points = buildPoints(7, index =>
+    buildPoint(index, 35 * index, {eastM: index === 3 ? 400 : 0}),
+  );
 
   expect(getKeptTimesS(points)).toEqual([0, 1, 2, 4, 5, 6]);
 });
@@ -50,7 +52,9 @@ test('keeps sustained movement at 250 m/s', () => {
 });
 
 test('keeps a turnaround between sparse points', () => {
-  expect(getKeptTimesS([buildPoint(0, 0), buildPoint(25, 400), buildPoint(50, 5)])).toEqual([0, 25, 50]);
+  expect(getKeptTimesS([buildPoint(0, 0), buildPoint(25, 400), buildPoint(50, 5)])).toEqual([
+    0, 25, 50,
+  ]);
 });
 
 test('treats a speed of -1 as unknown', () => {

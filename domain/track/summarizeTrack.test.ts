@@ -15,7 +15,9 @@ test('a route across longitude 180 takes the short way', () => {
 });
 
 test('the preview keeps at most 100 points besides the ends', () => {
-  const track = [buildPoints(2_000, index => buildPoint(index, 5 * index, {eastM: 80 * Math.sin(index / 20)}))];
+  const track = [
+    buildPoints(2_000, index => buildPoint(index, 5 * index, {eastM: 80 * Math.sin(index / 20)})),
+  ];
 
   const {summary} = summarizeTrack(track, 'cycling', 'r1');
 

@@ -50,7 +50,11 @@ test('an imported GPX file can be trimmed and exported', async ({page}) => {
   const track = generateSampleRoute('1 km walk with a stop', START_TIME);
   await openApp(page);
   await openTab(page, 'Journal');
-  await pickGpxFile(page, 'Import GPX', serializeGpx({title: 'Old town', activity: 'walking'}, track));
+  await pickGpxFile(
+    page,
+    'Import GPX',
+    serializeGpx({title: 'Old town', activity: 'walking'}, track),
+  );
   await clickButton(page, 'Add to journal');
 
   await clickButton(page, 'More actions');

@@ -67,7 +67,9 @@ test('a drive with an EV asks for the battery level at the start and at the end'
 
 test('"always" is explained once, and a refusal still starts the recording', async () => {
   await renderRecordTab({
-    device: {permissions: {...permissions, location: 'requestable', backgroundLocation: 'requestable'}},
+    device: {
+      permissions: {...permissions, location: 'requestable', backgroundLocation: 'requestable'},
+    },
   });
   await press('button', 'Start');
   await press('button', 'Not now');
@@ -82,7 +84,10 @@ test('"always" is explained once, and a refusal still starts the recording', asy
 
 test('a refused permission disables Start and links to the settings', async () => {
   const {device} = await renderRecordTab({
-    device: {permissions: {...permissions, location: 'requestable'}, permissionPromptResult: 'blocked'},
+    device: {
+      permissions: {...permissions, location: 'requestable'},
+      permissionPromptResult: 'blocked',
+    },
   });
 
   await press('button', 'Start');
@@ -123,7 +128,11 @@ test('after a kill while paused, the next launch offers to finish the trip', asy
 test('Apple Health and a GPX file import from Settings', async () => {
   const {services} = await renderApp({device: {isOnline: false}});
   const text = serializeGpx({title: 'Old town', activity: 'walking'}, WALK);
-  services.documentPicker.document = {name: 'a.gpx', byteCount: text.length, readText: async () => text};
+  services.documentPicker.document = {
+    name: 'a.gpx',
+    byteCount: text.length,
+    readText: async () => text,
+  };
   await openDrawerItem('Settings');
 
   await press('button', /^Import from Apple Health/);

@@ -79,7 +79,9 @@ test('finishing stops the capture and the Live Activity, and removes the recordi
 
   expect(await services.trackRecorder.isRunning()).toBe(false);
   expect(services.liveActivity.content).toBeNull();
-  expect((await services.storage.getAllKeys()).filter(key => key.startsWith('track/'))).toHaveLength(1);
+  expect(
+    (await services.storage.getAllKeys()).filter(key => key.startsWith('track/')),
+  ).toHaveLength(1);
 });
 
 test('keeps recording when the Live Activity fails', async () => {
@@ -221,20 +223,25 @@ test('200 kills at random points lose no point and duplicate none', async () => 
   // Filtering would hide duplicates, so this compares the unfiltered log.
   const [trip] = app.container.repositories.trips.list();
   const {entries} = await openRecordingLog(app.container, trip);
-  expect(entries.map(entry => entry.point)).toEqual(route.slice(0, receivedCount).map(normalizePoint));
+  expect(entries.map(entry => entry.point)).toEqual(
+    route.slice(0, receivedCount).map(normalizePoint),
+  );
 });
 
-test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])('a kill after %s calls of Finish loses no point', async callCount => {
-  const {recorder, killAfter, launch, walk} = await startWalk();
-  await walk(1, 73);
-  killAfter(callCount);
-  void recorder.finish(null);
-  await waitForIdle();
+test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
+  'a kill after %s calls of Finish loses no point',
+  async callCount => {
+    const {recorder, killAfter, launch, walk} = await startWalk();
+    await walk(1, 73);
+    killAfter(callCount);
+    void recorder.finish(null);
+    await waitForIdle();
 
-  const app = await launch();
-  await app.recorder.finish(null);
+    const app = await launch();
+    await app.recorder.finish(null);
 
-  const trips = app.container.repositories.trips.list();
-  expect(trips).toHaveLength(1);
-  expect((await getTrackStore(app.container).loadTrack(trips[0])).flat()).toHaveLength(73);
-});
+    const trips = app.container.repositories.trips.list();
+    expect(trips).toHaveLength(1);
+    expect((await getTrackStore(app.container).loadTrack(trips[0])).flat()).toHaveLength(73);
+  },
+);

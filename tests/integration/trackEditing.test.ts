@@ -81,7 +81,9 @@ test('refuses an oversized GPX file without reading it', async () => {
   const readText = jest.fn();
   const document = {name: 'big.gpx', byteCount: 60e6, readText};
 
-  await expect(readGpxDraft(document, new AbortController().signal, () => {})).rejects.toThrow('50 MB');
+  await expect(readGpxDraft(document, new AbortController().signal, () => {})).rejects.toThrow(
+    '50 MB',
+  );
   expect(readText).not.toHaveBeenCalled();
 });
 
@@ -91,33 +93,56 @@ describe('importWorkouts', () => {
   test('imports workouts with a route, and skips them the second time', async () => {
     const {container} = await launchApp();
 
-    expect(await importWorkouts(container, signal, () => {})).toEqual(['no-route', 'imported', 'imported']);
-    expect(await importWorkouts(container, signal, () => {})).toEqual(['no-route', 'duplicate', 'duplicate']);
+    expect(await importWorkouts(container, signal, () => {})).toEqual([
+      'no-route',
+      'imported',
+      'imported',
+    ]);
+    expect(await importWorkouts(container, signal, () => {})).toEqual([
+      'no-route',
+      'duplicate',
+      'duplicate',
+    ]);
   });
 
   test('merges all routes of a workout in time order', async () => {
     const {services, container, trips} = await launchApp();
-    const routes = [600, 0].map(startS => buildPoints(51, index => buildPoint(startS + index, 2 * index)));
+    const routes = [600, 0].map(startS =>
+      buildPoints(51, index => buildPoint(startS + index, 2 * index)),
+    );
     services.healthSource.workouts = [
-      {activity: 'running', startAt: START_TIME, endAt: START_TIME + 700_000, readRoutes: async () => routes},
+      {
+        activity: 'running',
+        startAt: START_TIME,
+        endAt: START_TIME + 700_000,
+        readRoutes: async () => routes,
+      },
     ];
 
     await importWorkouts(container, signal, () => {});
 
-    expect(trips.list()).toMatchObject([{source: 'health', summary: {startAt: START_TIME, pointCount: 102}}]);
+    expect(trips.list()).toMatchObject([
+      {source: 'health', summary: {startAt: START_TIME, pointCount: 102}},
+    ]);
   });
 
   test('continues after a workout that cannot be read', async () => {
     const {services, container} = await launchApp();
     services.healthSource.workouts![1].readRoutes = () => Promise.reject(new Error('locked'));
 
-    expect(await importWorkouts(container, signal, () => {})).toEqual(['no-route', 'failed', 'imported']);
+    expect(await importWorkouts(container, signal, () => {})).toEqual([
+      'no-route',
+      'failed',
+      'imported',
+    ]);
   });
 
   test('stops after the current workout when aborted', async () => {
     const {container} = await launchApp();
     const controller = new AbortController();
 
-    expect(await importWorkouts(container, controller.signal, () => controller.abort())).toEqual(['no-route']);
+    expect(await importWorkouts(container, controller.signal, () => controller.abort())).toEqual([
+      'no-route',
+    ]);
   });
 });

@@ -11,12 +11,7 @@ import {
   test,
 } from '../support/browser';
 import {START_TIME} from '../support/builders';
-import {
-  clickButton,
-  openRecordTab,
-  pickGpxFile,
-  playTrack,
-} from '../support/recordingBrowser';
+import {clickButton, openRecordTab, pickGpxFile, playTrack} from '../support/recordingBrowser';
 
 const {permissions} = createDevice().getState();
 
@@ -83,6 +78,9 @@ test('import and trim', async ({page}) => {
   await clickButton(page, /^Change activity/);
   await captureScreen(page, 'trip-change-activity');
   await clickButton(page, 'Trim');
-  await page.getByLabel('Start', {exact: true}).last().click({position: {x: 60, y: 20}});
+  await page
+    .getByLabel('Start', {exact: true})
+    .last()
+    .click({position: {x: 60, y: 20}});
   await captureScreen(page, 'trip-trim');
 });

@@ -1,7 +1,10 @@
 import {createRecorder} from '@/entities/recording/model/recorder';
 import {createAppContainer} from '@/shared/container/appContainer';
 import type {Services} from '@/shared/services/services';
-import {createFakeDeviceServices, limitStorage} from '../../dev/fakes/core/createFakeDeviceServices';
+import {
+  createFakeDeviceServices,
+  limitStorage,
+} from '../../dev/fakes/core/createFakeDeviceServices';
 import {createDevice} from '../../dev/fakes/core/deviceState';
 import {createFakeFiles} from '../../dev/fakes/core/fakeFiles';
 import {createMemoryStorage} from '../../dev/fakes/core/memoryStorage';
