@@ -59,7 +59,7 @@ test('an imported GPX file can be trimmed and exported', async ({page}) => {
 
   await clickButton(page, 'More actions');
   await clickButton(page, 'Trim');
-  const endSlider = page.getByLabel('End', {exact: true}).first();
+  const endSlider = page.getByRole('group', {name: 'End', exact: true});
   await endSlider.click();
   await expect(page.getByRole('group', {name: /^New distance 0\.[45]\d km/})).toBeVisible();
   await clickButton(page, 'Save');

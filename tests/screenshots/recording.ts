@@ -33,7 +33,7 @@ test('record', async ({page}) => {
   await captureScreen(page, 'record-always');
   await clickButton(page, 'Continue');
   await clickButton(page, 'Skip');
-  await expect(page.getByText('Recording · Driving')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Pause'})).toBeVisible();
 
   await playTrack(page, [drive.slice(0, 4_200)]);
   await captureScreen(page, 'record-running');
@@ -79,8 +79,8 @@ test('import and trim', async ({page}) => {
   await captureScreen(page, 'trip-change-activity');
   await clickButton(page, 'Trim');
   await page
-    .getByLabel('Start', {exact: true})
-    .last()
+    .getByRole('group', {name: 'Start', exact: true})
+
     .click({position: {x: 60, y: 20}});
   await captureScreen(page, 'trip-trim');
 });

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {formatStopwatch, measureDistance, measureElevation} from '@/domain/format/measurements';
 import {measureLiveSpeed} from '@/domain/recording/measureLiveSpeed';
 import {useRecording} from '@/entities/recording/model/useRecording';
@@ -6,10 +7,12 @@ import {useUnits} from '@/entities/settings/model/settingsStore';
 import {Stat, StatGrid} from '@/shared/ui/Stat';
 
 const TWO_DECIMALS_BELOW_M = 100_000;
+const MIN_HEIGHT_FOR_HERO = 700;
 const UNKNOWN = {value: '–', unit: ''};
 
 export function LiveStats({hasSignal}: {hasSignal: boolean}): ReactElement | null {
   const units = useUnits();
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_HERO;
   const recording = useRecording(current => current);
   if (!recording) {
     return null;
@@ -21,7 +24,7 @@ export function LiveStats({hasSignal}: {hasSignal: boolean}): ReactElement | nul
     <>
       <Stat
         label="Distance"
-        size="hero"
+        size={isShortScreen ? 'display' : 'hero'}
         color={recording.status === 'recording' ? 'foreground' : 'foregroundMuted'}
         measurement={measureDistance(distanceM, units, fractionDigits)}
       />

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ACTIVITY_LABELS} from '@/domain/format/labels';
 import type {GpsQuality} from '@/domain/recording/gpsQuality';
@@ -17,6 +17,8 @@ const QUALITY_STYLES: Record<GpsQuality, {label: string; color: ColorToken}> = {
   weak: {label: 'GPS weak', color: 'destructive'},
   searching: {label: 'No GPS', color: 'foregroundMuted'},
 };
+
+const MIN_WIDTH_FOR_ACTIVITY = 375;
 
 interface PillProps {
   label: string;
@@ -42,21 +44,29 @@ function Pill({label, color, children}: PillProps): ReactElement {
   );
 }
 
-export function RecordingTopBar({quality}: {quality: GpsQuality}): ReactElement {
-  const insets = useSafeAreaInsets();
+function StatusPill(): ReactElement | null {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ACTIVITY;
   const summary = useRecording(
     recording => recording && {status: recording.status, activity: recording.activity},
   );
+  if (!summary) {
+    return null;
+  }
+  const status = RECORDING_STATUS_LABELS[summary.status];
+  return (
+    <Pill label={isNarrow ? status : `${status} · ${ACTIVITY_LABELS[summary.activity]}`}>
+      <StatusDot status={summary.status} />
+    </Pill>
+  );
+}
+
+export function RecordingTopBar({quality}: {quality: GpsQuality}): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <View className="absolute inset-x-4 flex-row items-center gap-2" style={{top: insets.top + 10}}>
       <MenuButton isFloating />
       <View className="shrink">
-        {summary && (
-          <Pill
-            label={`${RECORDING_STATUS_LABELS[summary.status]} · ${ACTIVITY_LABELS[summary.activity]}`}>
-            <StatusDot status={summary.status} />
-          </Pill>
-        )}
+        <StatusPill />
       </View>
       <View className="ml-auto">
         <Pill {...QUALITY_STYLES[quality]} />
