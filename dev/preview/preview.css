@@ -71,3 +71,9 @@ body {
 #phone div:has([role='dialog'], [data-testid='map-panel']) {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, its panel would collapse. */
+#phone [aria-hidden='true']:has([data-testid='map-panel']) {
+  display: flex !important;
+  visibility: hidden;
+}

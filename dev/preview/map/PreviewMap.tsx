@@ -55,7 +55,6 @@ export function PreviewMap(props: PlatformMapProps): ReactElement {
       interactive: initial.isInteractive,
       attributionControl: false,
       dragRotate: false,
-      trackResize: false,
       canvasContextAttributes: {preserveDrawingBuffer: true},
     });
     const reportCamera = (): void => latestProps.current.onCameraIdle(readCamera(map));
