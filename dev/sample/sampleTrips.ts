@@ -74,8 +74,8 @@ export const SAMPLE_JOURNEY_PARTS: SampleTrip[] = [
     moments: [
       {
         kind: 'photo',
-        caption: 'First snow above the Julier Pass',
-        timeFraction: 0.7,
+        caption: 'First snow across the lake',
+        timeFraction: 0.2,
         picture: ['alpineLake', 4],
       },
       {kind: 'place', caption: 'Julier Pass', timeFraction: 0.9},

@@ -53,6 +53,7 @@ export interface TripCardProps {
 }
 
 const MIN_NOTABLE_ASCENT_M = 100;
+const NO_BREAK_SPACE = '\u00a0';
 
 function Caption({trip, accessory, text}: TripCardProps & {text: string}): ReactElement {
   return (
@@ -77,6 +78,7 @@ function SelectionMark({isSelected}: {isSelected: boolean}): ReactElement {
 function CompactContent(props: TripCardProps & {dates: string}): ReactElement {
   const {trip, units, snapshot, journeyLabel, isSelected, dates} = props;
   const {distanceM, movingTimeS, ascentM, previewRoute} = trip.summary;
+  const ascent = measureElevation(ascentM, units);
   const hasAscent = trip.activity !== 'driving' && ascentM >= MIN_NOTABLE_ASCENT_M;
   return (
     <View className="flex-row items-center gap-3.5 p-2.5">
@@ -89,7 +91,7 @@ function CompactContent(props: TripCardProps & {dates: string}): ReactElement {
         <Text variant="caption">
           <Text variant="captionBold">{joinMeasurement(measureDistance(distanceM, units))}</Text>
           {` · ${joinMeasurement(measureDuration(movingTimeS))}`}
-          {hasAscent && ` · ${joinMeasurement(measureElevation(ascentM, units))} up`}
+          {hasAscent && ` · ${[ascent.value, ascent.unit, 'up'].join(NO_BREAK_SPACE)}`}
         </Text>
       </View>
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
