@@ -19,14 +19,16 @@ export function countAvailability(connectors: readonly Connector[]): Availabilit
   };
 }
 
-/** Returns "4 of 6 free". A stale status is never reported as free. */
+/** Returns "4 of 6 free", or "Was 4 of 6 free" for a stale status. */
 export function describeAvailability(availability: Availability, isStale: boolean): string {
   const {availableCount, totalCount, status} = availability;
-  if (isStale || status === 'unknown') {
+  if (status === 'unknown') {
     return 'No live status';
   }
-  if (status === 'offline') {
-    return 'Out of order';
-  }
-  return status === 'occupied' ? 'Occupied' : `${availableCount} of ${totalCount} free`;
+  const text = {
+    available: `${availableCount} of ${totalCount} free`,
+    occupied: 'Occupied',
+    offline: 'Out of order',
+  }[status];
+  return isStale ? `Was ${text.toLowerCase()}` : text;
 }

@@ -8,7 +8,7 @@ const CELL_LEVEL_OFFSET = 2;
 
 /** Stations that share one marker. Those that were added as a whole tile appear only in `areas`. */
 export interface Cell {
-  key: number;
+  key: number | string;
   count: number;
   sumX: number;
   sumY: number;

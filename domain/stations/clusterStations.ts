@@ -1,6 +1,6 @@
 import {computeDistanceM, type Bounds, type LatLon} from '../geo/coordinates';
 import {projectMercator, unprojectMercator, WORLD_SIZE_AT_ZOOM_ZERO} from '../geo/mercator';
-import {createClusterGrid, type Cell, type ClusterGrid} from './clusterGrid';
+import {createClusterGrid, MAX_MARKER_COUNT, type Cell, type ClusterGrid} from './clusterGrid';
 import type {Station} from './station';
 import type {StationSelection} from './stationSelection';
 import type {TileSummary} from './tile';
@@ -15,12 +15,14 @@ export interface StationCluster extends LatLon, Pick<Cell, 'count' | 'stations' 
 /** From this zoom on, a cluster lists every station, so that those at one spot can be chosen. */
 const MIN_ITEMIZED_ZOOM = 12;
 
+/** A cell with up to this many stations shows them as pins wherever they have room. */
+const MAX_SPLIT_STATION_COUNT = 4;
 const MAX_SEPARATING_ZOOM = 18;
 /** Stations this close to their cluster's centre overlap even at `MAX_SEPARATING_ZOOM`. */
 const SAME_SPOT_RADIUS_M = 15;
 
 /** The extent of a marker around its position, in points. A pin stands above its position. */
-const PIN_EXTENT = {halfWidth: 52, top: 40, bottom: 0};
+const PIN_EXTENT = {halfWidth: 48, top: 36, bottom: 0};
 const CLUSTER_EXTENT = {halfWidth: 24, top: 24, bottom: 24};
 
 function addArea(grid: ClusterGrid, bounds: Bounds, count: number): void {
@@ -98,6 +100,16 @@ function mergeOverlappingCells(cells: Cell[], worldSize: number): Cell[] {
   return placedCells.map(({cell}) => cell);
 }
 
+function splitSparseCell(cell: Cell): Cell[] {
+  if (cell.count > MAX_SPLIT_STATION_COUNT || cell.areas.length > 0) {
+    return [cell];
+  }
+  return cell.stations.map(station => {
+    const {x, y} = projectMercator(station);
+    return {key: station.id, count: 1, sumX: x, sumY: y, stations: [station], areas: []};
+  });
+}
+
 function toCluster({key, count, sumX, sumY, stations, areas}: Cell): StationCluster {
   const station = count === 1 ? (stations[0] ?? null) : null;
   const {lat, lon} = station ?? unprojectMercator({x: sumX / count, y: sumY / count});
@@ -121,7 +133,10 @@ export function clusterStations(
     }
   }
   unloadedTiles.forEach(tile => addArea(grid, tile.bounds, tile.stationCount));
-  return mergeOverlappingCells(grid.listOccupiedCells(), worldSize).map(toCluster);
+  const cells = grid.listOccupiedCells();
+  const detailedCells = mergeOverlappingCells(cells.flatMap(splitSparseCell), worldSize);
+  const fitsLimit = detailedCells.length <= MAX_MARKER_COUNT;
+  return (fitsLimit ? detailedCells : mergeOverlappingCells(cells, worldSize)).map(toCluster);
 }
 
 /** Returns whether zooming in cannot split `cluster`, so that its stations have to be listed. */

@@ -24,6 +24,7 @@ interface StationPinProps {
 
 // A marker is drawn to a bitmap of its own size, so the padding leaves room for the shadow.
 const PIN_SHADOW = {boxShadow: '0px 1px 4px rgba(10, 17, 22, 0.3)'};
+const TAIL_OUTLINE_COLOR = 'rgba(10, 17, 22, 0.22)';
 
 function StationPin({countText, powerText, color}: StationPinProps): ReactElement {
   const palette = usePalette();
@@ -48,7 +49,7 @@ function StationPin({countText, powerText, color}: StationPinProps): ReactElemen
         )}
       </View>
       <Svg width={12} height={7} style={{marginTop: -1}}>
-        <Path d="M0 0h12L6 7z" fill={palette.card} />
+        <Path d="M0 0l6 6.5L12 0" fill={palette.card} stroke={TAIL_OUTLINE_COLOR} />
       </Svg>
     </View>
   );

@@ -14,10 +14,10 @@ import type {MapHandle, MapViewport} from '@/shared/services/mapTypes';
 import {getLastCameraStore} from './chargingPreferences';
 
 const EUROPE_CAMERA: Camera = {center: {lat: 54, lon: 12}, zoom: 3.5};
-const NEIGHBOURHOOD_ZOOM = 14.5;
+const NEIGHBOURHOOD_ZOOM = 15;
 const MOVE_DURATION_MS = 350;
 /** Keeps fitted markers clear of the search bar, the chips and the panel. */
-const FIT_PADDING: Padding = {top: 210, right: 70, bottom: 70, left: 70};
+const FIT_PADDING: Padding = {top: 250, right: 70, bottom: 70, left: 70};
 
 export interface MapCamera {
   mapRef: RefObject<MapHandle | null>;

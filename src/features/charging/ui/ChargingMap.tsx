@@ -3,6 +3,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {formatCount} from '@/domain/format/measurements';
+import type {LatLon} from '@/domain/geo/coordinates';
+import {projectToView} from '@/domain/geo/mercator';
 import {isInseparable, type StationCluster} from '@/domain/stations/clusterStations';
 import type {Station} from '@/domain/stations/station';
 import {selectConnectors} from '@/domain/stations/stationFilter';
@@ -10,7 +12,7 @@ import {useIsStatusStale} from '@/entities/station/model/useIsStatusStale';
 import {useUserPosition} from '@/entities/station/model/userPosition';
 import {buildStationMarker} from '@/entities/station/ui/StationPin';
 import {StationRow} from '@/entities/station/ui/StationRow';
-import type {MapMarker, MapStyle} from '@/shared/services/mapTypes';
+import type {MapMarker, MapStyle, MapViewport} from '@/shared/services/mapTypes';
 import {useScheme} from '@/shared/theme/ThemeScope';
 import {IconButton} from '@/shared/ui/IconButton';
 import {DotMarker} from '@/shared/ui/map/DotMarker';
@@ -22,13 +24,21 @@ import {buildClusterMarker} from './ClusterMarker';
 import {MapStyleSheet} from './MapStyleSheet';
 
 const MIN_CLUSTER_ZOOM_STEP = 1;
+const MARKER_CLEARANCE = 20;
+
+function getOffsetFromTop(position: LatLon, {bounds, zoom}: MapViewport): number {
+  const topCamera = {center: {lat: bounds.north, lon: position.lon}, zoom};
+  return projectToView(position, topCamera, {width: 0, height: 0}).y;
+}
 
 interface ChargingMapProps {
   model: ChargingScreenModel;
   mapStyle: MapStyle;
+  /** The height of the controls above the map. Markers would only peek out between them. */
+  coveredHeight: number;
 }
 
-export function ChargingMap({model, mapStyle}: ChargingMapProps): ReactElement {
+export function ChargingMap({model, mapStyle, coveredHeight}: ChargingMapProps): ReactElement {
   const {camera, openStation} = model;
   const {clusters, filter, viewport} = model.results;
   const {showAll} = camera;
@@ -46,7 +56,7 @@ export function ChargingMap({model, mapStyle}: ChargingMapProps): ReactElement {
         showAll(cluster.stations, cluster.areas, viewport.zoom + MIN_CLUSTER_ZOOM_STEP);
       }
     }
-    const stationMarkers = clusters.map((cluster): MapMarker => {
+    const stationMarkers = clusters.filter(cluster => getOffsetFromTop(cluster, viewport) >= coveredHeight + MARKER_CLEARANCE).map((cluster): MapMarker => {
       const {station} = cluster;
       return station
         ? buildStationMarker(station, {
@@ -64,7 +74,7 @@ export function ChargingMap({model, mapStyle}: ChargingMapProps): ReactElement {
           ...stationMarkers,
         ]
       : stationMarkers;
-  }, [clusters, filter, isStale, openStation, position, scheme, showAll, viewport.zoom]);
+  }, [clusters, coveredHeight, filter, isStale, openStation, position, scheme, showAll, viewport]);
 
   function chooseStation(station: Station): void {
     setStationsToChoose([]);

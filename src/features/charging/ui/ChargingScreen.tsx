@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {listFilterLabels} from '@/domain/stations/stationFilter';
 import {StaleStatusBanner} from '@/entities/station/ui/StaleStatusBanner';
 import {useLayoutSize} from '@/shared/lib/useLayoutSize';
@@ -30,9 +30,14 @@ export function ChargingScreen(): ReactElement {
   const themeMapStyle = useThemeMapStyle();
   const mapStyle = useChargingPreference('mapStyle') ?? themeMapStyle;
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const frame = useSafeAreaFrame();
+  const screen = useLayoutSize();
   const controls = useLayoutSize();
   const summary = useLayoutSize();
   const collapsedHeight = SHEET_HANDLE_HEIGHT + (summary.size?.height ?? ESTIMATED_SUMMARY_HEIGHT);
+  const controlsHeight = controls.size?.height ?? ESTIMATED_CONTROLS_HEIGHT;
+  // The keyboard can leave less room than the collapsed panel takes.
+  const expandedHeight = Math.max(collapsedHeight + 1, (screen.size ?? frame).height - controlsHeight);
   const mapScheme = mapStyle === 'standard' ? 'light' : 'dark';
 
   function closeFilters(): void {
@@ -41,7 +46,7 @@ export function ChargingScreen(): ReactElement {
   }
 
   return (
-    <View className="flex-1 overflow-hidden bg-background">
+    <View onLayout={screen.onLayout} className="flex-1 overflow-hidden bg-background">
       <ThemeScope scheme={isListShown ? scheme : mapScheme}>
         <FocusedStatusBar />
       </ThemeScope>
@@ -49,7 +54,7 @@ export function ChargingScreen(): ReactElement {
         aria-hidden={isListShown}
         className={clsx('flex-1', isListShown && 'pointer-events-none')}
         style={{marginBottom: collapsedHeight - PANEL_OVERLAP}}>
-        <ChargingMap model={model} mapStyle={mapStyle} />
+        <ChargingMap model={model} mapStyle={mapStyle} coveredHeight={controlsHeight} />
       </View>
       <View
         onLayout={controls.onLayout}
@@ -69,15 +74,15 @@ export function ChargingScreen(): ReactElement {
           <View className="mx-4 mb-1">
             <StaleStatusBanner
               updatedAt={results.staleStation.updatedAt}
-              note={results.filter.isAvailableOnly ? '“Available only” is paused.' : undefined}
+              note={results.filter.isAvailableOnly ? '“Available only” paused.' : undefined}
             />
           </View>
         )}
       </View>
       <StationPanel
         model={model}
-        topInset={controls.size?.height ?? ESTIMATED_CONTROLS_HEIGHT}
         collapsedHeight={collapsedHeight}
+        expandedHeight={expandedHeight}
         onSummaryLayout={summary.onLayout}
       />
       <FilterSheet isOpen={isFilterOpen} results={results} onClose={closeFilters} />

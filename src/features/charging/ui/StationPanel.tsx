@@ -8,21 +8,20 @@ import {StationList} from './StationList';
 
 interface StationPanelProps {
   model: ChargingScreenModel;
-  /** Where the expanded panel ends, measured from the top of the screen. */
-  topInset: number;
   collapsedHeight: number;
+  expandedHeight: number;
   onSummaryLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** A summary below the map that becomes the list, by its button or by a drag. */
 export function StationPanel({
   model,
-  topInset,
   collapsedHeight,
+  expandedHeight,
   onSummaryLayout,
 }: StationPanelProps): ReactElement {
   const {isListShown} = model;
-  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
 
   function handleSnap(snapIndex: number): void {
     if ((snapIndex === 1) !== isListShown) {
@@ -34,7 +33,6 @@ export function StationPanel({
     <BottomSheet
       index={isListShown ? 1 : 0}
       snapPoints={snapPoints}
-      topInset={topInset}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

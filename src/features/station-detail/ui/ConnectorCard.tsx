@@ -69,7 +69,7 @@ function ChargePointRows({
               )}
             </View>
             <Text variant="captionBold" color={getStatusColor(status, isStale)}>
-              {isStale ? `Last seen: ${STATUS_LABELS[status]}` : STATUS_LABELS[status]}
+              {isStale ? `Was ${STATUS_LABELS[status].toLowerCase()}` : STATUS_LABELS[status]}
             </Text>
           </View>
         );

@@ -1,0 +1,36 @@
+import {buildConnector, buildStation, buildVehicle} from '../../tests/support/builders';
+import {describeLowestPrice, describeTariff, estimateCharge} from './tariffs';
+
+const tariff = {pricePerKwh: 0.5, currency: 'EUR', hasOtherFees: false, isBeforeTax: false};
+const slowConnector = buildConnector({type: 'Type2', powerKw: 11, tariff: {...tariff, pricePerKwh: 0.25}});
+
+test.each([
+  [tariff, '€0.50/kWh'],
+  [{...tariff, isBeforeTax: true, hasOtherFees: true}, '€0.50/kWh, before tax, plus other fees'],
+  [{...tariff, pricePerKwh: 0}, 'Free of charge'],
+  [{...tariff, pricePerKwh: 0, hasOtherFees: true}, '€0.00/kWh, plus other fees'],
+  [{...tariff, pricePerKwh: null, hasOtherFees: true}, 'Time or session fees apply'],
+  [null, 'Price not provided'],
+])('describes %j as "%s"', (value, expected) => {
+  expect(describeTariff(value)).toBe(expected);
+});
+
+test('says "from" when a station has several prices', () => {
+  expect(describeLowestPrice([buildConnector({tariff}), slowConnector])).toBe('from €0.25/kWh');
+});
+
+test('prices 70 % of the battery at the most powerful compatible connector', () => {
+  const station = buildStation({connectors: [slowConnector, buildConnector({tariff})]});
+
+  expect(estimateCharge(station, buildVehicle({batteryKwh: 60}))).toMatchObject({energyKwh: 42, cost: 21});
+});
+
+test('prices a CCS2 vehicle at a Type 2 connector', () => {
+  const station = buildStation({connectors: [slowConnector]});
+
+  expect(estimateCharge(station, buildVehicle({connectorType: 'CCS2'}))?.cost).toBe(10.5);
+});
+
+test('gives no estimate without a compatible connector', () => {
+  expect(estimateCharge(buildStation(), buildVehicle({connectorType: 'CHAdeMO'}))).toBeNull();
+});
