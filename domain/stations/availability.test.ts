@@ -3,7 +3,9 @@ import {countAvailability, describeAvailability} from './availability';
 import type {ConnectorStatus} from './station';
 
 function countStatuses(statuses: ConnectorStatus[]) {
-  return countAvailability(statuses.map((status, index) => buildConnector({id: `${index}`, status})));
+  return countAvailability(
+    statuses.map((status, index) => buildConnector({id: `${index}`, status})),
+  );
 }
 
 test('counts two connectors of one EVSE once', () => {

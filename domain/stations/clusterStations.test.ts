@@ -38,7 +38,9 @@ test('merges pins that would overlap into a cluster that zooming can split', () 
 
   const clusters = clusterStations(selectAll(stations), [], buildViewport(ZURICH, 15));
 
-  expect(clusters.map(cluster => [cluster.count, isInseparable(cluster, 15)])).toEqual([[2, false]]);
+  expect(clusters.map(cluster => [cluster.count, isInseparable(cluster, 15)])).toEqual([
+    [2, false],
+  ]);
 });
 
 test('lists all 131 stations at one coordinate', () => {

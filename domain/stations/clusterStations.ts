@@ -13,7 +13,7 @@ export interface StationCluster extends LatLon, Pick<Cell, 'count' | 'stations' 
 }
 
 /** From this zoom on, a cluster lists every station, so that those at one spot can be chosen. */
-const MIN_ITEMIZED_ZOOM = 12;
+export const MIN_ITEMIZED_ZOOM = 12;
 
 /** A cell with up to this many stations shows them as pins wherever they have room. */
 const MAX_SPLIT_STATION_COUNT = 4;

@@ -3,7 +3,9 @@ import {encodeTileData} from './encodeTile';
 import {listCurrencyOptions, listOperatorNames} from './filterOptions';
 
 test('lists operators from the one with the most stations', () => {
-  const stations = ['Helvolt', 'Stadtstrom', 'Stadtstrom'].map(operatorName => buildStation({operatorName}));
+  const stations = ['Helvolt', 'Stadtstrom', 'Stadtstrom'].map(operatorName =>
+    buildStation({operatorName}),
+  );
 
   expect(listOperatorNames([encodeTileData(stations)])).toEqual(['Stadtstrom', 'Helvolt']);
 });

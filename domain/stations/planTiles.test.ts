@@ -62,8 +62,11 @@ test('keeps a cached area when its tile has been split', () => {
 test.each([
   [false, 4],
   [true, 5],
-])('with isFiltered %s, downloads %s tiles of a view with 15,000 stations', (isFiltered, expected) => {
-  const tiles = VISIBLE_TILES.map(tile => ({...tile, stationCount: 3_000}));
+])(
+  'with isFiltered %s, downloads %s tiles of a view with 15,000 stations',
+  (isFiltered, expected) => {
+    const tiles = VISIBLE_TILES.map(tile => ({...tile, stationCount: 3_000}));
 
-  expect(planIds(tiles, [], {isFiltered})).toHaveLength(expected);
-});
+    expect(planIds(tiles, [], {isFiltered})).toHaveLength(expected);
+  },
+);

@@ -15,7 +15,10 @@ test('the nearest matches equal those of a plain filter and sort', () => {
     minPowerKw: fc.constantFrom(undefined, 22, 150),
     isAvailableOnly: fc.boolean(),
   });
-  const origins = fc.record({lat: fc.integer({min: 44, max: 62}), lon: fc.integer({min: 3, max: 26})});
+  const origins = fc.record({
+    lat: fc.integer({min: 44, max: 62}),
+    lon: fc.integer({min: 3, max: 26}),
+  });
 
   fc.assert(
     fc.property(filters, origins, (filter, origin) => {

@@ -2,7 +2,11 @@ import {buildConnector, buildStation, buildVehicle} from '../../tests/support/bu
 import {describeLowestPrice, describeTariff, estimateCharge} from './tariffs';
 
 const tariff = {pricePerKwh: 0.5, currency: 'EUR', hasOtherFees: false, isBeforeTax: false};
-const slowConnector = buildConnector({type: 'Type2', powerKw: 11, tariff: {...tariff, pricePerKwh: 0.25}});
+const slowConnector = buildConnector({
+  type: 'Type2',
+  powerKw: 11,
+  tariff: {...tariff, pricePerKwh: 0.25},
+});
 
 test.each([
   [tariff, '€0.50/kWh'],
@@ -22,7 +26,10 @@ test('says "from" when a station has several prices', () => {
 test('prices 70 % of the battery at the most powerful compatible connector', () => {
   const station = buildStation({connectors: [slowConnector, buildConnector({tariff})]});
 
-  expect(estimateCharge(station, buildVehicle({batteryKwh: 60}))).toMatchObject({energyKwh: 42, cost: 21});
+  expect(estimateCharge(station, buildVehicle({batteryKwh: 60}))).toMatchObject({
+    energyKwh: 42,
+    cost: 21,
+  });
 });
 
 test('prices a CCS2 vehicle at a Type 2 connector', () => {

@@ -35,7 +35,9 @@ async function openMap(options: FakePhoneOptions = {}) {
 }
 
 function buildRow(count: number) {
-  return Array.from({length: count}, (_, index) => buildStation({id: `s${index}`, lon: 8 + index / 1000}));
+  return Array.from({length: count}, (_, index) =>
+    buildStation({id: `s${index}`, lon: 8 + index / 1000}),
+  );
 }
 
 test('downloads a distant country only once it is saved', async () => {
@@ -70,13 +72,17 @@ test('findStationsNear reads the disk when the map was never opened', async () =
 test('refreshes the status after a minute with a single request', async () => {
   await publishTestFeed(backend, [buildStation()]);
   const phone = await openMap();
-  await publishTestFeed(backend, [buildStation({connectors: [buildConnector({status: 'occupied'})]})]);
+  await publishTestFeed(backend, [
+    buildStation({connectors: [buildConnector({status: 'occupied'})]}),
+  ]);
   const requestSpy = jest.spyOn(phone.container.publicApi, 'get');
 
   await phone.refreshAfter(60_000);
 
   expect(phone.listStations()[0].connectors[0].status).toBe('occupied');
-  expect(requestSpy.mock.calls.map(([path]) => path)).toEqual(['/station-tiles/status?tileIds=feed-1.CH.']);
+  expect(requestSpy.mock.calls.map(([path]) => path)).toEqual([
+    '/station-tiles/status?tileIds=feed-1.CH.',
+  ]);
 });
 
 test("never applies a newer tile's status to the older stations", async () => {
@@ -115,13 +121,16 @@ test('deletes a tile that the server no longer has from the disk', async () => {
 test.each([
   [11, ['feed-1']],
   [1, []],
-])('with data aged %s min and a wrong phone clock, the stale feeds are %j', async (ageMinutes, expected) => {
-  await publishTestFeed(backend, [buildStation()], ageMinutes * 60_000);
+])(
+  'with data aged %s min and a wrong phone clock, the stale feeds are %j',
+  async (ageMinutes, expected) => {
+    await publishTestFeed(backend, [buildStation()], ageMinutes * 60_000);
 
-  const {sync} = await openMap({device: {clockOffsetMs: 86_400_000}});
+    const {sync} = await openMap({device: {clockOffsetMs: 86_400_000}});
 
-  expect(sync.staleFeeds.getState().ids).toEqual(expected);
-});
+    expect(sync.staleFeeds.getState().ids).toEqual(expected);
+  },
+);
 
 test('keeps the cached stations when the server fails', async () => {
   await publishTestFeed(backend, [buildStation()]);
@@ -149,5 +158,7 @@ test('quarantines a damaged tile and downloads it again', async () => {
 
   const {container, listStations} = await openMap({disk});
 
-  expect([container.database.quarantine.store.getState().count, listStations().length]).toEqual([1, 1]);
+  expect([container.database.quarantine.store.getState().count, listStations().length]).toEqual([
+    1, 1,
+  ]);
 });

@@ -23,7 +23,9 @@ test('a guest reads a tile that the manifest lists', async () => {
 
   const {data} = await backend.guest.get(await getFirstTilePath());
 
-  expect(data.records).toEqual([['station-1', 'Riverside Hub', 'Uferstrasse 12, 6003 Luzern', 47.05, 8.3, 0]]);
+  expect(data.records).toEqual([
+    ['station-1', 'Riverside Hub', 'Uferstrasse 12, 6003 Luzern', 47.05, 8.3, 0],
+  ]);
 });
 
 test('answers a matching ETag with 304, for a tile and for the manifest after another poll', async () => {
@@ -40,7 +42,8 @@ test('answers a matching ETag with 304, for a tile and for the manifest after an
 
 test('writes no tile when only the order of the stations changes', async () => {
   const stations = generateStations(300, 1);
-  const readAllTimes = () => Promise.all(['stationTiles', 'stationTileStatuses'].map(readWriteTimes));
+  const readAllTimes = () =>
+    Promise.all(['stationTiles', 'stationTileStatuses'].map(readWriteTimes));
   await publishTestFeed(backend, stations);
   const timesBefore = await readAllTimes();
 

@@ -42,7 +42,10 @@ test('one marker lists all 131 stations at the most crowded coordinate', () => {
   const camera = {center: stations.find(({id}) => id === ids[0])!, zoom: 18};
   const selections = buildDecodedTiles(stations).map(tile => selectFromTile(tile, {}));
 
-  const listedIds = clusterStations(selections, [], {zoom: 18, bounds: computeVisibleBounds(camera, SIZE)})
+  const listedIds = clusterStations(selections, [], {
+    zoom: 18,
+    bounds: computeVisibleBounds(camera, SIZE),
+  })
     .filter(cluster => isInseparable(cluster, 18))
     .flatMap(cluster => cluster.stations.map(({id}) => id));
 
@@ -68,7 +71,9 @@ test('a phone saves Switzerland and the Netherlands within the cache bound', asy
   const stations = swissStations.concat(dutchStations);
   await publishTestFeed(backend, stations);
   const {container} = await createFakePhone({addresses: backend.addresses});
-  await getChargingPreferences(container).save({savedCountries: [...new Set(stations.map(({country}) => country))]});
+  await getChargingPreferences(container).save({
+    savedCountries: [...new Set(stations.map(({country}) => country))],
+  });
   const viewport = {center: ZURICH, bounds: computeVisibleBounds({center: ZURICH, zoom: 14}, SIZE)};
 
   await getStationSync(container).setDemand({viewport, isFiltered: false, isScreenFocused: true});

@@ -89,7 +89,7 @@ test('search and Station detail', async ({page}) => {
   await expect(getStationRows(page)).toHaveCount(2);
   await captureScreen(page, 'charging-search');
   await clickButton(page, 'Map');
-  await clickButton(page, 'Group of 2 stations');
+  await clickButton(page, /^Group of 2 stations/);
   await captureScreen(page, 'charging-same-spot');
   await page.getByRole('dialog').getByText(HUB.name, {exact: true}).click();
   await clickButton(page, 'Add to favorites');

@@ -75,7 +75,9 @@ test('leaves out a station that the resolver rejects', () => {
   const index = createSearchIndex();
   index.setGroup('all', STATIONS);
 
-  const results = index.search('bern', ORIGIN, (_, position) => position === 3 ? null : STATIONS[position]);
+  const results = index.search('bern', ORIGIN, (_, position) =>
+    position === 3 ? null : STATIONS[position],
+  );
 
   expect(results.map(({id}) => id)).toEqual(['berneck']);
 });
@@ -102,7 +104,10 @@ test('has the intended station in the top 10 for 95 % of seeded queries with a t
 
 test('returns no station twice for any text', () => {
   const search = createSearch(STATIONS);
-  const words = fc.oneof(fc.string({unit: 'grapheme'}), fc.constantFrom('bern', 'bren', 'u', 'urania'));
+  const words = fc.oneof(
+    fc.string({unit: 'grapheme'}),
+    fc.constantFrom('bern', 'bren', 'u', 'urania'),
+  );
 
   fc.assert(
     fc.property(fc.array(words), queryWords => {

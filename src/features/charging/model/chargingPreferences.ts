@@ -1,11 +1,8 @@
 import {array, boolean, number, object, string} from 'yup';
-import {useStore} from 'zustand';
 import {latitudeSchema, longitudeSchema} from '@/domain/geo/coordinates';
 import type {Camera} from '@/domain/geo/mercator';
 import {stationFilterSchema, type StationFilter} from '@/domain/stations/stationFilter';
 import {defineSingleton} from '@/shared/container/appContainer';
-import {useAppContainer} from '@/shared/container/useAppContainer';
-import {useSaveAction} from '@/shared/lib/useSaveAction';
 import {MAP_STYLES, type MapStyle} from '@/shared/services/mapTypes';
 
 export interface ChargingPreferences {
@@ -42,15 +39,3 @@ export const getChargingPreferences = defineSingleton(({database}) =>
 export const getLastCameraStore = defineSingleton(({database}) =>
   database.createDeviceStore<{camera: Camera | null}>('chargingCamera', cameraSchema),
 );
-
-export function useChargingPreference<Name extends keyof ChargingPreferences>(
-  name: Name,
-): ChargingPreferences[Name] {
-  return useStore(getChargingPreferences(useAppContainer()), preferences => preferences[name]);
-}
-
-export function useSaveChargingPreferences(): (changes: Partial<ChargingPreferences>) => void {
-  const store = getChargingPreferences(useAppContainer());
-  const runSave = useSaveAction();
-  return changes => void runSave(store.save(changes));
-}

@@ -10,7 +10,7 @@ import {useStationCache} from '@/entities/station/model/useStationCache';
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {useConfirm} from '@/shared/ui/sheet/useConfirm';
 import {useToast} from '@/shared/ui/Toast';
-import {useChargingPreference, useSaveChargingPreferences} from './chargingPreferences';
+import {useChargingPreference, useSaveChargingPreferences} from './useChargingPreferences';
 
 export interface SavedCountries {
   saved: CountryCoverage[];

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {getCompatibleConnectorTypes} from '@/domain/energy/vehicle';
 import {listFilterLabels, type StationFilter} from '@/domain/stations/stationFilter';
 import {useChargingVehicle} from '@/entities/station/model/useChargingVehicle';
-import {useChargingPreference, useSaveChargingPreferences} from './chargingPreferences';
+import {useChargingPreference, useSaveChargingPreferences} from './useChargingPreferences';
 
 export interface StationFilterControls {
   /** The saved filter, with the connector types of the vehicle when "Fits my car" is on. */

@@ -8,7 +8,7 @@ import {useLayoutSize} from '@/shared/lib/useLayoutSize';
 import {ThemeScope, useScheme} from '@/shared/theme/ThemeScope';
 import {FocusedStatusBar} from '@/shared/ui/FocusedStatusBar';
 import {PANEL_OVERLAP} from '@/shared/ui/map/MapPanelLayout';
-import {useChargingPreference} from '../model/chargingPreferences';
+import {useChargingPreference} from '../model/useChargingPreferences';
 import {useChargingScreen} from '../model/useChargingScreen';
 import {ChargingMap} from './ChargingMap';
 import {FilterSheet} from './FilterSheet';
@@ -37,7 +37,10 @@ export function ChargingScreen(): ReactElement {
   const collapsedHeight = SHEET_HANDLE_HEIGHT + (summary.size?.height ?? ESTIMATED_SUMMARY_HEIGHT);
   const controlsHeight = controls.size?.height ?? ESTIMATED_CONTROLS_HEIGHT;
   // The keyboard can leave less room than the collapsed panel takes.
-  const expandedHeight = Math.max(collapsedHeight + 1, (screen.size ?? frame).height - controlsHeight);
+  const expandedHeight = Math.max(
+    collapsedHeight + 1,
+    (screen.size ?? frame).height - controlsHeight,
+  );
   const mapScheme = mapStyle === 'standard' ? 'light' : 'dark';
 
   function closeFilters(): void {

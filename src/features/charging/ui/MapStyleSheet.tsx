@@ -6,7 +6,7 @@ import type {MapStyle} from '@/shared/services/mapTypes';
 import {useScheme} from '@/shared/theme/ThemeScope';
 import {ChoiceChips, type Choice} from '@/shared/ui/ChoiceChips';
 import {Sheet} from '@/shared/ui/sheet/Sheet';
-import {useSaveChargingPreferences} from '../model/chargingPreferences';
+import {useSaveChargingPreferences} from '../model/useChargingPreferences';
 
 const STYLE_CHOICES: Choice<MapStyle>[] = [
   {value: 'standard', label: 'Standard', icon: Map},

@@ -21,7 +21,10 @@ export function StationPanel({
   onSummaryLayout,
 }: StationPanelProps): ReactElement {
   const {isListShown} = model;
-  const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, expandedHeight],
+    [collapsedHeight, expandedHeight],
+  );
 
   function handleSnap(snapIndex: number): void {
     if ((snapIndex === 1) !== isListShown) {

@@ -12,7 +12,7 @@ import {Chip} from '@/shared/ui/Chip';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Sheet} from '@/shared/ui/sheet/Sheet';
 import {useConfirm} from '@/shared/ui/sheet/useConfirm';
-import {useSaveChargingPreferences} from '../model/chargingPreferences';
+import {useSaveChargingPreferences} from '../model/useChargingPreferences';
 
 function describePlugs({connectorType}: Vehicle): string {
   return getCompatibleConnectorTypes(connectorType)

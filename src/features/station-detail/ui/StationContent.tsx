@@ -52,6 +52,7 @@ export function StationContent(props: StationContentProps): ReactElement {
   const {station, isStale, isRemoved, isAwaitingStatus, alertButton, alertCard} = props;
   const insets = useSafeAreaInsets();
   const age = formatAge(useCurrentTime() - Date.parse(station.updatedAt));
+  const showsStaleBanner = isStale && !isRemoved && !isAwaitingStatus;
   return (
     <ScrollView tabIndex={0}>
       <View className="gap-4 px-5" style={{paddingBottom: insets.bottom + 20}}>
@@ -67,11 +68,11 @@ export function StationContent(props: StationContentProps): ReactElement {
             message="The operator has removed this station. These are its last known details."
           />
         )}
-        {isStale && !isRemoved && !isAwaitingStatus && (
-          <StaleStatusBanner updatedAt={station.updatedAt} />
-        )}
+        {showsStaleBanner && <StaleStatusBanner updatedAt={station.updatedAt} />}
         {alertCard}
-        <Section title="Connectors" accessory={<Text variant="caption">Updated {age}</Text>}>
+        <Section
+          title="Connectors"
+          accessory={!showsStaleBanner && <Text variant="caption">Updated {age}</Text>}>
           {groupConnectors(station.connectors).map(connectors => (
             <ConnectorCard
               key={describeConnector(connectors[0]) + describeTariff(connectors[0].tariff)}
