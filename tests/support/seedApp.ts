@@ -9,8 +9,8 @@ export async function seedApp(page: Page, prepare: (container: AppContainer) => 
   const keys = (await disk.app.getAllKeys()).filter(key => !key.startsWith('device/'));
   const entries = await disk.app.getMany(keys);
   await page.evaluate(values => window.services.storage.setMany(values), entries);
-  const styles = await page.locator('head > style').last().textContent();
+  const fontSize = await page.evaluate(() => getComputedStyle(document.documentElement).fontSize);
   await page.reload();
   // Restores the text scale that `openApp` set.
-  await page.addStyleTag({content: styles!});
+  await page.addStyleTag({content: `html {font-size: ${fontSize}}`});
 }
