@@ -9,6 +9,14 @@ interface Licence {
   text: string;
 }
 
+function unwrapLines(text: string): string {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
+    .join('\n\n');
+}
+
 /** Returns the licence of each direct production dependency. */
 export function listLicences(): Licence[] {
   return Object.keys(packageJson.dependencies).map(name => {
@@ -17,7 +25,7 @@ export function listLicences(): Licence[] {
     const texts = readdirSync(directory)
       .filter(fileName => /^licen[cs]e/i.test(fileName))
       .sort()
-      .map(fileName => readFileSync(`${directory}/${fileName}`, 'utf8').trim());
+      .map(fileName => unwrapLines(readFileSync(`${directory}/${fileName}`, 'utf8')));
     return {name, licence: license, text: texts.join('\n\n') || `Licensed under ${license}.`};
   });
 }

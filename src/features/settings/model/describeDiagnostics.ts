@@ -1,4 +1,5 @@
 import {formatNumber} from '@/domain/format/measurements';
+import {countPendingRecords} from '@/entities/account/model/pendingChanges';
 import type {AppContainer} from '@/shared/container/appContainer';
 import type {PermissionName, PermissionStatus} from '@/shared/services/coreServices';
 
@@ -31,10 +32,7 @@ export async function describeDiagnostics({
     ]),
   );
   const isSignedIn = database.partition.getState().userId !== null;
-  const pendingCount = Object.values(database.repositories).reduce(
-    (count, repository) => count + repository.listPending().length,
-    0,
-  );
+  const pendingCount = countPendingRecords(database.repositories);
   const storageKeys = await services.storage.getAllKeys();
 
   return [
