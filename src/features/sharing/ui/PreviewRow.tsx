@@ -10,7 +10,7 @@ import {RouteThumbnail} from '@/entities/trip/ui/RouteThumbnail';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
-import {describeMissingRoute} from '../model/describeHiddenEnds';
+import {describeMissingRoute} from '../model/describeMissingRoute';
 
 function describeContents(view: TripView, units: Units): string {
   return view.route.segments.length === 0

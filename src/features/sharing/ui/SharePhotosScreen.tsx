@@ -16,7 +16,7 @@ import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {SwitchRow} from '@/shared/ui/SwitchRow';
 import {Text} from '@/shared/ui/Text';
-import {describeMissingRoute} from '../model/describeHiddenEnds';
+import {describeMissingRoute} from '../model/describeMissingRoute';
 import {CARD_SIZE} from '../model/drawSummaryCard';
 import {useSharePhotos, type Photo} from '../model/useSharePhotos';
 import {TripPlaceholderScreen} from './TripPlaceholderScreen';

@@ -6,7 +6,7 @@ import {useRepositories} from '@/shared/container/useAppContainer';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {useRecord} from '@/shared/storage/useRecords';
 import {Banner} from '@/shared/ui/Banner';
-import {describeMissingRoute} from '../model/describeHiddenEnds';
+import {describeMissingRoute} from '../model/describeMissingRoute';
 import {ReadOnlyTrip} from './ReadOnlyTrip';
 import {TripPlaceholderScreen} from './TripPlaceholderScreen';
 

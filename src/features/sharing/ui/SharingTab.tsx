@@ -6,7 +6,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Trip} from '@/domain/trips/trip';
-import {useUnits} from '@/entities/settings/model/settingsStore';
+import {HideEndsSwitch} from '@/entities/trip/ui/HideEndsSwitch';
 import {useIsOnline, useRepositories} from '@/shared/container/useAppContainer';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {useRecord} from '@/shared/storage/useRecords';
@@ -14,8 +14,6 @@ import {Banner} from '@/shared/ui/Banner';
 import {Card} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
-import {SwitchRow} from '@/shared/ui/SwitchRow';
-import {describeHiddenEnds} from '../model/describeHiddenEnds';
 import {useSharingSettings} from '../model/useSharingSettings';
 import {PreviewRow} from './PreviewRow';
 import {ShareLinkCard} from './ShareLinkCard';
@@ -23,9 +21,8 @@ import {VisibilityPicker} from './VisibilityPicker';
 
 function SharingSections({trip}: {trip: Trip}): ReactElement {
   const navigation = useAppNavigation();
-  const units = useUnits();
   const isOnline = useIsOnline();
-  const {isGuest, isPending, sharedJourney, setVisibility, setHideEnds} = useSharingSettings(trip);
+  const {isGuest, isPending, sharedJourney, setVisibility} = useSharingSettings(trip);
   const isPublic = trip.visibility === 'public';
 
   return (
@@ -59,12 +56,7 @@ function SharingSections({trip}: {trip: Trip}): ReactElement {
       </Section>
       <Section title="Privacy">
         <Card className="gap-3">
-          <SwitchRow
-            title="Hide start and finish"
-            subtitle={describeHiddenEnds(units)}
-            isOn={trip.hideEnds}
-            onChange={setHideEnds}
-          />
+          <HideEndsSwitch tripId={trip.id} />
           <View className="h-px bg-divider" />
           <PreviewRow tripId={trip.id} />
         </Card>
