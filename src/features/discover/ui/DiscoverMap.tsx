@@ -65,7 +65,9 @@ export function DiscoverMap({discover, emptyNotice}: DiscoverMapProps): ReactEle
           markers={layers.markers}
           polylines={layers.polylines}
           fittedBounds={hasSelection ? layers.selectedBounds : overviewBounds}
-          onViewportChange={viewport => (viewportBounds.current = viewport.bounds)}
+          onViewportChange={viewport => {
+            viewportBounds.current = viewport.bounds;
+          }}
           onGesture={() => setPannedFilter(filter)}
         />
         {pannedFilter === filter && (

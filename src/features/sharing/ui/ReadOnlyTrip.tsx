@@ -12,6 +12,7 @@ import {buildRoutePolylines} from '@/entities/trip/ui/buildRoutePolylines';
 import {buildTripMarkers} from '@/entities/trip/ui/buildTripMarkers';
 import {TripPhotoViewer} from '@/entities/trip/ui/TripPhotoViewer';
 import {TripStatsPanel} from '@/entities/trip/ui/TripStatsPanel';
+import {useMarkerZoom} from '@/entities/trip/ui/useMarkerZoom';
 import type {MapMarker} from '@/shared/services/mapTypes';
 import {usePalette} from '@/shared/theme/ThemeScope';
 import {Icon} from '@/shared/ui/Icon';
@@ -73,13 +74,15 @@ export function ReadOnlyTrip({
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('story');
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const [cursor, setCursor] = useState<RouteSample | null>(null);
+  const {zoom, onViewportChange} = useMarkerZoom();
   const polylines = useMemo(() => buildRoutePolylines(view.route, palette), [view.route, palette]);
   const tripMarkers = useMemo(
     () =>
       buildTripMarkers(view, {
+        zoom,
         onPressMoment: ({id, imageUri}) => (imageUri ? setOpenPhotoId(id) : setTab('story')),
       }),
-    [view],
+    [view, zoom],
   );
   const markers = useMemo(
     () => (cursor ? [...tripMarkers, buildCursorMarker(cursor)] : tripMarkers),
@@ -94,7 +97,10 @@ export function ReadOnlyTrip({
       actions={actions}
       map={
         view.bounds ? (
-          <MapView {...{markers, polylines, fitPadding}} fittedBounds={view.bounds} />
+          <MapView
+            {...{markers, polylines, fitPadding, onViewportChange}}
+            fittedBounds={view.bounds}
+          />
         ) : (
           <HiddenRouteNotice />
         )
