@@ -1,11 +1,16 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {signOut} from 'firebase/auth';
 import {buildVehicle} from '../support/builders';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {press, renderApp} from '../support/renderApp';
 import {createLogin, signInContainer, type Login} from '../support/testUsers';
 
 const prepareGuestVehicle = ({repositories}) =>
   repositories.vehicles.create(buildVehicle({id: 'v1'}));
+
+async function pressAccountCard(label: 'Sign in' | 'Account') {
+  const card = await screen.findByLabelText(label, {includeHiddenElements: true});
+  await act(async () => void fireEvent.press(card));
+}
 
 async function submitPassword({email, password}: Login) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
@@ -20,7 +25,7 @@ async function listVehicleKeys({disk}: Awaited<ReturnType<typeof renderApp>>) {
 test('a wrong password shows the error and leaves the guest data', async () => {
   const login = await createLogin();
   const phone = await renderApp({prepare: prepareGuestVehicle});
-  await openDrawerItem('Sign in');
+  await pressAccountCard('Sign in');
 
   await submitPassword({...login, password: 'wrong password'});
 
@@ -34,7 +39,7 @@ test.each([
 ])('signing in asks about guest data: %s', async (answer, getExpectedKey) => {
   const login = await createLogin();
   const phone = await renderApp({prepare: prepareGuestVehicle});
-  await openDrawerItem('Sign in');
+  await pressAccountCard('Sign in');
   await submitPassword(login);
 
   await press('button', answer);
@@ -46,7 +51,7 @@ test.each([
 test('a failed Google sign-in shows an error and signs nobody in', async () => {
   const {services} = await renderApp();
   services.accountOutcomes.setState({oauth: 'failed'});
-  await openDrawerItem('Sign in');
+  await pressAccountCard('Sign in');
 
   await press('button', 'Continue with Google');
 
@@ -61,7 +66,7 @@ test('signing out offline warns about unsynced changes and keeps them', async ()
     prepare: container =>
       prepareGuestVehicle(container).then(() => signInContainer(container, login)),
   });
-  await openDrawerItem('Account');
+  await pressAccountCard('Account');
 
   await press('button', 'Sign out');
   expect(await screen.findByText(/Not in your account yet: 1 change\./)).toBeOnTheScreen();
@@ -78,7 +83,7 @@ test('a launch without a Firebase session keeps the user and pauses sync', async
       signInContainer(container, login).then(() => signOut(container.services.auth)),
   });
 
-  await openDrawerItem('Account');
+  await pressAccountCard('Account');
 
   expect(await screen.findByText('Sync is paused')).toBeOnTheScreen();
 });

@@ -64,6 +64,7 @@ test('sign-in steps and the account', async ({page}) => {
   await page.evaluate(() => window.services.accountOutcomes.setState({media: 'refusing'}));
   await setDevice(page, {isWifi: true});
   await expect(page.getByText("Sync didn't finish")).toBeVisible();
+  await getButton(page, 'Edit profile').scrollIntoViewIfNeeded();
   await captureScreen(page, 'account-sync-failed');
   await page.evaluate(() => window.services.accountOutcomes.setState({media: 'available'}));
   await getButton(page, 'Sync now').click();

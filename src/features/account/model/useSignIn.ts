@@ -44,7 +44,9 @@ export function useSignIn(): SignInController {
     if (!credential) {
       return;
     }
-    const trips = container.repositories.trips.list().filter(trip => trip.state === 'finished');
+    const trips = container.repositories.trips
+      .list()
+      .filter(trip => trip.state === 'finished' && trip.parentJourneyId === null);
     const movesAllRecords =
       hasGuestData(container) && (await confirm(buildMoveConfirmation(trips.length)));
     await container.database.switchPartition(credential.user.uid, {movesAllRecords});

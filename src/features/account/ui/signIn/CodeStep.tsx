@@ -6,6 +6,7 @@ import {CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema} from '@/domain/accounts/
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {Button} from '@/shared/ui/Button';
 import {FormField} from '@/shared/ui/FormField';
+import {Text} from '@/shared/ui/Text';
 import {requestCode, signInWithCode, type CodeChallenge} from '../../api/signInRequests';
 import type {SignInStepProps} from '../../model/signInStep';
 import {useCountdown} from '../../model/useCountdown';
@@ -16,13 +17,16 @@ const RESEND_DELAY_S = 30;
 
 function ResendButton({isBusy, onPress}: {isBusy: boolean; onPress: () => void}): ReactElement {
   const remainingS = useCountdown(RESEND_DELAY_S);
-  return (
+  return remainingS > 0 ? (
+    <Text variant="caption" className="py-1 text-center">
+      You can ask for a new code in {remainingS} s.
+    </Text>
+  ) : (
     <Button
-      label={remainingS > 0 ? `Send a new code in ${remainingS} s` : 'Send a new code'}
+      label="Send a new code"
       variant="plain"
       size="small"
       className="-my-2"
-      isDisabled={remainingS > 0}
       isBusy={isBusy}
       onPress={onPress}
     />
