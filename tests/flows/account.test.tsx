@@ -48,6 +48,18 @@ test.each([
   expect(await listVehicleKeys(phone)).toEqual([getExpectedKey(login.userId)]);
 });
 
+test('a signed-in launch syncs pending changes', async () => {
+  const login = await createLogin();
+  await renderApp({
+    prepare: container =>
+      prepareGuestVehicle(container).then(() => signInContainer(container, login)),
+  });
+
+  await pressAccountCard('Account');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
 test('a failed Google sign-in shows an error and signs nobody in', async () => {
   const {services} = await renderApp();
   services.accountOutcomes.setState({oauth: 'failed'});
@@ -87,3 +99,8 @@ test('a launch without a Firebase session keeps the user and pauses sync', async
 
   expect(await screen.findByText('Sync is paused')).toBeOnTheScreen();
 });
+
+// Firestore's React Native build needs XMLHttpRequest, which Jest's environment lacks.
+jest.mock('@firebase/firestore', () =>
+  jest.requireActual('../../node_modules/@firebase/firestore/dist/index.node.cjs.js'),
+);
