@@ -76,10 +76,10 @@ export function PreviewMap(props: PlatformMapProps): ReactElement {
   }, []);
 
   useEffect(() => void loadedMap?.resize(), [loadedMap, size]);
-  useEffect(
-    () => void loadedMap?.setStyle(createMapStyle(mapStyle, polylines, circles)),
-    [loadedMap, mapStyle, polylines, circles],
-  );
+  useEffect(() => {
+    container.current?.setAttribute('data-map-state', 'loading');
+    loadedMap?.setStyle(createMapStyle(mapStyle, polylines, circles)).triggerRepaint();
+  }, [loadedMap, mapStyle, polylines, circles]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera, durationMs) =>

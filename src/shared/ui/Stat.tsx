@@ -44,8 +44,8 @@ export function StatGrid({
       {stats.map(stat => (
         <View
           key={stat.label}
-          className="justify-end pr-1"
-          style={{width: `${Math.floor(100 / columnCount)}%`}}>
+          className="max-w-full justify-end pr-1.5"
+          style={{minWidth: `${Math.floor(100 / columnCount)}%`}}>
           <Stat {...stat} />
         </View>
       ))}
