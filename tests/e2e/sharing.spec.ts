@@ -1,7 +1,16 @@
 import type {Page} from '@playwright/test';
 import {decode} from 'jpeg-js';
-import {expect, getDevice, openApp, openTab, test} from '../support/browser';
+import {
+  addresses,
+  expect,
+  getDevice,
+  openApp,
+  openDrawerItem,
+  openTab,
+  test,
+} from '../support/browser';
 import {signIn} from '../support/signIn';
+import {createLogin} from '../support/testUsers';
 
 async function openSharingTab(page: Page, title: string) {
   await openTab(page, 'Journal');
@@ -66,4 +75,35 @@ test('a guest finds a public trip by filter and area, replays it and compares it
   await page.getByRole('button', {name: 'Compare with my trip'}).click();
   await page.getByRole('button', {name: /Rigi ridge at sunrise/}).click();
   await expect(page.getByText('Seealpsee and the Ebenalp').last()).toBeVisible();
+});
+
+test('a request is sent from a search, and an accepted friend can be removed', async ({
+  page,
+  request,
+}) => {
+  const getButton = (name: string) => page.getByRole('button', {name, exact: true});
+  const other = await createLogin('Sam Sender');
+  const headers = {Authorization: `Bearer ${other.idToken}`};
+  await request.get(`${addresses.apiUrl}/friends`, {headers});
+  await openApp(page);
+  const {userId} = await signIn(page);
+  await openDrawerItem(page, 'Friends');
+  await expect(page.getByText('No friends yet')).toBeVisible();
+  await request.post(`${addresses.apiUrl}/friends/${userId}/actions`, {
+    headers,
+    data: {action: 'request'},
+  });
+
+  await page.getByLabel('Search by name or handle').fill('bianchi');
+  await getButton('Add: Dario Bianchi').click();
+  await getButton('Cancel: Dario Bianchi').click();
+  await expect(getButton('Add: Dario Bianchi')).toBeVisible();
+
+  await getButton('Clear search').click();
+  await getButton('Accept: Sam Sender').click();
+  await expect(page.getByText('Friends · 1')).toBeVisible();
+  await getButton('More options: Sam Sender').click();
+  await getButton('Remove friend').click();
+  await getButton('Remove').click();
+  await expect(page.getByText('No friends yet')).toBeVisible();
 });
