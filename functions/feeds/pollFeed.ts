@@ -1,8 +1,9 @@
+import type {DocumentReference} from 'firebase-admin/firestore';
 import {buildStations} from '../../domain/feeds/buildStations';
-import {applyFeedUpdate} from '../../domain/feeds/feedContent';
+import {applyFeedUpdate, type FeedContent, type FeedUpdate} from '../../domain/feeds/feedContent';
 import {findFreedConnectorTypes} from '../../domain/feeds/findFreedConnectorTypes';
 import {createRecordLog} from '../../domain/feeds/recordLog';
-import type {Station} from '../../domain/stations/station';
+import type {ConnectorType, Station} from '../../domain/stations/station';
 import {fireAlerts} from '../alerts/fireAlerts';
 import {notifyAreas} from '../alerts/notifyAreas';
 import type {Dependencies} from '../dependencies';
@@ -14,7 +15,12 @@ import type {FeedConfig} from './feedConfig';
 import {fetchNdwFeed} from './ndw/fetchNdwFeed';
 import {fetchOcpiFeed} from './ocpi/fetchOcpiFeed';
 import {acquireLease, getPollStateReference, type Lease} from './pollState';
-import {deleteOtherSnapshots, loadSnapshot, saveSnapshot} from './snapshotStore';
+import {
+  deleteOtherSnapshots,
+  loadSnapshot,
+  saveSnapshot,
+  type StationHashes,
+} from './snapshotStore';
 import {
   findOrphanedIds,
   findStationChanges,
@@ -43,6 +49,12 @@ interface Poll {
   time: number;
 }
 
+interface MergeResult {
+  content: FeedContent;
+  freedTypes: Map<string, Set<ConnectorType>>;
+  previousHashes: StationHashes;
+}
+
 async function fetchFeed({dependencies, feed, lease, time}: Poll): Promise<FeedResponse> {
   const {succeededAt, fullPollAt, cacheValidators} = lease.state;
   const log = createRecordLog();
@@ -68,6 +80,21 @@ async function fetchFeed({dependencies, feed, lease, time}: Poll): Promise<FeedR
   return response;
 }
 
+/** Returns nothing that refers to the previous sites, so that their memory is free for the rest. */
+async function mergeUpdate(
+  {dependencies, lease}: Poll,
+  reference: DocumentReference,
+  update: FeedUpdate,
+): Promise<MergeResult> {
+  const previous = await loadSnapshot(reference, lease.state.snapshotId, update.sites);
+  const content = applyFeedUpdate(previous.content, update, dependencies.clock.getTime());
+  return {
+    content,
+    freedTypes: findFreedConnectorTypes(previous.content.sites, content.sites),
+    previousHashes: previous.stationHashes,
+  };
+}
+
 /** Returns the number of station documents that were written or deleted. */
 async function storeStations(
   {dependencies: {firestore}, feed, lease}: Poll,
@@ -91,20 +118,19 @@ async function runPoll(poll: Poll): Promise<PollResult> {
   const {dependencies, feed, lease, time} = poll;
   const reference = getPollStateReference(dependencies.firestore, feed.id);
   const {update, hasNewData, cacheValidators} = await fetchFeed(poll);
-  const previous = await loadSnapshot(reference, lease.state.snapshotId);
-  const content = applyFeedUpdate(previous.content, update, dependencies.clock.getTime());
+  const {content, freedTypes, previousHashes} = await mergeUpdate(poll, reference, update);
   const stations = buildStations(
     {sites: content.sites.values(), tariffs: content.tariffs, batteryLevels: update.batteryLevels},
     time,
   );
-  const changes = findStationChanges(previous.stationHashes, stations);
+  const changes = findStationChanges(previousHashes, stations);
   const dataReceivedAt = hasNewData ? time : lease.state.dataReceivedAt;
 
   const writeCount = await storeStations(poll, stations, changes);
   await publishStations(dependencies, feed, stations, dataReceivedAt);
   const isFirstImport = lease.state.snapshotId === null;
   if (!isFirstImport) {
-    await fireAlerts(dependencies, findFreedConnectorTypes(previous.content.sites, content.sites));
+    await fireAlerts(dependencies, freedTypes);
     await notifyAreas(dependencies, changes.newStations);
   }
 

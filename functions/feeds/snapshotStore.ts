@@ -51,18 +51,29 @@ function* encodeLines({content, stationHashes}: FeedSnapshot): Generator<string>
   }
 }
 
-async function decodeLines(lines: AsyncIterable<string>): Promise<FeedSnapshot> {
-  const values: unknown[] = [];
+async function decodeLines(
+  lines: AsyncIterable<string>,
+  knownSites: Site[],
+): Promise<FeedSnapshot> {
+  const knownSitesById = new Map(knownSites.map(site => [site.id, site]));
+  const sites = new Map<string, Site>();
+  let header: HeaderLine | undefined;
   for await (const line of lines) {
-    values.push(JSON.parse(line));
+    if (!header) {
+      header = JSON.parse(line);
+      continue;
+    }
+    for (const site of JSON.parse(line) as Site[]) {
+      const knownSite = knownSitesById.get(site.id);
+      const isEqual = knownSite && JSON.stringify(knownSite) === JSON.stringify(site);
+      sites.set(site.id, isEqual ? knownSite : site);
+    }
   }
-  const [header, ...siteGroups] = values as [HeaderLine, ...Site[][]];
+  if (!header) {
+    throw new Error('The snapshot has no header line');
+  }
   return {
-    content: {
-      sites: new Map(siteGroups.flat().map(site => [site.id, site])),
-      absenceTimes: new Map(header.absenceTimes),
-      tariffs: header.tariffs,
-    },
+    content: {sites, absenceTimes: new Map(header.absenceTimes), tariffs: header.tariffs},
     stationHashes: new Map(header.stationHashes),
   };
 }
@@ -83,9 +94,11 @@ export async function saveSnapshot(
   }
 }
 
+/** Reuses each of `knownSites` that equals a stored site, so that a feed is not in memory twice. */
 export async function loadSnapshot(
   pollState: DocumentReference,
   snapshotId: string | null,
+  knownSites: Site[],
 ): Promise<FeedSnapshot> {
   if (snapshotId === null) {
     return {content: EMPTY_CONTENT, stationHashes: new Map()};
@@ -95,7 +108,7 @@ export async function loadSnapshot(
     .sort((a, b) => a.get('offset') - b.get('offset'))
     .map(chunk => chunk.get('bytes'));
   const input = Readable.from(chunks).pipe(createGunzip());
-  return decodeLines(createInterface({input}));
+  return decodeLines(createInterface({input}), knownSites);
 }
 
 /** Deletes the replaced snapshot, and any that an interrupted poll left behind. */

@@ -52,7 +52,9 @@ function convertEvse(evse: OcpiEvse, location: OcpiLocation, log: RecordLog): Ev
     statusAt: evse.last_updated ?? 0,
     connectors: (evse.connectors ?? [])
       .map(connector => convertConnector(connector, location, log))
-      .filter(connector => connector !== null),
+      .filter(connector => connector !== null)
+      // V8 reserves 17 elements for the result of `filter`, which is 20 MB over the Dutch feed.
+      .slice(),
   };
 }
 
