@@ -41,7 +41,7 @@ test('acceptance 5: a freed connector sends one push and fires the alert', async
   await expect(page.getByText('Fired', {exact: true})).toBeVisible();
   await station.occupyConnector();
   await station.freeConnector();
-  expect(await listSentPushes(page)).toMatchObject([{body: 'Riverside Hub', url: station.url}]);
+  expect(await listSentPushes(page)).toMatchObject([{body: 'Old Mill Garage', url: station.url}]);
 });
 
 test('a new station in a drawn area sends a push that opens it', async ({page}) => {

@@ -61,8 +61,6 @@ test('without a distributor, a fired alert shows as a notification while recordi
   expect(await screen.findByText('This phone has no push app')).toBeOnTheScreen();
   await press('button', 'Set alert');
   await screen.findByText('Waiting for Type 2');
-  // The fake's own deliveries stop with its token, as a real phone's do with its distributor.
-  await services.storage.removeItem('fakePush/token');
 
   await station.freeConnector();
   act(() => device.setState({isForeground: false, clockOffsetMs: 20_000}));
@@ -83,7 +81,7 @@ test('an alert is cancelled from the Alerts screen', async () => {
   await userApi.post('/alerts', {stationId, connectorType: 'Type2'});
   await openDrawerItem('Alerts');
 
-  await press('button', 'Cancel the Type 2 alert at Riverside Hub');
+  await press('button', 'Cancel the Type 2 alert at Old Mill Garage');
   await press('button', 'Cancel alert');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();

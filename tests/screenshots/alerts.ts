@@ -16,8 +16,10 @@ import {signIn} from '../support/signIn';
 import {createLogin} from '../support/testUsers';
 import {createUserApi} from '../support/userApi';
 
-const ZURICH = {lat: 47.38, lon: 8.53, address: 'Uferstrasse 12, 8005 Zürich'};
-const LONG_NAME = 'Einkaufszentrum Sihlcity, Tiefgarage Süd, Ebene 3 beim Lift';
+// Away from the default position, so that these stations stay out of other screenshots.
+const BERN = {lat: 46.95, lon: 7.44, address: 'Uferstrasse 12, 3011 Bern'};
+const IN_BERN = {position: {lat: 46.948, lon: 7.447, accuracyM: 6}};
+const LONG_NAME = 'Einkaufszentrum Aarepark, Tiefgarage Süd, Ebene 3 beim Lift';
 
 async function click(page: Page, name: string | RegExp) {
   await page.getByRole('button', {name, exact: true}).click();
@@ -33,8 +35,8 @@ async function setNotificationPermission(
 }
 
 test('alerts and areas as a guest', async ({page}) => {
-  const station = await putBusyStation(ZURICH);
-  await openApp(page, {device: {incomingUrl: station.url}});
+  const station = await putBusyStation(BERN);
+  await openApp(page, {device: {...IN_BERN, incomingUrl: station.url}});
   await click(page, 'Alert me when free');
   await captureScreen(page, 'alert-sign-in');
   await click(page, 'Not now');
@@ -49,9 +51,9 @@ test('alerts and areas as a guest', async ({page}) => {
 test('alerts', async ({page}) => {
   const login = await createLogin();
   const userApi = createUserApi(login);
-  const station = await putBusyStation(ZURICH);
-  const otherStation = await putBusyStation({...ZURICH, lat: 47.36, name: LONG_NAME});
-  await openApp(page);
+  const station = await putBusyStation(BERN);
+  const otherStation = await putBusyStation({...BERN, lat: 46.93, name: LONG_NAME});
+  await openApp(page, {device: IN_BERN});
   await signIn(page, login);
   await waitForStations(page);
 
@@ -96,8 +98,8 @@ test('alerts', async ({page}) => {
 
 test('watched areas', async ({page}) => {
   const login = await createLogin();
-  await putBusyStation(ZURICH);
-  await openApp(page);
+  await putBusyStation(BERN);
+  await openApp(page, {device: IN_BERN});
   await signIn(page, login);
   await openDrawerItem(page, 'Watched areas');
   await expect(page.getByText('No watched areas yet')).toBeVisible();
@@ -106,12 +108,12 @@ test('watched areas', async ({page}) => {
   await click(page, 'Add an area');
   await click(page, 'Save area');
   await captureScreen(page, 'area-editor-invalid');
-  const area = {name: LONG_NAME, centerLat: 47.05, centerLon: 8.3, radiusKm: 18};
+  const area = {name: LONG_NAME, centerLat: 46.72, centerLon: 7.7, radiusKm: 18};
   await createUserApi(login).put(`/areas/${randomUUID()}`, area);
   await page.getByRole('textbox', {name: 'Name', exact: true}).fill('Home');
   await click(page, 'Save area');
   await expect(page.getByText('2 of 20')).toBeVisible();
-  await putBusyStation({...ZURICH, name: 'Ladepark Hardturm'});
+  await putBusyStation({...BERN, name: 'Ladepark Wankdorf'});
   await click(page, 'Dismiss notification');
   await captureScreen(page, 'areas');
 

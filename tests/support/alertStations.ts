@@ -5,7 +5,7 @@ import {putStations} from './putStations';
 
 /** Imports a station whose Type2 connectors are all occupied, through the dev server's poller. */
 export async function putBusyStation(overrides: Partial<Station> = {}) {
-  const fields = {id: randomUUID(), ...overrides};
+  const fields = {id: randomUUID(), name: 'Old Mill Garage', ...overrides};
   const putWithStatus = (status: ConnectorStatus) =>
     putStations([
       buildStation({

@@ -57,6 +57,9 @@ export function createFakePushServices(context: PushContext): FakePushServices {
   }
 
   async function deliverNewPushes(): Promise<void> {
+    if (!state.getState().hasDistributor) {
+      return;
+    }
     const payloads = await listSentPushes();
     const deliveredCount = Number(await storage.getItem(DELIVERED_COUNT_KEY));
     // The count also falls, when the dev server restarts.

@@ -36,7 +36,7 @@ function describeCreation({alert, isAvailableNow}: AlertCreation): string {
   const label = CONNECTOR_TYPE_LABELS[alert.connectorType];
   return isAvailableNow
     ? `Alert set. A ${label} connector is free right now; we'll tell you when the next one frees up.`
-    : `Alert set. We'll tell you when a ${label} connector is free.`;
+    : `Alert set for ${label}.`;
 }
 
 export function useAlertForm(station: Station, onCreated: () => void): AlertForm {

@@ -87,7 +87,7 @@ export function AlertForm({
       <Text variant="caption">
         {isFreeNow
           ? `A ${label} connector is free right now. We'll tell you when the next one frees up.`
-          : `We'll tell you once, as soon as a ${label} connector is free.`}
+          : "We'll tell you once, as soon as one is free."}
       </Text>
       <PushStatusBanner />
       {form.errorMessage && (

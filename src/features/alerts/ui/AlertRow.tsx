@@ -13,16 +13,15 @@ import {CARD_CLASSES} from '@/shared/ui/Card';
 import {Text} from '@/shared/ui/Text';
 import {CancelAlertButton} from './CancelAlertButton';
 
-const STATE_DISPLAYS: Record<AlertState, {label: string; color: ColorToken; verb: string}> = {
-  active: {label: 'Active', color: 'primaryAction', verb: 'set'},
-  fired: {label: 'Fired', color: 'statusAvailable', verb: 'became free'},
-  cancelled: {label: 'Cancelled', color: 'statusUnknown', verb: 'cancelled'},
+const STATE_BADGES: Record<AlertState, {label: string; color: ColorToken}> = {
+  active: {label: 'Active', color: 'primaryAction'},
+  fired: {label: 'Fired', color: 'statusAvailable'},
+  cancelled: {label: 'Cancelled', color: 'statusUnknown'},
 };
 
 export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
   const navigation = useAppNavigation();
   const age = formatAge(useCurrentTime() - (alert.endedAt ?? alert.createdAt));
-  const {label, color, verb} = STATE_DISPLAYS[alert.state];
   return (
     <View className={clsx(CARD_CLASSES, 'flex-row items-center pr-1')}>
       <Pressable
@@ -30,15 +29,17 @@ export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
         onPress={() => navigation.push('StationDetail', {stationId: alert.stationId})}
         className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-3 active:opacity-70">
         <PlugIcon type={alert.connectorType} size={40} />
-        <View className="flex-1">
+        <View className="flex-1 gap-1">
           <Text variant="rowTitle" numberOfLines={2}>
             {alert.stationName}
           </Text>
-          <Text variant="caption">
-            {CONNECTOR_TYPE_LABELS[alert.connectorType]} · {verb} {age}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Badge {...STATE_BADGES[alert.state]} />
+            <Text variant="caption">
+              {CONNECTOR_TYPE_LABELS[alert.connectorType]} · {age}
+            </Text>
+          </View>
         </View>
-        {alert.state !== 'active' && <Badge label={label} color={color} />}
       </Pressable>
       {alert.state === 'active' && <CancelAlertButton alert={alert} />}
     </View>

@@ -31,7 +31,7 @@ function ActiveAlertCard({
         </View>
         <View className="flex-1">
           <Text variant="rowTitle">Waiting for {label}</Text>
-          <Text variant="caption">We'll tell you when one is free.</Text>
+          <Text variant="caption">Your alert is on</Text>
         </View>
         <CancelAlertButton alert={alert} />
       </View>

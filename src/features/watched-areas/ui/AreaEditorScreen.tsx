@@ -36,7 +36,7 @@ export function AreaEditorScreen({route}: ScreenProps<'AreaEditor'>): ReactEleme
           title={area ? 'Edit area' : 'New area'}
           actions={area && <IconButton icon={Trash} label="Delete area" onPress={editor.remove} />}
         />
-        <View className="flex-1 overflow-hidden">
+        <View className="min-h-32 flex-1 overflow-hidden">
           <AreaMap
             areas={editor.circle ? [{...editor.circle, id: 'edited', name: 'the area'}] : []}
             padding={MAP_PADDING}
