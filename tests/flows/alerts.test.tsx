@@ -119,3 +119,8 @@ test('an area is drawn, named and saved, and then deleted', async () => {
   await press('button', 'Delete');
   expect(await screen.findByText('No watched areas yet')).toBeOnTheScreen();
 });
+
+// Firestore's React Native build needs XMLHttpRequest, which Jest's environment lacks.
+jest.mock('@firebase/firestore', () =>
+  jest.requireActual('../../node_modules/@firebase/firestore/dist/index.node.cjs.js'),
+);
