@@ -65,12 +65,13 @@ function listMapLayers(
   ].filter(layer => layer.opacity > 0);
 }
 
-function listChargeStops({chargeStops}: Storyboard, timeS: number): Scene['chargeStops'] {
+function listChargeStops({chargeStops, timeline}: Storyboard, timeS: number): Scene['chargeStops'] {
   return chargeStops
     .map((chargeStop, index) => {
       const {arrivalS} = chargeStop;
       const nextArrivalS = chargeStops.at(index + 1)?.arrivalS ?? Infinity;
-      const labelEndS = Math.min(arrivalS + CHARGE_LABEL_S, nextArrivalS + FADE_S);
+      const latestEndS = Math.min(nextArrivalS, timeline.travelEndS) + FADE_S;
+      const labelEndS = Math.min(arrivalS + CHARGE_LABEL_S, latestEndS);
       return {
         chargeStop,
         scale: easeBetween(timeS, arrivalS - FADE_S, arrivalS),

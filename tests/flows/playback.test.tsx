@@ -60,6 +60,7 @@ test('a short trip gets a video only after its ends are shown', async () => {
 
   await press('switch', 'Hide start and end');
 
+  await press('button', 'Pause preview');
   expect(await screen.findByRole('button', {name: 'Create video · 15 s'})).toBeOnTheScreen();
 });
 
@@ -67,6 +68,7 @@ test('missing and corrupt photos are reported, and the others are used', async (
   await openWalk({photos: [PHOTO, {...PHOTO, jpegBase64: null}, {...PHOTO, jpegBase64: 'AAAA'}]});
   await press('button', 'Make a video');
 
+  await press('button', 'Pause preview');
   expect(await screen.findByText("2 photos aren't available")).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Create video · 19 s'})).toBeOnTheScreen();
 });

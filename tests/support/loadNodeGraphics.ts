@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
-import {JsiSkApi} from '@shopify/react-native-skia/lib/commonjs/skia/web';
+import {createRequire} from 'node:module';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
-import {createGraphics, type Graphics, type SkiaApi} from '@/shared/graphics/graphics';
+import {createGraphics, type Graphics} from '@/shared/graphics/graphics';
 
 function readFontUri(variant: string): string {
   const path = `node_modules/@expo-google-fonts/roboto/${variant}/Roboto_${variant}.ttf`;
@@ -12,7 +12,9 @@ let graphics: Graphics | undefined;
 
 /** Real Skia for Node. Assign it to `services.loadGraphics` in a test that draws. */
 export async function loadNodeGraphics(): Promise<Graphics> {
-  graphics ??= await createGraphics(JsiSkApi(await initializeCanvasKit()) as unknown as SkiaApi, {
+  // Skia keys methods by Symbol.dispose as it loads, and under Jest a later import defines it.
+  const {JsiSkApi} = createRequire(__filename)('@shopify/react-native-skia/lib/commonjs/skia/web');
+  graphics ??= await createGraphics(JsiSkApi(await initializeCanvasKit()), {
     medium: readFontUri('500Medium'),
     bold: readFontUri('700Bold'),
     black: readFontUri('900Black'),

@@ -3,10 +3,10 @@ import Scan from 'lucide-react-native/icons/scan';
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {removeOverlaps, type TimedMoment} from '@/domain/replay/replayChart';
 import {getReplayFraction} from '@/domain/replay/replayTimeline';
 import type {MomentView, TripView} from '@/domain/trips/tripView';
 import {buildTripMarkers} from '@/entities/trip/ui/buildTripMarkers';
+import {useMarkerZoom} from '@/entities/trip/ui/useMarkerZoom';
 import type {MapMarker} from '@/shared/services/mapTypes';
 import {IconButton} from '@/shared/ui/IconButton';
 import {DotMarker} from '@/shared/ui/map/DotMarker';
@@ -15,31 +15,19 @@ import {MapView} from '@/shared/ui/map/MapView';
 import type {ReplayPlayer} from '../model/replayPlayer';
 import {POSITION_MARKER_ID, useReplayMap} from '../model/useReplayMap';
 
-/** Closer photos would hide the line. The timeline and the popup still show every moment. */
-const MIN_PHOTO_GAP_FRACTION = 0.12;
-
-interface ReplayMapProps {
-  view: TripView;
-  moments: readonly TimedMoment[];
-  player: ReplayPlayer;
-}
-
-function buildMarkers({view, moments, player}: ReplayMapProps): MapMarker[] {
+function buildMarkers(view: TripView, player: ReplayPlayer, zoom?: number): MapMarker[] {
   function seekToLocation({location}: Pick<MomentView, 'location'>): void {
     if (location) {
       player.seek(getReplayFraction(player.timeline, location.t));
     }
   }
-  const photos = removeOverlaps(
-    moments.filter(({moment}) => moment.imageUri),
-    MIN_PHOTO_GAP_FRACTION,
-  );
   const {lat, lon} = player.store.getState().position.sample;
   return [
-    ...buildTripMarkers(
-      {...view, moments: photos.map(({moment}) => moment)},
-      {onPressMoment: seekToLocation, onPressChargeStop: seekToLocation},
-    ),
+    ...buildTripMarkers(view, {
+      zoom,
+      onPressMoment: seekToLocation,
+      onPressChargeStop: seekToLocation,
+    }),
     {
       id: POSITION_MARKER_ID,
       label: 'Replay position',
@@ -52,15 +40,17 @@ function buildMarkers({view, moments, player}: ReplayMapProps): MapMarker[] {
   ];
 }
 
-export function ReplayMap({view, moments, player}: ReplayMapProps): ReactElement {
+export function ReplayMap({view, player}: {view: TripView; player: ReplayPlayer}): ReactElement {
   const {top} = useSafeAreaInsets();
   const {isFollowing, toggleFollowing, ...mapProps} = useReplayMap(view, player);
-  const markers = useMemo(() => buildMarkers({view, moments, player}), [view, moments, player]);
+  const {zoom, onViewportChange} = useMarkerZoom();
+  const markers = useMemo(() => buildMarkers(view, player, zoom), [view, player, zoom]);
   return (
     <>
       <MapView
         {...mapProps}
         markers={markers}
+        onViewportChange={onViewportChange}
         fitPadding={{top: top + 88, right: 44, bottom: PANEL_OVERLAP + 48, left: 44}}
         onGesture={isFollowing ? toggleFollowing : undefined}
       />

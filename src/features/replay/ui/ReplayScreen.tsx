@@ -55,7 +55,7 @@ function Replay({view, timeline}: {view: TripView; timeline: ReplayTimeline}): R
     <ReplayLayout
       map={
         <>
-          <ReplayMap view={view} moments={chart.moments} player={player} />
+          <ReplayMap view={view} player={player} />
           <MomentPopup moments={chart.moments} player={player} />
         </>
       }>

@@ -63,7 +63,7 @@ export function drawBackground(context: FrameContext): void {
 }
 
 /** From the edge of the frame inwards. */
-const SCRIM_OPACITIES = [0.86, 0.86, 0.86, 0.85, 0.82, 0.72, 0.44, 0.13, 0];
+const SCRIM_OPACITIES = [0.55, 0.64, 0.74, 0.82, 0.82, 0.72, 0.44, 0.13, 0];
 const SCRIM_HEIGHTS = {short: 580, tall: 740};
 
 /** Fades the map behind the title and the stats, so that they read on any imagery. */

@@ -12,6 +12,9 @@ const PHOTO_PIN_BORDER = 7;
 const CHARGE_PIN_RADIUS = 40;
 const LABEL_PADDING = 28;
 const LABEL_HEIGHT = 80;
+const LABEL_OFFSET = CHARGE_PIN_RADIUS + 16 + LABEL_HEIGHT;
+/** Between the title and the stats. */
+const LABEL_Y_RANGE = {min: 420, max: 1260};
 
 /** The logo's bolt, in a box of 2×2 around the origin. */
 const BOLT: Point[] = [
@@ -85,7 +88,7 @@ export function drawChargeLabels(context: FrameContext): void {
     const width = textSize.width + 2 * LABEL_PADDING;
     const pin = projectToFrame(position, scene.viewport);
     const x = clamp(pin.x - width / 2, SAFE_AREA.x, SAFE_AREA.x + SAFE_AREA.width - width);
-    const y = clamp(pin.y - CHARGE_PIN_RADIUS - 16 - LABEL_HEIGHT, 420, 1260);
+    const y = clamp(pin.y - LABEL_OFFSET, LABEL_Y_RANGE.min, LABEL_Y_RANGE.max);
     drawBox(context, {x, y, width, height: LABEL_HEIGHT}, LABEL_HEIGHT / 2, {
       color: palette.headerBackground,
       opacity,

@@ -6,9 +6,9 @@ import {CLIP_INTERSECT} from '@/shared/graphics/skiaEnums';
 import {drawBolt} from './drawPins';
 import {BLACK, type FrameContext} from './frameContext';
 
-const RUNNING_STATS_Y = 1400;
+const RUNNING_STATS_Y = 1380;
 const LABEL_HEIGHT = 38;
-const SUMMARY = {x: SAFE_AREA.x, y: 1216, width: SAFE_AREA.width, height: 312};
+const SUMMARY = {x: SAFE_AREA.x, y: 1204, width: SAFE_AREA.width, height: 312};
 const SUMMARY_PADDING = 44;
 const SUMMARY_RISE = 40;
 const LOGO_SIZE = 52;

@@ -28,7 +28,8 @@ function MomentTile({moment, isChosen, onPress}: MomentTileProps): ReactElement 
       disabled={isMissing && !isChosen}
       onPress={onPress}
       className={clsx(
-        'mr-2 size-16 items-center justify-center overflow-hidden rounded-button border-2 bg-cardMuted active:opacity-70',
+        'mr-2 h-16 min-w-16 flex-row items-center justify-center overflow-hidden rounded-button border-2 bg-cardMuted active:opacity-70',
+        kind !== 'photo' && 'gap-1.5 pl-2.5 pr-6',
         isChosen ? 'border-accent' : 'border-transparent',
       )}>
       {imageUri ? (
@@ -41,7 +42,7 @@ function MomentTile({moment, isChosen, onPress}: MomentTileProps): ReactElement 
         <Icon as={isMissing ? ImageOff : MOMENT_ICONS[kind]} color="foregroundMuted" />
       )}
       {kind !== 'photo' && (
-        <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1} className="px-1">
+        <Text variant="small" numberOfLines={2} maxFontSizeMultiplier={1.3} className="max-w-24">
           {caption}
         </Text>
       )}
