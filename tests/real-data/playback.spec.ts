@@ -18,7 +18,7 @@ const WALK = {
   fileName: 'walk_si_cerknica_segments',
   title: 'Around Lake Cerknica',
   activity: 'walking',
-  durationS: 21,
+  durationS: 22,
 } as const;
 const RIDE = {
   fileName: 'cycle_us_big_sur',
