@@ -15,7 +15,8 @@ import {
 } from '@/domain/format/measurements';
 import {locateAtTime} from '@/domain/route/locateOnRoute';
 import {sampleProfile} from '@/domain/route/sampleProfile';
-import type {Route, RouteSample} from '@/domain/track/track';
+import type {RouteSample} from '@/domain/track/track';
+import {sampleMeanSpeeds} from '@/domain/trips/sampleMeanSpeeds';
 import type {TripView} from '@/domain/trips/tripView';
 import {Card} from '@/shared/ui/Card';
 import {StatGrid} from '@/shared/ui/Stat';
@@ -31,23 +32,8 @@ interface TripStatsPanelProps {
 }
 
 const PROFILE_SAMPLE_COUNT = 120;
-const SAMPLES_PER_MEAN = 5;
 /** Keeps a flat route from filling the chart with sensor noise. */
 const MIN_ELEVATION_SPAN_M = 50;
-
-/** Speed changes quickly, so each value is the mean of several samples. */
-function sampleMeanSpeeds(route: Route): number[] {
-  const speeds = sampleProfile(
-    route,
-    'speedMps',
-    'distanceM',
-    PROFILE_SAMPLE_COUNT * SAMPLES_PER_MEAN,
-  );
-  return Array.from({length: speeds.length / SAMPLES_PER_MEAN}, (_, index) => {
-    const window = speeds.slice(index * SAMPLES_PER_MEAN, (index + 1) * SAMPLES_PER_MEAN);
-    return window.reduce((sum, speed) => sum + speed) / SAMPLES_PER_MEAN;
-  });
-}
 
 function ElevationChart({view, units, onScrub}: TripStatsPanelProps): ReactElement | null {
   const {route} = view;
@@ -82,7 +68,10 @@ function ElevationChart({view, units, onScrub}: TripStatsPanelProps): ReactEleme
 
 function SpeedChart({view, units, onScrub}: TripStatsPanelProps): ReactElement | null {
   const {route, stats, activity} = view;
-  const values = useMemo(() => sampleMeanSpeeds(route), [route]);
+  const values = useMemo(
+    () => sampleMeanSpeeds(route, stats.maxSpeedMps, PROFILE_SAMPLE_COUNT),
+    [route, stats.maxSpeedMps],
+  );
   if (values.length < 2) {
     return null;
   }
