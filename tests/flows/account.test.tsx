@@ -99,8 +99,3 @@ test('a launch without a Firebase session keeps the user and pauses sync', async
 
   expect(await screen.findByText('Sync is paused')).toBeOnTheScreen();
 });
-
-// Firestore's React Native build needs XMLHttpRequest, which Jest's environment lacks.
-jest.mock('@firebase/firestore', () =>
-  jest.requireActual('../../node_modules/@firebase/firestore/dist/index.node.cjs.js'),
-);

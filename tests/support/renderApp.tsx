@@ -1,4 +1,4 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
 import {terminate, type Firestore} from 'firebase/firestore';
 import {App} from '@/app/App';
 import {getSettingsStore, type Settings} from '@/entities/settings/model/settingsStore';
@@ -34,7 +34,9 @@ export async function press(
 export async function openDrawerItem(name: string) {
   await press('button', 'Open menu');
   // Reanimated reveals the drawer through animated props, which Jest's tree does not receive.
-  const item = await screen.findByRole('button', {name, includeHiddenElements: true});
+  const drawer = within(screen.getByTestId('drawer', {includeHiddenElements: true}));
+  const options = {includeHiddenElements: true};
+  const item = drawer.queryByLabelText(name, options) ?? drawer.getByText(name, options);
   await act(async () => void fireEvent.press(item));
   layOutMaps();
 }

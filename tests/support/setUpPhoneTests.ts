@@ -6,3 +6,8 @@ jest.mock(
 );
 
 configure({asyncUtilTimeout: 30_000});
+
+// Firestore's React Native build needs XMLHttpRequest, which Jest's environment lacks.
+jest.mock('@firebase/firestore', () =>
+  jest.requireActual('../../node_modules/@firebase/firestore/dist/index.node.cjs.js'),
+);

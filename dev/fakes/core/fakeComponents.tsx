@@ -22,7 +22,7 @@ export function FakeMap({
 }: PlatformMapProps): ReactElement {
   const [camera, setCamera] = useState(initialCamera);
   const reportCamera = useEffectEvent(onCameraIdle);
-  useEffect(() => reportCamera(camera), [camera]);
+  useEffect(() => void reportCamera(camera), [camera]);
   useImperativeHandle(ref, () => ({
     moveCamera: target => setCamera(target),
     moveMarker: () => {},

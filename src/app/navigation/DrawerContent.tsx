@@ -31,7 +31,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
   }
 
   return (
-    <View aria-hidden={!isOpen} className="flex-1 bg-background">
+    <View testID="drawer" aria-hidden={!isOpen} className="flex-1 bg-background">
       <ThemeScope scheme="dark">
         <View className="gap-2 bg-headerBackground px-5 pb-4" style={{paddingTop: insets.top + 16}}>
           <Logo />
