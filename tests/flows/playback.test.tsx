@@ -58,7 +58,7 @@ test('a short trip gets a video only after its ends are shown', async () => {
   await press('button', 'Make a video');
   expect(await screen.findByText('No route left to show')).toBeOnTheScreen();
 
-  await press('switch', 'Hide start and end');
+  await press('switch', 'Hide start and finish');
 
   await press('button', 'Pause preview');
   expect(await screen.findByRole('button', {name: 'Create video · 15 s'})).toBeOnTheScreen();

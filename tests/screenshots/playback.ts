@@ -24,7 +24,7 @@ test('replay and video maker', async ({page}) => {
   await captureScreen(page, 'video-opening');
   await seekTo(page, 'Preview position', 0.28);
   await captureScreen(page, 'video-photo');
-  await page.getByRole('switch', {name: 'Hide start and end'}).scrollIntoViewIfNeeded();
+  await page.getByRole('switch', {name: 'Hide start and finish'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'video-options');
 });
 
@@ -46,7 +46,7 @@ test('video maker states', async ({page}) => {
   await openTripAction(page, 'To the bakery', 'Make a video');
   await expect(page.getByText('No route left to show')).toBeVisible();
   await captureScreen(page, 'video-too-short');
-  await page.getByRole('switch', {name: 'Hide start and end'}).click();
+  await page.getByRole('switch', {name: 'Hide start and finish'}).click();
   await waitUntilVideoIsPrepared(page);
   await captureScreen(page, 'video-offline');
 

@@ -2,7 +2,6 @@ import type {TripView} from '@/domain/trips/tripView';
 import {useRedactedTripView} from '@/entities/trip/model/useRedactedTripView';
 import {useRepositories} from '@/shared/container/useAppContainer';
 import type {Graphics} from '@/shared/graphics/graphics';
-import {useSaveAction} from '@/shared/lib/useSaveAction';
 import {useRecord} from '@/shared/storage/useRecords';
 import {useComposition, type CompositionState} from './useComposition';
 import {useVideoChoices, type VideoChoices} from './useVideoChoices';
@@ -14,13 +13,11 @@ export interface VideoMaker extends CompositionState {
   retry: () => void;
   choices: VideoChoices;
   hideEnds: boolean;
-  setHideEnds: (hideEnds: boolean) => void;
   videoExport: VideoExport;
 }
 
 export function useVideoMaker(tripId: string, graphics: Graphics): VideoMaker {
   const {trips} = useRepositories();
-  const save = useSaveAction();
   const trip = useRecord(trips, tripId);
   const redacted = useRedactedTripView(tripId);
   const videoExport = useVideoExport(graphics);
@@ -39,7 +36,6 @@ export function useVideoMaker(tripId: string, graphics: Graphics): VideoMaker {
     retry: redacted.retry,
     choices,
     hideEnds: trip?.hideEnds ?? true,
-    setHideEnds: hideEnds => void save(trips.update(tripId, {hideEnds})),
     videoExport,
   };
 }

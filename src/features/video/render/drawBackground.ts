@@ -67,9 +67,14 @@ const SCRIM_OPACITIES = [0.55, 0.64, 0.74, 0.82, 0.82, 0.72, 0.44, 0.13, 0];
 const SCRIM_HEIGHTS = {short: 580, tall: 740};
 
 /** Fades the map behind the title and the stats, so that they read on any imagery. */
-export function drawScrims(context: FrameContext): void {
+export function drawScrims(context: FrameContext, strength: number): void {
+  if (strength <= 0) {
+    return;
+  }
   const {palette, scene} = context;
-  const colors = SCRIM_OPACITIES.map(opacity => applyOpacity(palette.background, opacity));
+  const colors = SCRIM_OPACITIES.map(opacity =>
+    applyOpacity(palette.background, opacity * strength),
+  );
   const {short, tall} = SCRIM_HEIGHTS;
   const topHeight = interpolate(short, tall, scene.titleOpacity);
   drawGradient(context, {...FRAME, height: topHeight}, colors);

@@ -18,10 +18,12 @@ export function drawFrame(painter: Painter, composition: Composition, timeS: num
     palette: composition.mapStyle === 'standard' ? lightPalette : darkPalette,
   };
   drawBackground(context);
+  // In the overview the route is clear of all text, and stays above the scrims at full colour.
+  drawScrims(context, context.scene.titleOpacity);
   drawRoute(context);
   drawPins(context);
   drawMarker(context);
-  drawScrims(context);
+  drawScrims(context, 1 - context.scene.titleOpacity);
   drawChargeLabels(context);
   drawProfile(context);
   drawTitles(context);

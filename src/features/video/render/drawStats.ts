@@ -8,6 +8,7 @@ import {BLACK, type FrameContext} from './frameContext';
 
 const RUNNING_STATS_Y = 1380;
 const LABEL_HEIGHT = 38;
+const COLUMN_GAP = 36;
 const SUMMARY = {x: SAFE_AREA.x, y: 1204, width: SAFE_AREA.width, height: 312};
 const SUMMARY_PADDING = 44;
 const SUMMARY_RISE = 40;
@@ -53,7 +54,7 @@ function drawStatRow(context: FrameContext, stats: VideoStat[], row: StatRow, si
 /** Returns the font size, at most `maxSize`, at which each final figure fits its column. */
 function fitValueSize(context: FrameContext, rowWidth: number, maxSize: number): number {
   const {summaryStats} = context.storyboard;
-  const columnWidth = rowWidth / summaryStats.length - 24;
+  const columnWidth = rowWidth / summaryStats.length - COLUMN_GAP;
   const widths = summaryStats.map(
     stat => measureText(context, buildValue(context, stat, maxSize)).width,
   );

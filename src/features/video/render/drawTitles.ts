@@ -3,9 +3,9 @@ import {drawText, measureText, type TextBlock} from '@/shared/graphics/drawText'
 import {drawBox} from '@/shared/graphics/painter';
 import type {FrameContext} from './frameContext';
 
-/** Font sizes for the opening title, tried in order until the title fits its height. */
-const TITLE_SIZES = [100, 84, 70, 58];
-const MAX_TITLE_HEIGHT = 210;
+/** Font sizes are tried in order until the title fits its height. */
+const OPENING_TITLE = {sizes: [100, 84, 70, 58], maxLines: 3, maxHeight: 210};
+const COMPACT_TITLE = {sizes: [60, 52, 46], maxLines: 2, maxHeight: 72};
 const BADGE_HEIGHT = 52;
 const BADGE_PADDING = 22;
 
@@ -36,33 +36,35 @@ function drawActivityBadge(context: FrameContext, opacity: number): void {
   drawText(context, {x: rect.x + BADGE_PADDING, y: rect.y + (BADGE_HEIGHT - height) / 2}, block);
 }
 
-function buildTitle(
+function fitTitle(
   context: FrameContext,
-  size: number,
-  maxLines: number,
+  {sizes, maxLines, maxHeight}: typeof OPENING_TITLE,
   opacity: number,
 ): TextBlock {
   const {storyboard, palette} = context;
-  return {
+  const blocks = sizes.map((size): TextBlock => ({
     spans: [{text: storyboard.title, size, weight: 'black', color: palette.foreground}],
     width: SAFE_AREA.width,
     maxLines,
     opacity,
-  };
+  }));
+  return (
+    blocks.find(block => measureText(context, block).height <= maxHeight) ??
+    blocks[blocks.length - 1]
+  );
 }
 
 export function drawTitles(context: FrameContext): void {
   const {titleOpacity, travelOpacity} = context.scene;
   if (titleOpacity > 0) {
-    const titles = TITLE_SIZES.map(size => buildTitle(context, size, 3, titleOpacity));
-    const title = titles.find(block => measureText(context, block).height <= MAX_TITLE_HEIGHT);
+    const title = fitTitle(context, OPENING_TITLE, titleOpacity);
     const y = SAFE_AREA.y + BADGE_HEIGHT + 16;
     drawActivityBadge(context, titleOpacity);
-    const height = drawText(context, {x: SAFE_AREA.x, y}, title ?? titles[titles.length - 1]);
+    const height = drawText(context, {x: SAFE_AREA.x, y}, title);
     drawSubtitle(context, y + height + 6, titleOpacity);
   }
   if (travelOpacity > 0) {
-    const height = drawText(context, SAFE_AREA, buildTitle(context, 60, 1, travelOpacity));
+    const height = drawText(context, SAFE_AREA, fitTitle(context, COMPACT_TITLE, travelOpacity));
     drawSubtitle(context, SAFE_AREA.y + height + 4, travelOpacity);
   }
 }

@@ -2,7 +2,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
+import {HideEndsSwitch} from '@/entities/trip/ui/HideEndsSwitch';
 import type {Graphics} from '@/shared/graphics/graphics';
+import {Card} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {useVideoMaker, type VideoMaker} from '../model/useVideoMaker';
@@ -10,7 +12,7 @@ import type {Composition} from '../render/frameContext';
 import {CreatePanel, FinishedPanel, ProgressPanel} from './ExportPanels';
 import {PreviewSkeleton} from './PreviewFrame';
 import {SnapshotMap} from './SnapshotMap';
-import {HideEndsCard, VideoOptions} from './VideoOptions';
+import {VideoOptions} from './VideoOptions';
 import {VideoPlayer} from './VideoPlayer';
 
 function ExportPanel({
@@ -38,14 +40,14 @@ function ExportPanel({
   }
 }
 
-function NoRouteState({maker}: {maker: VideoMaker}): ReactElement {
+function NoRouteState({tripId, hideEnds}: {tripId: string; hideEnds: boolean}): ReactElement {
   return (
     <ScrollView tabIndex={0} contentContainerClassName="grow p-4">
-      {maker.hideEnds ? (
+      {hideEnds ? (
         <EmptyState
           icon={EyeOff}
           title="No route left to show"
-          message="This trip is too short for a video while its start and end are hidden."
+          message="This trip is too short for a video while its start and finish are hidden."
         />
       ) : (
         <EmptyState
@@ -54,7 +56,9 @@ function NoRouteState({maker}: {maker: VideoMaker}): ReactElement {
           message="This trip didn't cover any distance."
         />
       )}
-      <HideEndsCard maker={maker} />
+      <Card>
+        <HideEndsSwitch tripId={tripId} />
+      </Card>
     </ScrollView>
   );
 }
@@ -73,7 +77,7 @@ export function VideoEditor({
     return <ErrorState title="We can't make this video" message={error} onRetry={maker.retry} />;
   }
   if (view && !composition) {
-    return <NoRouteState maker={maker} />;
+    return <NoRouteState tripId={tripId} hideEnds={maker.hideEnds} />;
   }
   return (
     <View className="flex-1 overflow-hidden">
@@ -93,7 +97,9 @@ export function VideoEditor({
           {exportState.status === 'editing' && (
             <>
               <VideoOptions maker={maker} />
-              <HideEndsCard maker={maker} />
+              <Card>
+                <HideEndsSwitch tripId={tripId} />
+              </Card>
             </>
           )}
         </ScrollView>

@@ -8,11 +8,9 @@ import {MAX_VIDEO_STAT_COUNT} from '@/domain/video/videoFormat';
 import {VIDEO_STAT_LABELS} from '@/domain/video/videoStats';
 import type {MapStyle} from '@/shared/services/mapTypes';
 import {Banner} from '@/shared/ui/Banner';
-import {Card} from '@/shared/ui/Card';
 import {Chip} from '@/shared/ui/Chip';
 import {ChoiceChips, type Choice} from '@/shared/ui/ChoiceChips';
 import {Section} from '@/shared/ui/Section';
-import {SwitchRow} from '@/shared/ui/SwitchRow';
 import {Text} from '@/shared/ui/Text';
 import type {VideoMaker} from '../model/useVideoMaker';
 import {MomentPicker} from './MomentPicker';
@@ -22,19 +20,6 @@ const MAP_STYLE_CHOICES: Choice<MapStyle>[] = [
   {value: 'satellite', label: 'Satellite'},
   {value: 'dark', label: 'Dark'},
 ];
-
-export function HideEndsCard({maker}: {maker: VideoMaker}): ReactElement {
-  return (
-    <Card>
-      <SwitchRow
-        title="Hide start and end"
-        subtitle="Leaves out the first and last 400 m, here and wherever this trip is shared."
-        isOn={maker.hideEnds}
-        onChange={maker.setHideEnds}
-      />
-    </Card>
-  );
-}
 
 export function VideoOptions({maker}: {maker: VideoMaker}): ReactElement {
   const {view, choices, background, missingPhotoCount} = maker;
