@@ -4,6 +4,7 @@ import {
   RADIANS_PER_DEGREE,
   type LatLon,
 } from '@/domain/geo/coordinates';
+import {interpolate} from '@/domain/route/locateOnRoute';
 import type {Track, TrackPoint} from '@/domain/track/track';
 import {createSeededRandom} from './seededRandom';
 
@@ -47,10 +48,6 @@ export function offsetPosition(origin: LatLon, northM: number, eastM: number): L
     lat: origin.lat + northM / METERS_PER_DEGREE,
     lon: origin.lon + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
   };
-}
-
-function interpolate(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
 }
 
 /** Returns a smooth random function that is 0 at the fractions 0 and 1, and about ±1 between. */

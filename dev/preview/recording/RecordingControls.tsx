@@ -4,14 +4,15 @@ import {filterTrack} from '@/domain/track/pointFilter';
 import type {Track} from '@/domain/track/track';
 import type {FakeServices} from '../../fakes/createFakeServices';
 import {generateSampleRoute, SAMPLE_ROUTES, type SampleRouteName} from '../../routes/sampleRoutes';
+import {continueTrackFrom, savePlaybackState} from './playbackState';
 
 const TICK_MS = 1_000;
 const SPEED_FACTORS = [0, 1, 10, 60, 600, 3600];
 const ROUTE_NAMES = Object.keys(SAMPLE_ROUTES) as SampleRouteName[];
 
-/** Plays the chosen route from its start whenever a recording starts. */
+/** Plays the chosen route while a recording runs. */
 export function RecordingControls({services}: {services: FakeServices}): ReactElement {
-  const {routePlayer, trackRecorder, liveActivity, healthSource} = services;
+  const {device, routePlayer, trackRecorder, liveActivity, healthSource} = services;
   const [routeName, setRouteName] = useState(ROUTE_NAMES[0]);
   const [gpxTrack, setGpxTrack] = useState<Track | null>(null);
   const [speedFactor, setSpeedFactor] = useState(10);
@@ -31,17 +32,19 @@ export function RecordingControls({services}: {services: FakeServices}): ReactEl
       isLoaded.current &&= isRunning;
       if (isRunning && speedFactor > 0) {
         if (!isLoaded.current) {
-          routePlayer.load(gpxTrack ?? generateSampleRoute(routeName));
+          const track = gpxTrack ?? generateSampleRoute(routeName);
+routePlayer.load(continueTrackFrom(track, device.getState().position));
           isLoaded.current = true;
         }
         const isPlaying = await routePlayer.advance(speedFactor * TICK_MS);
+savePlaybackState(device);
         setOutput(
           isPlaying ? `Lock Screen: ${reminderTitle ?? lockScreen}` : 'The route has ended',
         );
       }
     }, TICK_MS);
     return () => clearInterval(timer);
-  }, [gpxTrack, liveActivity, routeName, routePlayer, speedFactor, trackRecorder]);
+  }, [device, gpxTrack, liveActivity, routeName, routePlayer, speedFactor, trackRecorder]);
 
   async function loadGpx({target}: ChangeEvent<HTMLInputElement>): Promise<void> {
     const file = target.files?.[0];

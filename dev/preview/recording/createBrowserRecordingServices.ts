@@ -1,6 +1,7 @@
 import type {PickedDocument} from '@/shared/services/recordingServices';
 import type {FakeServices} from '../../fakes/createFakeServices';
 import type {FakeRecordingServices} from '../../fakes/recording/createFakeRecordingServices';
+import {restorePlaybackState} from './playbackState';
 
 function pickDocument(): Promise<PickedDocument | null> {
   return new Promise(resolve => {
@@ -17,5 +18,6 @@ function pickDocument(): Promise<PickedDocument | null> {
 export function createBrowserRecordingServices(
   fakes: FakeServices,
 ): Partial<FakeRecordingServices> {
+  restorePlaybackState(fakes.device);
   return {documentPicker: {...fakes.documentPicker, pickDocument}};
 }
