@@ -10,7 +10,7 @@ import {
 } from './columnCodec';
 import type {Track, TrackPoint} from './track';
 
-export const MAX_CHUNK_BYTE_COUNT = 32_000;
+const MAX_CHUNK_BYTE_COUNT = 32_000;
 const MAX_CHUNK_POINT_COUNT = 2_500;
 const FORMAT_VERSION = '1';
 const SEPARATOR = '|';

@@ -33,11 +33,11 @@ export function RecordingControls({services}: {services: FakeServices}): ReactEl
       if (isRunning && speedFactor > 0) {
         if (!isLoaded.current) {
           const track = gpxTrack ?? generateSampleRoute(routeName);
-routePlayer.load(continueTrackFrom(track, device.getState().position));
+          routePlayer.load(continueTrackFrom(track, device.getState().position));
           isLoaded.current = true;
         }
         const isPlaying = await routePlayer.advance(speedFactor * TICK_MS);
-savePlaybackState(device);
+        savePlaybackState(device);
         setOutput(
           isPlaying ? `Lock Screen: ${reminderTitle ?? lockScreen}` : 'The route has ended',
         );
