@@ -4,6 +4,7 @@ import type {RouteSample} from '@/domain/track/track';
 import type {MomentView, TripView} from '@/domain/trips/tripView';
 import {buildRoutePolylines} from '@/entities/trip/ui/buildRoutePolylines';
 import {buildTripMarkers} from '@/entities/trip/ui/buildTripMarkers';
+import {useMarkerZoom} from '@/entities/trip/ui/useMarkerZoom';
 import type {MapMarker} from '@/shared/services/mapTypes';
 import {usePalette} from '@/shared/theme/ThemeScope';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -35,8 +36,12 @@ function buildCursorMarker({lat, lon}: RouteSample): MapMarker {
 export function TripMap({view, cursor, onPressMoment}: TripMapProps): ReactElement {
   const {MapView} = useViewer();
   const palette = usePalette();
+  const {zoom, onViewportChange} = useMarkerZoom();
   const polylines = useMemo(() => buildRoutePolylines(view.route, palette), [view, palette]);
-  const markers = useMemo(() => buildTripMarkers(view, {onPressMoment}), [view, onPressMoment]);
+  const markers = useMemo(
+    () => buildTripMarkers(view, {zoom, onPressMoment}),
+    [view, zoom, onPressMoment],
+  );
 
   if (!view.bounds) {
     return (
@@ -52,6 +57,7 @@ export function TripMap({view, cursor, onPressMoment}: TripMapProps): ReactEleme
         fittedBounds={view.bounds}
         fitPadding={FIT_PADDING}
         polylines={polylines}
+        onViewportChange={onViewportChange}
         markers={cursor ? [...markers, buildCursorMarker(cursor)] : markers}
       />
     </Suspense>
