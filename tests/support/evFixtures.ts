@@ -2,12 +2,19 @@ import type {Trip} from '@/domain/trips/trip';
 import {saveTrackAsTrip} from '@/entities/trip/model/saveTrackAsTrip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {generateTrack, offsetPosition} from '../../dev/routes/generateTrack';
-import {START_TIME} from './builders';
+import {buildStation, START_TIME} from './builders';
 
 const ORIGIN = {lat: 47.33, lon: 8.47};
 
 /** Where the drive of `saveDrive` stands for 20 minutes, after 120 km. */
 export const DRIVE_STOP_POSITION = offsetPosition(ORIGIN, 120_000, 0);
+
+export const DRIVE_STOP_STATION = buildStation({
+  ...DRIVE_STOP_POSITION,
+  id: 'forest-hub',
+  name: 'Forest Hub',
+  country: 'DE',
+});
 
 /** Stores "Drive north": 200 km in a straight line, with one stop. */
 export function saveDrive(container: AppContainer, fields: Partial<Trip> = {}) {
