@@ -1,6 +1,6 @@
 import {getFirstDayIndex, toLocalDate, type DistancesByDay} from './activeDays';
 
-export const MAX_INTENSITY = 3;
+const MAX_INTENSITY = 3;
 export const DAYS_PER_WEEK = 7;
 
 export interface CalendarDay {

@@ -116,6 +116,17 @@ describe('a link page', () => {
     expect(new Set(responses.map(({data}) => data.replace(/nonce="[^"]+"/, ''))).size).toBe(1);
   });
 
+  test('is a 503 page, not a 404, while Firestore is unavailable', async () => {
+    const failingBackend = await startTestBackend();
+    await failingBackend.dependencies.firestore.terminate();
+
+    const {status, data: html} = await failingBackend.guest.get(`/t/${UNKNOWN_TOKEN}`);
+    await failingBackend.stop();
+
+    expect(status).toBe(503);
+    expect(readPageData(html).content).toEqual({kind: 'unavailable'});
+  });
+
   test('previews its first photo', async () => {
     const {ownerId, trip, shareToken} = await shareWalk(backend.dependencies);
     const jpeg = generateLandscape('morning', 1);

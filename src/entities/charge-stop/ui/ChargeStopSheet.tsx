@@ -28,11 +28,15 @@ export function ChargeStopSheet(props: ChargeStopSheetProps): ReactElement | nul
     if (!isOpen) {
       return undefined;
     }
+    let isCurrent = true;
     // An unreadable station cache must not keep the user from logging the charge.
     void findSite()
       .catch(() => null)
-      .then(site => setLookup({site}));
-    return () => setLookup(null);
+      .then(site => isCurrent && setLookup({site}));
+    return () => {
+      isCurrent = false;
+      setLookup(null);
+    };
   }, [isOpen]);
 
   return trip ? (

@@ -48,19 +48,23 @@ export function StretchRow({stretch, onAddReading}: StretchRowProps): ReactEleme
         <View className="w-[3px] flex-1 rounded-full bg-divider" />
       </View>
       <View accessible className="flex-1 py-1.5">
-        <Text variant="rowTitle">
-          {`Stretch ${number} · ${joinMeasurement(measureDistance(distanceM, units))}`}
-        </Text>
-        <Text variant="caption">{describeStretch(stretch)}</Text>
-      </View>
-      {figure && (
-        <View accessible className="items-end">
-          <Text variant="rowTitle">{figure.value}</Text>
-          <Text variant="small" color="foregroundMuted" maxFontSizeMultiplier={1.1}>
-            {figure.unit}
+        <View className="flex-row gap-2">
+          <Text variant="rowTitle" className="flex-1">
+            {`Stretch ${number} · ${joinMeasurement(measureDistance(distanceM, units))}`}
           </Text>
+          {figure && <Text variant="rowTitle">{figure.value}</Text>}
         </View>
-      )}
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" className="flex-1">
+            {describeStretch(stretch)}
+          </Text>
+          {figure && (
+            <Text variant="small" color="foregroundMuted">
+              {figure.unit}
+            </Text>
+          )}
+        </View>
+      </View>
       {onAddReading && (
         <Button
           label="Add"
