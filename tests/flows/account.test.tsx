@@ -1,16 +1,11 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {signOut} from 'firebase/auth';
 import {buildVehicle} from '../support/builders';
-import {press, renderApp} from '../support/renderApp';
+import {openDrawerItem, press, renderApp} from '../support/renderApp';
 import {createLogin, signInContainer, type Login} from '../support/testUsers';
 
 const prepareGuestVehicle = ({repositories}) =>
   repositories.vehicles.create(buildVehicle({id: 'v1'}));
-
-async function pressAccountCard(label: 'Sign in' | 'Account') {
-  const card = await screen.findByLabelText(label, {includeHiddenElements: true});
-  await act(async () => void fireEvent.press(card));
-}
 
 async function submitPassword({email, password}: Login) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
@@ -25,7 +20,7 @@ async function listVehicleKeys({disk}: Awaited<ReturnType<typeof renderApp>>) {
 test('a wrong password shows the error and leaves the guest data', async () => {
   const login = await createLogin();
   const phone = await renderApp({prepare: prepareGuestVehicle});
-  await pressAccountCard('Sign in');
+  await openDrawerItem('Sign in');
 
   await submitPassword({...login, password: 'wrong password'});
 
@@ -39,7 +34,7 @@ test.each([
 ])('signing in asks about guest data: %s', async (answer, getExpectedKey) => {
   const login = await createLogin();
   const phone = await renderApp({prepare: prepareGuestVehicle});
-  await pressAccountCard('Sign in');
+  await openDrawerItem('Sign in');
   await submitPassword(login);
 
   await press('button', answer);
@@ -55,7 +50,7 @@ test('a signed-in launch syncs pending changes', async () => {
       prepareGuestVehicle(container).then(() => signInContainer(container, login)),
   });
 
-  await pressAccountCard('Account');
+  await openDrawerItem('Account');
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
@@ -63,7 +58,7 @@ test('a signed-in launch syncs pending changes', async () => {
 test('a failed Google sign-in shows an error and signs nobody in', async () => {
   const {services} = await renderApp();
   services.accountOutcomes.setState({oauth: 'failed'});
-  await pressAccountCard('Sign in');
+  await openDrawerItem('Sign in');
 
   await press('button', 'Continue with Google');
 
@@ -78,7 +73,7 @@ test('signing out offline warns about unsynced changes and keeps them', async ()
     prepare: container =>
       prepareGuestVehicle(container).then(() => signInContainer(container, login)),
   });
-  await pressAccountCard('Account');
+  await openDrawerItem('Account');
 
   await press('button', 'Sign out');
   expect(await screen.findByText(/Not in your account yet: 1 change\./)).toBeOnTheScreen();
@@ -95,7 +90,7 @@ test('a launch without a Firebase session keeps the user and pauses sync', async
       signInContainer(container, login).then(() => signOut(container.services.auth)),
   });
 
-  await pressAccountCard('Account');
+  await openDrawerItem('Account');
 
   expect(await screen.findByText('Sync is paused')).toBeOnTheScreen();
 });
