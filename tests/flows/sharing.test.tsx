@@ -86,3 +86,13 @@ test('a saved trip that is no longer shared is counted and can be removed', asyn
 
   expect(screen.queryByText('1 saved trip is no longer shared')).toBeNull();
 });
+
+test("another user's trip opens read-only, with its notes and no Sharing tab", async () => {
+  await renderApp();
+  await press('tab', 'Explore');
+
+  await press('button', /^Klausen Pass from Altdorf/);
+
+  expect(await screen.findByText(/^Start early/)).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', {name: 'Sharing'})).toBeNull();
+});

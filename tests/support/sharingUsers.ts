@@ -3,10 +3,13 @@ import {encode} from 'jpeg-js';
 import piexif from 'piexifjs';
 import type {FriendAction} from '@/domain/friends/friendship';
 import type {CardPage} from '@/domain/sharing/sharedTrip';
+import type {Trip} from '@/domain/trips/trip';
+import {storePhoto, storeTrip} from '../../dev/seed/storeTrip';
 import {saveProfile} from '../../functions/accounts/profileStore';
+import {buildTrack, STRAIGHT_CORNERS} from './hiddenEnds';
 import type {TestBackend} from './testBackend';
 
-export type Client = TestBackend['guest'];
+type Client = TestBackend['guest'];
 export type Member = Awaited<ReturnType<typeof createMember>>;
 
 /** Creates a signed-in user who has a profile. */
@@ -43,4 +46,21 @@ export function encodeJpegWithExif(): Buffer {
     GPS: {[piexif.GPSIFD.GPSLatitude]: piexif.GPSHelper.degToDmsRational(47.3712)},
   });
   return Buffer.from(piexif.insert(exif, encodePlainJpeg().toString('latin1')), 'latin1');
+}
+
+/** Stores a 2 km walk with the photo `<id>-photo`. */
+export async function storeWalk(
+  {dependencies}: TestBackend,
+  owner: Member,
+  id: string,
+  fields: Partial<Trip>,
+) {
+  await storePhoto(dependencies, owner.userId, encodePlainJpeg(), {id: `${id}-photo`, tripId: id});
+  const track = buildTrack(STRAIGHT_CORNERS);
+  return storeTrip(dependencies, owner.userId, track, {
+    id,
+    title: 'Walk',
+    activity: 'walking',
+    ...fields,
+  });
 }
