@@ -10,7 +10,7 @@ export interface Outline {
   max: MercatorPoint;
 }
 
-const world = JSON.parse(worldJson);
+const topology = JSON.parse(worldJson);
 
 function createOutline(line: Position[]): Outline {
   const points = line.map(([lon, lat]) => projectMercator({lat, lon}));
@@ -29,7 +29,7 @@ function listLines(coordinates: unknown[]): Position[][] {
 }
 
 function readOutlines(layerName: string): Outline[] {
-  const {features} = feature(world, world.objects[layerName]) as unknown as FeatureCollection;
+  const {features} = feature(topology, topology.objects[layerName]) as unknown as FeatureCollection;
   return features
     .flatMap(({geometry}) =>
       geometry && 'coordinates' in geometry ? listLines(geometry.coordinates) : [],

@@ -1,5 +1,0 @@
-export type AccountRoutes = {
-  /** Returns to the previous screen once the user is signed in. */
-  SignIn: undefined;
-  Account: undefined;
-};

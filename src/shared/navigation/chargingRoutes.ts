@@ -1,4 +1,0 @@
-export type ChargingRoutes = {
-  StationDetail: {stationId: string};
-  DataCredits: undefined;
-};

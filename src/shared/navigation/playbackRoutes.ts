@@ -1,6 +1,0 @@
-import type {TripSource} from './tripSource';
-
-export type PlaybackRoutes = {
-  Replay: {source: TripSource};
-  VideoMaker: {tripId: string};
-};

@@ -1,3 +1,0 @@
-export type RecordingRoutes = {
-  TrimTrip: {tripId: string};
-};
