@@ -32,7 +32,7 @@ function drawPlainBackground(context: FrameContext): void {
   const {scene, palette, mapStyle} = context;
   const colors = {
     standard: [palette.mapLand, palette.mapPark, palette.mapWater],
-    satellite: [palette.mapPark, palette.headerBackground, palette.mapPark],
+    satellite: [palette.mapWater, palette.mapPark, palette.mapWater],
     dark: [palette.mapLand, palette.mapWater, palette.mapLand],
   }[mapStyle];
   drawGradient(context, FRAME, colors);
