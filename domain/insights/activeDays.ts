@@ -9,7 +9,7 @@ const MS_PER_DAY = 86_400_000;
 /** A longer span is a wrong timestamp or a forgotten recording, not a month of travel. */
 const MAX_CONTINUOUS_DAY_COUNT = 31;
 
-export function toDayIndex(time: number, utcOffsetMinutes: number): number {
+function toDayIndex(time: number, utcOffsetMinutes: number): number {
   return Math.floor(toLocalTime(time, utcOffsetMinutes).valueOf() / MS_PER_DAY);
 }
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import type {Trip} from '@/domain/trips/trip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {buildChargeStop, buildVehicle, START_TIME} from '../support/builders';
@@ -112,6 +112,9 @@ test('a failed save is reported and keeps what was typed', async () => {
 
   await press('button', 'Save vehicle');
 
-  await waitFor(() => expect(screen.getByText(/We couldn't save that/)).toBeOnTheScreen());
+  // The open sheet is modal, so Testing Library counts the toast above it as hidden.
+  expect(
+    await screen.findByText(/We couldn't save that/, {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Zoe');
 });
