@@ -58,7 +58,10 @@ export function MomentPopup({moments, player}: MomentPopupProps): ReactElement |
         {caption ? (
           <View className="flex-row items-center justify-center gap-2 px-2 py-1.5">
             {!imageUri && <Icon as={MOMENT_ICONS[kind]} size={18} color="primaryAction" />}
-            <Text variant="captionMedium" numberOfLines={imageUri ? 2 : 4} className="shrink">
+            <Text
+              variant={imageUri ? 'small' : 'captionMedium'}
+              numberOfLines={imageUri ? 2 : 4}
+              className="shrink">
               {caption}
             </Text>
           </View>

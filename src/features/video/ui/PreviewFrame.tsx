@@ -6,11 +6,15 @@ import {FRAME} from '@/domain/video/videoFormat';
 
 /** The share of the screen's height that the preview takes, above the options and on its own. */
 const HEIGHT_FRACTIONS = {compact: 0.48, large: 0.6};
+/** The header and the export panel, which limit the preview on a small phone. */
+const RESERVED_HEIGHT = 300;
 
 export function usePreviewSize(variant: keyof typeof HEIGHT_FRACTIONS): Size {
   const screenHeight = useSafeAreaFrame().height;
   return useMemo(() => {
-    const height = Math.round(screenHeight * HEIGHT_FRACTIONS[variant]);
+    const height = Math.round(
+      Math.min(screenHeight * HEIGHT_FRACTIONS[variant], screenHeight - RESERVED_HEIGHT),
+    );
     return {width: Math.floor((height * FRAME.width) / FRAME.height), height};
   }, [screenHeight, variant]);
 }
