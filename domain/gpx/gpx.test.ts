@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
+import {serializeGpx} from '../../tests/support/serializeGpx';
 import {trackArbitrary} from '../../tests/support/trackArbitrary';
 import {buildPoint} from '../../tests/support/trackBuilders';
 import {extractUsableTrack} from './extractUsableTrack';
@@ -7,7 +8,7 @@ import {assertGpxByteCount} from './gpxError';
 import {createGpxParser, parseGpx} from './gpxParser';
 import {guessActivity} from './guessActivity';
 import {parseGpxTime} from './parseValues';
-import {getGpxFileName, serializeGpx} from './serializeGpx';
+import {getGpxFileName} from './serializeGpx';
 
 const CLEAN_GPX = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">

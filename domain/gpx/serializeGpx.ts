@@ -1,8 +1,15 @@
 import {XMLBuilder} from 'fast-xml-parser';
-import type {Track, TrackPoint} from '../track/track';
+import {mapBatches, type Steps} from '../collections/steps';
+import {STEP_POINT_COUNT, type Track, type TrackPoint} from '../track/track';
 import type {Trip} from '../trips/trip';
 
 const builder = new XMLBuilder({ignoreAttributes: false, attributeNamePrefix: '@', format: true});
+
+const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Wayvolt" xmlns="http://www.topografix.com/GPX/1/1" xmlns:wayvolt="urn:wayvolt:gpx:1">
+<trk>
+`;
+const DOCUMENT_END = '</trk>\n</gpx>\n';
 
 /** XML 1.0 cannot represent these, even escaped. */
 const INVALID_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -21,22 +28,22 @@ function toElement({t, lat, lon, altM, speedMps, accuracyM}: TrackPoint): object
   };
 }
 
+function serializePoints(points: TrackPoint[]): string {
+  return builder.build({trkpt: points.map(toElement)});
+}
+
 /** Returns a GPX 1.1 document with one `trkseg` per segment of `track`. */
-export function serializeGpx(trip: Pick<Trip, 'title' | 'activity'>, track: Track): string {
-  return builder.build({
-    '?xml': {'@version': '1.0', '@encoding': 'UTF-8'},
-    gpx: {
-      '@version': '1.1',
-      '@creator': 'Wayvolt',
-      '@xmlns': 'http://www.topografix.com/GPX/1/1',
-      '@xmlns:wayvolt': 'urn:wayvolt:gpx:1',
-      trk: {
-        name: trip.title.replace(INVALID_XML_CHARACTERS, ''),
-        type: trip.activity,
-        trkseg: track.map(segment => ({trkpt: segment.map(toElement)})),
-      },
-    },
-  });
+export function* serializeGpxInSteps(
+  trip: Pick<Trip, 'title' | 'activity'>,
+  track: Track,
+): Steps<string> {
+  const name = trip.title.replace(INVALID_XML_CHARACTERS, '');
+  const pieces = [DOCUMENT_START, builder.build({name, type: trip.activity})];
+  for (const segment of track) {
+    const batches = yield* mapBatches(segment, STEP_POINT_COUNT, serializePoints);
+    pieces.push('<trkseg>\n', ...batches, '</trkseg>\n');
+  }
+  return [...pieces, DOCUMENT_END].join('');
 }
 
 /** Returns a file name that is safe in a path and a URI, whatever `title` holds. */

@@ -1,3 +1,4 @@
+import {runSteps, type Steps} from '../collections/steps';
 import type {Activity, TripStats} from '../trips/trip';
 import {findSlopes} from './elevation';
 import {reduceSamples} from './reduceSamples';
@@ -12,7 +13,7 @@ export interface TrackAnalysis {
 }
 
 /** `track` must be a stored track or a result of `filterTrack`. */
-export function analyzeTrack(track: Track, activity: Activity): TrackAnalysis {
+export function* analyzeTrackInSteps(track: Track, activity: Activity): Steps<TrackAnalysis> {
   const segments: RouteSample[][] = [];
   const analyzer = createTrackAnalyzer(activity, (sample, startsSegment) => {
     if (startsSegment) {
@@ -20,7 +21,7 @@ export function analyzeTrack(track: Track, activity: Activity): TrackAnalysis {
     }
     segments[segments.length - 1].push(sample);
   });
-  writeTrack(track, analyzer);
+  yield* writeTrack(track, analyzer);
   return {
     stats: analyzer.getStats(),
     route: {
@@ -29,4 +30,8 @@ export function analyzeTrack(track: Track, activity: Activity): TrackAnalysis {
       slopes: segments.flatMap(findSlopes),
     },
   };
+}
+
+export function analyzeTrack(track: Track, activity: Activity): TrackAnalysis {
+  return runSteps(analyzeTrackInSteps(track, activity));
 }

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 import {pointArbitrary, trackArbitrary} from '../../tests/support/trackArbitrary';
 import {buildPoint, buildPoints} from '../../tests/support/trackBuilders';
+import {runSteps} from '../collections/steps';
 import {analyzeTrack} from './analyzeTrack';
-import {decodeChunk, decodeTrack, encodeTrack, quantizePoint} from './chunkCodec';
+import {decodeChunk, decodeTrack, encodeTrackInSteps, quantizePoint} from './chunkCodec';
 import {decodeRoute, encodeRoute} from './routeCodec';
+import type {Track} from './track';
+
+const encodeTrack = (track: Track) => runSteps(encodeTrackInSteps(track));
 
 test('decodes every track as it was encoded', () => {
   fc.assert(

@@ -1,3 +1,4 @@
+import {mapBatches, runSteps, type Steps} from '../collections/steps';
 import {
   decodeColumn,
   decodeRequiredColumn,
@@ -64,12 +65,8 @@ function encodeWithinByteLimit(entries: readonly ChunkEntry[]): string[] {
 }
 
 /** Returns ASCII chunks of at most `MAX_CHUNK_BYTE_COUNT` bytes, each decodable alone. */
-export function encodeEntries(entries: readonly ChunkEntry[]): string[] {
-  const chunks: string[] = [];
-  for (let index = 0; index < entries.length; index += MAX_CHUNK_POINT_COUNT) {
-    chunks.push(...encodeWithinByteLimit(entries.slice(index, index + MAX_CHUNK_POINT_COUNT)));
-  }
-  return chunks;
+export function* encodeEntriesInSteps(entries: readonly ChunkEntry[]): Steps<string[]> {
+  return (yield* mapBatches(entries, MAX_CHUNK_POINT_COUNT, encodeWithinByteLimit)).flat();
 }
 
 /** Throws a SyntaxError when `chunk` is malformed. */
@@ -100,8 +97,8 @@ export function decodeChunk(chunk: string): ChunkEntry[] {
   }));
 }
 
-export function encodeTrack(track: Track): string[] {
-  return encodeEntries(
+export function encodeTrackInSteps(track: Track): Steps<string[]> {
+  return encodeEntriesInSteps(
     track.flatMap(segment => segment.map((point, index) => ({point, startsSegment: index === 0}))),
   );
 }
@@ -117,6 +114,11 @@ export function groupEntries(entries: readonly ChunkEntry[]): Track {
   return track;
 }
 
+export function* decodeTrackInSteps(chunks: readonly string[]): Steps<Track> {
+  const entries = yield* mapBatches(chunks, 1, ([chunk]) => decodeChunk(chunk));
+  return groupEntries(entries.flat());
+}
+
 export function decodeTrack(chunks: readonly string[]): Track {
-  return groupEntries(chunks.flatMap(decodeChunk));
+  return runSteps(decodeTrackInSteps(chunks));
 }

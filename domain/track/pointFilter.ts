@@ -1,3 +1,4 @@
+import {runSteps, type Steps} from '../collections/steps';
 import {quantizePoint} from './chunkCodec';
 import {
   createSpikeFilter,
@@ -70,9 +71,9 @@ export function createPointFilter(output: PointSink): PointSink {
 }
 
 /** Returns the points of `track` that the rules keep, without empty segments. */
-export function filterTrack(track: Track): Track {
+export function* filterTrackInSteps(track: Track): Steps<Track> {
   const filtered: Track = [[]];
-  writeTrack(
+  yield* writeTrack(
     track,
     createPointFilter({
       addPoint: point => filtered[filtered.length - 1].push(point),
@@ -80,4 +81,8 @@ export function filterTrack(track: Track): Track {
     }),
   );
   return filtered.filter(segment => segment.length > 0);
+}
+
+export function filterTrack(track: Track): Track {
+  return runSteps(filterTrackInSteps(track));
 }

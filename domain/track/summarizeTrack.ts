@@ -1,10 +1,11 @@
+import {runSteps, type Steps} from '../collections/steps';
 import {computeBounds} from '../geo/coordinates';
 import type {Activity, TripSummary} from '../trips/trip';
-import {analyzeTrack} from './analyzeTrack';
-import {encodeTrack} from './chunkCodec';
+import {analyzeTrackInSteps} from './analyzeTrack';
+import {encodeTrackInSteps} from './chunkCodec';
 import {findCountries} from './findCountries';
 import {findTimeZone} from './findTimeZone';
-import {filterTrack} from './pointFilter';
+import {filterTrackInSteps} from './pointFilter';
 import {encodePreviewRoute} from './previewRoute';
 import type {Route, Track} from './track';
 
@@ -21,18 +22,18 @@ export class EmptyTrackError extends RangeError {
 }
 
 /** Filters `track`, and derives all that a finished trip stores. Throws `EmptyTrackError`. */
-export function summarizeTrack(
+export function* summarizeTrackInSteps(
   track: Track,
   activity: Activity,
   trackRevision: string,
-): SummarizedTrack {
-  const filtered = filterTrack(track);
+): Steps<SummarizedTrack> {
+  const filtered = yield* filterTrackInSteps(track);
   const points = filtered.flat();
   if (points.length < 2) {
     throw new EmptyTrackError(points.length);
   }
-  const {stats, route} = analyzeTrack(filtered, activity);
-  const chunks = encodeTrack(filtered);
+  const {stats, route} = yield* analyzeTrackInSteps(filtered, activity);
+  const chunks = yield* encodeTrackInSteps(filtered);
   const summary: TripSummary = {
     ...stats,
     ...findTimeZone(points[0], points[0].t),
@@ -46,4 +47,12 @@ export function summarizeTrack(
     pointCount: points.length,
   };
   return {summary, chunks, route};
+}
+
+export function summarizeTrack(
+  track: Track,
+  activity: Activity,
+  trackRevision: string,
+): SummarizedTrack {
+  return runSteps(summarizeTrackInSteps(track, activity, trackRevision));
 }

@@ -1,3 +1,4 @@
+import type {Steps} from '../collections/steps';
 import type {LatLon} from '../geo/coordinates';
 
 export interface TrackPoint extends LatLon {
@@ -50,9 +51,17 @@ export interface PointSink {
   endSegment(): void;
 }
 
-export function writeTrack(track: Track, sink: PointSink): void {
+export const STEP_POINT_COUNT = 2_500;
+
+export function* writeTrack(track: Track, sink: PointSink): Steps<void> {
+  let pointCount = 0;
   for (const segment of track) {
-    segment.forEach(point => sink.addPoint(point));
+    for (const point of segment) {
+      sink.addPoint(point);
+      if (++pointCount % STEP_POINT_COUNT === 0) {
+        yield;
+      }
+    }
     sink.endSegment();
   }
 }

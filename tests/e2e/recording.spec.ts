@@ -1,4 +1,3 @@
-import {serializeGpx} from '@/domain/gpx/serializeGpx';
 import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
 import {expect, getDevice, openApp, openTab, setDevice, test} from '../support/browser';
 import {START_TIME} from '../support/builders';
@@ -10,6 +9,7 @@ import {
   playTrack,
   startRecording,
 } from '../support/recordingBrowser';
+import {serializeGpx} from '../support/serializeGpx';
 
 test('acceptance 4: a 1 km walk recorded offline in the background saves with its stop', async ({
   page,

@@ -1,5 +1,4 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {serializeGpx} from '@/domain/gpx/serializeGpx';
 import {getRecorder} from '@/entities/recording/model/recorder';
 import {createAppContainer} from '@/shared/container/appContainer';
 import {createDevice, type DeviceState} from '../../dev/fakes/core/deviceState';
@@ -9,6 +8,7 @@ import {buildVehicle, START_TIME} from '../support/builders';
 import {createFakePhone} from '../support/fakePhone';
 import {WALK_OPTIONS} from '../support/recordingPhone';
 import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {serializeGpx} from '../support/serializeGpx';
 
 const {permissions} = createDevice().getState();
 const WALK = generateSampleRoute('1 km walk with a stop', START_TIME);

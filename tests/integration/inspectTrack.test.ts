@@ -3,7 +3,7 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {computeDistanceM} from '@/domain/geo/coordinates';
-import {serializeGpx} from '@/domain/gpx/serializeGpx';
+import {serializeGpx} from '../support/serializeGpx';
 import {buildPoint, buildPoints, TRACK_ORIGIN} from '../support/trackBuilders';
 
 const directory = mkdtempSync(join(tmpdir(), 'wayvolt-'));

@@ -37,6 +37,16 @@ test('trimming recomputes the figures and replaces the revision', async () => {
   expect(await getTrackStore(container).readChunks(trip)).toBeNull();
 });
 
+test('trimming a long track lets timers run before it ends', async () => {
+  const {container, trip} = await launchWithWalk(6_000);
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+
+  await trimTrip(container, trip, MIDDLE_RANGE);
+
+  expect(onTimeout).toHaveBeenCalled();
+});
+
 test('a trim that cannot be stored leaves the trip as it was', async () => {
   const {device, container, trips, trip} = await launchWithWalk();
   device.setState({isStorageFull: true});
@@ -78,12 +88,13 @@ test('exporting shares a GPX file with every point', async () => {
 });
 
 test('refuses an oversized GPX file without reading it', async () => {
+  const {container} = await launchApp();
   const readText = jest.fn();
   const document = {name: 'big.gpx', byteCount: 60e6, readText};
 
-  await expect(readGpxDraft(document, new AbortController().signal, () => {})).rejects.toThrow(
-    '50 MB',
-  );
+  await expect(
+    readGpxDraft(container, document, new AbortController().signal, () => {}),
+  ).rejects.toThrow('50 MB');
   expect(readText).not.toHaveBeenCalled();
 });
 

@@ -1,4 +1,3 @@
-import {serializeGpx} from '@/domain/gpx/serializeGpx';
 import {createDevice} from '../../dev/fakes/core/deviceState';
 import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../support/browser';
 import {START_TIME} from '../support/builders';
 import {clickButton, openRecordTab, pickGpxFile, playTrack} from '../support/recordingBrowser';
+import {serializeGpx} from '../support/serializeGpx';
 
 const {permissions} = createDevice().getState();
 

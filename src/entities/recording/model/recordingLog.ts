@@ -1,6 +1,7 @@
+import {runSteps} from '@/domain/collections/steps';
 import {RECORDING_REVISION} from '@/domain/recording/createRunningTrip';
 import {createSession, sessionSchema, type Session} from '@/domain/recording/session';
-import {decodeChunk, encodeEntries, type ChunkEntry} from '@/domain/track/chunkCodec';
+import {decodeChunk, encodeEntriesInSteps, type ChunkEntry} from '@/domain/track/chunkCodec';
 import type {Trip} from '@/domain/trips/trip';
 import {getRevisionPrefix} from '@/entities/trip/model/trackStore';
 import type {AppContainer} from '@/shared/container/appContainer';
@@ -46,7 +47,7 @@ export async function openRecordingLog(
     entries: chunks.flat(),
     async append(entries, newSession) {
       const unsealed = [...openEntries, ...entries];
-      const encoded = encodeEntries(unsealed);
+      const encoded = runSteps(encodeEntriesInSteps(unsealed));
       await storage.setMany({
         ...Object.fromEntries(
           encoded.map((chunk, index) => [prefix + (openChunkIndex + index), chunk]),

@@ -1,25 +1,29 @@
-import {summarizeTrack} from '@/domain/track/summarizeTrack';
+import {summarizeTrackInSteps} from '@/domain/track/summarizeTrack';
 import type {Track} from '@/domain/track/track';
 import type {Trip, TripSummary} from '@/domain/trips/trip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {createId} from '@/shared/lib/createId';
+import {runStepsAsync} from '@/shared/lib/runStepsAsync';
 import {getTrackStore} from './trackStore';
 
 /**
  * Stores `track` as a new revision of `trip`, with its figures for `trip.activity` and the changes
- * from `getChanges`. An interruption leaves the old revision in use. Throws `EmptyTrackError`.
+ * from `prepareChanges`. An interruption leaves the old revision in use. Throws `EmptyTrackError`.
  */
 export async function replaceTrack(
   container: AppContainer,
   trip: Trip,
   track: Track,
-  getChanges: (summary: TripSummary) => Partial<Trip> = () => ({}),
+  prepareChanges: (summary: TripSummary) => Partial<Trip> | Promise<Partial<Trip>> = () => ({}),
 ): Promise<void> {
   const trackStore = getTrackStore(container);
-  const {summary, chunks, route} = summarizeTrack(track, trip.activity, createId());
+  const {summary, chunks, route} = await runStepsAsync(
+    container,
+    summarizeTrackInSteps(track, trip.activity, createId()),
+  );
   await trackStore.writeTrack({...trip, summary}, chunks, route);
   await container.repositories.trips.update(trip.id, {
-    ...getChanges(summary),
+    ...(await prepareChanges(summary)),
     activity: trip.activity,
     summary,
   });

@@ -1,9 +1,10 @@
 import {suggestTitle} from '@/domain/recording/suggestTitle';
-import {summarizeTrack} from '@/domain/track/summarizeTrack';
+import {summarizeTrackInSteps} from '@/domain/track/summarizeTrack';
 import type {Track} from '@/domain/track/track';
 import {createTrip, type Trip} from '@/domain/trips/trip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {createId} from '@/shared/lib/createId';
+import {runStepsAsync} from '@/shared/lib/runStepsAsync';
 import {getTrackStore} from './trackStore';
 
 /** Filters and stores `track` as a new finished trip. Throws `EmptyTrackError`. */
@@ -12,7 +13,10 @@ export async function saveTrackAsTrip(
   track: Track,
   fields: Pick<Trip, 'activity' | 'source'> & Partial<Trip>,
 ): Promise<Trip> {
-  const {summary, chunks, route} = summarizeTrack(track, fields.activity, createId());
+  const {summary, chunks, route} = await runStepsAsync(
+    container,
+    summarizeTrackInSteps(track, fields.activity, createId()),
+  );
   const trip = createTrip({
     ...fields,
     id: fields.id ?? createId(),

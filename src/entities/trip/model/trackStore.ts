@@ -1,9 +1,10 @@
-import {analyzeTrack} from '@/domain/track/analyzeTrack';
-import {decodeTrack} from '@/domain/track/chunkCodec';
+import {analyzeTrackInSteps} from '@/domain/track/analyzeTrack';
+import {decodeTrackInSteps} from '@/domain/track/chunkCodec';
 import {decodeRoute, encodeRoute} from '@/domain/track/routeCodec';
 import type {Route, Track} from '@/domain/track/track';
 import type {Trip} from '@/domain/trips/trip';
 import {defineSingleton} from '@/shared/container/appContainer';
+import {runStepsAsync} from '@/shared/lib/runStepsAsync';
 import {downloadTrackChunks} from '../api/downloadTrackChunks';
 
 /** A shorter track is analysed quickly, and a stored route would outweigh it. */
@@ -61,10 +62,10 @@ export const getTrackStore = defineSingleton((container): TrackStore => {
   async function loadTrack(trip: Trip): Promise<Track> {
     const localChunks = await readChunks(trip);
     if (localChunks) {
-      return decodeTrack(localChunks);
+      return runStepsAsync(container, decodeTrackInSteps(localChunks));
     }
     const chunks = await downloadTrackChunks(container, trip);
-    const track = decodeTrack(chunks);
+    const track = await runStepsAsync(container, decodeTrackInSteps(chunks));
     await writeCache(toChunkEntries(trip, chunks));
     return track;
   }
@@ -77,7 +78,8 @@ export const getTrackStore = defineSingleton((container): TrackStore => {
       if (storedRoute !== null) {
         return decodeRoute(storedRoute);
       }
-      const {route} = analyzeTrack(await loadTrack(trip), trip.activity);
+      const track = await loadTrack(trip);
+      const {route} = await runStepsAsync(container, analyzeTrackInSteps(track, trip.activity));
       if (hasStoredRoute(trip)) {
         await writeCache({[getRouteKey(trip)]: encodeRoute(route)});
       }

@@ -1,4 +1,4 @@
-import {extractUsableTrack} from '@/domain/gpx/extractUsableTrack';
+import {extractUsableTrackInSteps} from '@/domain/gpx/extractUsableTrack';
 import {assertGpxByteCount} from '@/domain/gpx/gpxError';
 import {createGpxParser} from '@/domain/gpx/gpxParser';
 import {guessActivity} from '@/domain/gpx/guessActivity';
@@ -6,6 +6,8 @@ import {findTimeZone} from '@/domain/track/findTimeZone';
 import {encodePreviewRoute} from '@/domain/track/previewRoute';
 import type {Track} from '@/domain/track/track';
 import type {Activity, TripSummary} from '@/domain/trips/trip';
+import type {AppContainer} from '@/shared/container/appContainer';
+import {runStepsAsync} from '@/shared/lib/runStepsAsync';
 import {yieldToEventLoop} from '@/shared/lib/yieldToEventLoop';
 import type {PickedDocument} from '@/shared/services/recordingServices';
 
@@ -24,6 +26,7 @@ export interface GpxDraft extends Pick<
 
 /** Parses in slices, so that progress shows. Returns null once aborted. Throws `GpxError`. */
 export async function readGpxDraft(
+  container: AppContainer,
   document: PickedDocument,
   signal: AbortSignal,
   onProgress: (fraction: number) => void,
@@ -42,7 +45,7 @@ export async function readGpxDraft(
   }
 
   const gpx = parser.close();
-  const track = extractUsableTrack(gpx);
+  const track = await runStepsAsync(container, extractUsableTrackInSteps(gpx));
   const points = track.flat();
   const stride = Math.ceil(points.length / PREVIEW_POINT_COUNT);
   return {

@@ -43,7 +43,7 @@ export function useGpxImport(): GpxImporter {
     const showProgress = (fraction: number): void =>
       setStep({kind: 'reading', fileName: document.name, fraction});
     showProgress(0);
-    const draft = await readGpxDraft(document, signal, showProgress);
+    const draft = await readGpxDraft(container, document, signal, showProgress);
     return draft ? {kind: 'review', draft} : {kind: 'idle'};
   }
 

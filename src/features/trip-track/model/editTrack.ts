@@ -1,10 +1,11 @@
-import {getGpxFileName, serializeGpx} from '@/domain/gpx/serializeGpx';
+import {getGpxFileName, serializeGpxInSteps} from '@/domain/gpx/serializeGpx';
 import {suggestTitle} from '@/domain/recording/suggestTitle';
 import {trimSegments, type TimeRange} from '@/domain/track/trimSegments';
 import type {Activity, Trip} from '@/domain/trips/trip';
 import {replaceTrack} from '@/entities/trip/model/replaceTrack';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
 import type {AppContainer} from '@/shared/container/appContainer';
+import {runStepsAsync} from '@/shared/lib/runStepsAsync';
 
 const EXPORT_DIRECTORY = 'gpx-export';
 
@@ -39,10 +40,11 @@ export async function exportTrip(
 ): Promise<void> {
   const {files, share} = container.services;
   const tracks = await Promise.all(parts.map(part => getTrackStore(container).loadTrack(part)));
+  const gpx = await runStepsAsync(container, serializeGpxInSteps(trip, tracks.flat()));
   const path = `${EXPORT_DIRECTORY}/${getGpxFileName(trip.title)}`;
   // The receiving app may read the file after the sheet closes, so the next export removes it.
   await files.remove(EXPORT_DIRECTORY);
-  await files.write(path, serializeGpx(trip, tracks.flat()), 'utf8');
+  await files.write(path, gpx, 'utf8');
   await share.open({
     kind: 'files',
     title: trip.title,

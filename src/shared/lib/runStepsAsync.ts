@@ -1,0 +1,19 @@
+import type {Steps} from '@/domain/collections/steps';
+import type {AppContainer} from '@/shared/container/appContainer';
+import {yieldToEventLoop} from './yieldToEventLoop';
+
+/** Runs `steps` to the end, and lets touches and frames run between them. */
+export async function runStepsAsync<Result>(
+  {environment}: Pick<AppContainer, 'environment'>,
+  steps: Steps<Result>,
+): Promise<Result> {
+  let step = steps.next();
+  while (!step.done) {
+    // Android suspends JS timers in the background, where a full recording must still be saved.
+    if (environment.getState().isForeground) {
+      await yieldToEventLoop();
+    }
+    step = steps.next();
+  }
+  return step.value;
+}
