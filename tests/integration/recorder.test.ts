@@ -6,7 +6,7 @@ import {openRecordingLog} from '@/entities/recording/model/recordingLog';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
 import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
 import {createSeededRandom} from '../../dev/routes/seededRandom';
-import {buildMoment, START_TIME} from '../support/builders';
+import {buildChargeStop, buildMoment, START_TIME} from '../support/builders';
 import {createRecordingPhone, WALK_OPTIONS} from '../support/recordingPhone';
 import {buildPoint, buildPoints} from '../support/trackBuilders';
 
@@ -197,6 +197,35 @@ test('discarding removes the trip, its points and its moments', async () => {
   expect(container.repositories.trips.list()).toEqual([]);
   expect(container.repositories.moments.list()).toEqual([]);
   expect((await services.storage.getAllKeys()).filter(key => key.startsWith('track/'))).toEqual([]);
+});
+
+describe('after a final pause from 20 s to 600 s', () => {
+  async function finishWith(time: number) {
+    const {device, recorder, container, walk, getRecording} = await startWalk();
+    const {moments, chargeStops} = container.repositories;
+    const {tripId} = getRecording()!;
+    await walk(1, 20);
+    await recorder.pause();
+    device.setState({clockOffsetMs: 600_000});
+    await moments.create(buildMoment({tripId, kind: 'photo', takenAt: time}));
+    await chargeStops.create(buildChargeStop({tripId, at: time}));
+    await recorder.finish(null);
+    return {photoTime: moments.list()[0].takenAt, chargeTime: chargeStops.list()[0].at};
+  }
+
+  test('a photo and a charge from the pause move to the last point', async () => {
+    expect(await finishWith(START_TIME + 300_000)).toEqual({
+      photoTime: START_TIME + 20_000,
+      chargeTime: START_TIME + 20_000,
+    });
+  });
+
+  test('a photo and a charge from before Start keep their time', async () => {
+    expect(await finishWith(START_TIME - 60_000)).toEqual({
+      photoTime: START_TIME - 60_000,
+      chargeTime: START_TIME - 60_000,
+    });
+  });
 });
 
 test('200 kills at random points lose no point and duplicate none', async () => {
