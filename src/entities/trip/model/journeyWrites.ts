@@ -1,6 +1,7 @@
 import {createJourney} from '@/domain/journeys/combineTrips';
 import {getTripParts} from '@/domain/journeys/journey';
 import {VISIBILITIES, type Trip} from '@/domain/trips/trip';
+import {getTripDirectory} from '@/domain/trips/tripFiles';
 import {addTextMoment} from '@/entities/moment/model/momentWrites';
 import type {AppContainer} from '@/shared/container/appContainer';
 
@@ -41,4 +42,5 @@ export async function splitJourney(container: AppContainer, journey: Trip): Prom
   }
   await assignParts(container, parts, null);
   await trips.remove(journey.id);
+  await container.services.files.remove(getTripDirectory(journey.id));
 }

@@ -1,5 +1,8 @@
 import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+import {getTripParts, isJourney} from '@/domain/journeys/journey';
 import type {Moment} from '@/domain/moments/moment';
+import type {Trip} from '@/domain/trips/trip';
 import {useRepositories, useUserId} from '@/shared/container/useAppContainer';
 import type {RepositoryState} from '@/shared/storage/repository';
 
@@ -10,25 +13,37 @@ type TripChild = {id: string; tripId: string} & Partial<Pick<Moment, 'mediaUri' 
 // Every row of the journal asks, so each state of a repository is scanned once.
 const pendingTripIdsByState = new WeakMap<object, Set<string>>();
 
-function hasPendingChild(state: RepositoryState<TripChild>, tripId: string): boolean {
-  let tripIds = pendingTripIdsByState.get(state);
-  if (!tripIds) {
+function hasPendingChild(state: RepositoryState<TripChild>, tripIds: string[]): boolean {
+  let pendingTripIds = pendingTripIdsByState.get(state);
+  if (!pendingTripIds) {
     const pendingChildren = [...state.records.values()].filter(
       ({id, mediaUri, mediaUrl}) => state.pendingIds.has(id) || (mediaUri && !mediaUrl),
     );
-    tripIds = new Set(pendingChildren.map(child => child.tripId));
-    pendingTripIdsByState.set(state, tripIds);
+    pendingTripIds = new Set(pendingChildren.map(child => child.tripId));
+    pendingTripIdsByState.set(state, pendingTripIds);
   }
-  return tripIds.has(tripId);
+  return tripIds.some(id => pendingTripIds.has(id));
 }
 
-/** A trip is pending until the server has it with its moments, photos and charge stops. */
+function listTripAndPartIds({records}: RepositoryState<Trip>, tripId: string): string[] {
+  const trip = records.get(tripId);
+  const parts = trip && isJourney(trip) ? getTripParts(trip, [...records.values()]) : [];
+  return [tripId, ...parts.map(part => part.id)];
+}
+
+/** A trip is pending until the server has it with its parts, moments, photos and charge stops. */
 export function useTripSyncState(tripId: string): SyncState {
   const {trips, moments, chargeStops} = useRepositories();
   const isGuest = useUserId() === null;
-  const isTripPending = useStore(trips.store, state => state.pendingIds.has(tripId));
-  const hasPendingMoment = useStore(moments.store, state => hasPendingChild(state, tripId));
-  const hasPendingCharge = useStore(chargeStops.store, state => hasPendingChild(state, tripId));
+  const tripIds = useStore(
+    trips.store,
+    useShallow(state => listTripAndPartIds(state, tripId)),
+  );
+  const isTripPending = useStore(trips.store, state =>
+    tripIds.some(id => state.pendingIds.has(id)),
+  );
+  const hasPendingMoment = useStore(moments.store, state => hasPendingChild(state, tripIds));
+  const hasPendingCharge = useStore(chargeStops.store, state => hasPendingChild(state, tripIds));
   if (isGuest) {
     return 'local';
   }

@@ -19,6 +19,11 @@ const TRIM_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
+const EV_TRIM_CONFIRMATION: Confirmation = {
+  ...TRIM_CONFIRMATION,
+  message: `${TRIM_CONFIRMATION.message} The battery readings stay as they are, so correct them on the EV tab if you cut driving or a charge.`,
+};
+
 interface TripTrimmer {
   /** From 0 to `TRIM_STEP_COUNT`, over the trip's duration. */
   startStep: number;
@@ -51,8 +56,9 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
   const getDistanceM = (time: number): number => locateAtTime(route, time)?.distanceM ?? 0;
 
   async function save(): Promise<void> {
+    const hasReadings = trip.batteryStartPct !== null || trip.batteryEndPct !== null;
     if (
-      (await confirm(TRIM_CONFIRMATION)) &&
+      (await confirm(hasReadings ? EV_TRIM_CONFIRMATION : TRIM_CONFIRMATION)) &&
       (await runTask(() => trimTrip(container, trip, range)))
     ) {
       showToast({message: 'Trip trimmed.'});
