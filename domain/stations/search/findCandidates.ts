@@ -19,8 +19,8 @@ export interface CandidateRequest {
   tokens: Token[];
   origin: LatLon;
   maxCount: number;
-  /** Whether one token may match no word of a candidate. */
-  allowsMissingToken: boolean;
+  /** How many tokens may match no word of a candidate. */
+  maxMissingCount: number;
   accepts(entry: SearchEntry): boolean;
 }
 
@@ -66,16 +66,16 @@ function sortByRarity(tokens: Token[]): {token: Token; words: Word<SearchEntry>[
 }
 
 /**
- * Returns the best entries by match cost, then by distance. Every match contains the rarest token,
- * or one of the two rarest if one may be missing, so only their entries are visited.
+ * Returns the best entries by match cost, then by distance. Every match contains one of the
+ * `maxMissingCount + 1` rarest tokens, so only their entries are visited.
  */
 export function findCandidates(request: CandidateRequest): SearchEntry[] {
-  const {origin, maxCount, allowsMissingToken, accepts} = request;
+  const {origin, maxCount, maxMissingCount, accepts} = request;
   const rareTokens = sortByRarity(request.tokens);
   const tokens = [...new Set([...rareTokens.map(({token}) => token), ...request.tokens])];
   const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const best: {entry: SearchEntry; rank: number}[] = [];
-  let maxRank = allowsMissingToken ? 2 * MISSING_COST : MISSING_COST;
+  let maxRank = (maxMissingCount + 1) * MISSING_COST;
 
   function visitEntries(entries: SearchEntry[], minCost: number): void {
     for (let index = 0; index < entries.length && minCost < maxRank; index++) {
@@ -96,7 +96,7 @@ export function findCandidates(request: CandidateRequest): SearchEntry[] {
     }
   }
 
-  for (const {token, words} of rareTokens.slice(0, allowsMissingToken ? 2 : 1)) {
+  for (const {token, words} of rareTokens.slice(0, maxMissingCount + 1)) {
     words.forEach(word => visitEntries(word.entries, getWordCost(token, word)));
   }
   return best.map(({entry}) => entry);

@@ -44,6 +44,7 @@ test.each([
   ['swapped letters', 'uzrich'],
   ['a missing space', 'parkhausurania'],
   ['an extra space', 'urania strasse'],
+  ['a letter in the postal code', 'uraniastrasse 3, 8x01 zurich'],
   ['a wrong house number', 'uraniastrasse 4'],
 ])('tolerates %s', (_, query) => {
   expect(createSearch(STATIONS)(query)[0]).toBe('zurich');

@@ -26,6 +26,8 @@ export const MAX_RESULT_COUNT = 50;
 /** Near misses are looked for while there are fewer exact matches, and fill the list up to this. */
 const APPROXIMATE_RESULT_COUNT = 12;
 const MAX_TOKEN_COUNT = 16;
+/** A letter typed inside a number splits it into three tokens. */
+const MAX_MISSING_TOKEN_COUNT = 3;
 const NO_WORDS: Token['typoWords'] = new Set();
 
 const FUSE_OPTIONS: IFuseOptions<string> = {
@@ -77,22 +79,22 @@ function findEntries(
     origin,
     accepts,
     maxCount: MAX_RESULT_COUNT,
-    allowsMissingToken: false,
+    maxMissingCount: 0,
   });
   if (exactEntries.length >= APPROXIMATE_RESULT_COUNT) {
     return exactEntries;
   }
 
-  const request: CandidateRequest = {
+  const request: Omit<CandidateRequest, 'maxMissingCount'> = {
     tokens: texts.flatMap(text => createTolerantTokens(vocabulary, text)),
     origin,
     accepts: entry => !exactEntries.includes(entry) && accepts(entry),
     maxCount: APPROXIMATE_RESULT_COUNT - exactEntries.length,
-    allowsMissingToken: false,
   };
-  let candidates = findCandidates(request);
-  if (exactEntries.length === 0 && candidates.length === 0 && request.tokens.length > 1) {
-    candidates = findCandidates({...request, allowsMissingToken: true});
+  const missingLimit = exactEntries.length > 0 ? 0 : Math.min(MAX_MISSING_TOKEN_COUNT, request.tokens.length / 2);
+  let candidates: SearchEntry[] = [];
+  for (let count = 0; count <= missingLimit && candidates.length === 0; count++) {
+    candidates = findCandidates({...request, maxMissingCount: count});
   }
   return exactEntries.concat(rankWithFuse(candidates, request.tokens));
 }

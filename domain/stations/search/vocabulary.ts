@@ -15,8 +15,11 @@ export interface Vocabulary<Entry> {
 
 export const PREFIX_KEY_LENGTH = 3;
 
+/** Shorter numbers are house numbers and postal codes, where one digit names another address. */
+const MIN_SERIAL_NUMBER_LENGTH = 5;
+
 function acceptsTypo(text: string): boolean {
-  return text.length > PREFIX_KEY_LENGTH && text[0] > '9';
+  return text[0] <= '9' ? text.length >= MIN_SERIAL_NUMBER_LENGTH : text.length > PREFIX_KEY_LENGTH;
 }
 
 /**

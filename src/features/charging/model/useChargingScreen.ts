@@ -28,7 +28,7 @@ export interface ChargingScreenModel extends NoticeActions {
   openStation(station: Pick<Station, 'id'>): void;
 }
 
-export function useChargingScreen(): ChargingScreenModel {
+export function useChargingScreen(controlsHeight: number): ChargingScreenModel {
   const navigation = useAppNavigation();
   const isScreenFocused = useIsFocused();
   const [searchText, setSearchText] = useState('');
@@ -39,7 +39,7 @@ export function useChargingScreen(): ChargingScreenModel {
   const manifestTiles = useStationCache(state => state.manifest?.tiles) ?? [];
   const query = useDeferredValue(searchText.trim());
   const {viewport} = camera;
-  const results = useStationResults({query, isFavoritesOnly, viewport, isScreenFocused});
+  const results = useStationResults({query, isFavoritesOnly, viewport, controlsHeight, isScreenFocused});
 
   function showMap(): void {
     Keyboard.dismiss();

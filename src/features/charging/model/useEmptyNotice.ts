@@ -78,7 +78,7 @@ export function useEmptyNotice(
       message: phrase
         ? `Wayvolt covers ${phrase}.`
         : 'No operator has sent us its stations so far.',
-      action: phrase ? {label: 'See coverage', onPress: actions.showCoverage} : undefined,
+      action: phrase ? {label: 'Coverage', onPress: actions.showCoverage} : undefined,
     };
   }
 
@@ -117,5 +117,6 @@ export function useEmptyNotice(
   if (coverageText === '') {
     return buildNoCoverageNotice();
   }
-  return labels.length > 0 ? buildNoMatchNotice() : null;
+  // A match outside the view is more use than a notice.
+  return labels.length > 0 && !results.nearestStation ? buildNoMatchNotice() : null;
 }

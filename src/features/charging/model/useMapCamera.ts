@@ -3,6 +3,9 @@ import {computeBounds, unwrapLongitude, type Bounds, type LatLon} from '@/domain
 import {
   computeVisibleBounds,
   fitPaddedCamera,
+  projectMercator,
+  unprojectMercator,
+  WORLD_SIZE_AT_ZOOM_ZERO,
   type Camera,
   type Padding,
   type Size,
@@ -15,6 +18,8 @@ import {getLastCameraStore} from './chargingPreferences';
 
 const EUROPE_CAMERA: Camera = {center: {lat: 54, lon: 12}, zoom: 3.5};
 const NEIGHBOURHOOD_ZOOM = 15;
+/** Centres the user in the part of the map below the search bar and the chips. */
+const POSITION_OFFSET = 64;
 const MOVE_DURATION_MS = 350;
 /** Keeps fitted markers clear of the search bar, the chips and the panel. */
 const FIT_PADDING: Padding = {top: 250, right: 70, bottom: 70, left: 70};
@@ -28,6 +33,12 @@ export interface MapCamera {
   showPosition: (position: LatLon) => void;
   /** Fits `positions` and `areas`, at `minZoom` or closer. */
   showAll: (positions: readonly LatLon[], areas?: readonly Bounds[], minZoom?: number) => void;
+}
+
+function buildNeighbourhoodCamera(position: LatLon): Camera {
+  const {x, y} = projectMercator(position);
+  const worldSize = WORLD_SIZE_AT_ZOOM_ZERO * 2 ** NEIGHBOURHOOD_ZOOM;
+  return {center: unprojectMercator({x, y: y - POSITION_OFFSET / worldSize}), zoom: NEIGHBOURHOOD_ZOOM};
 }
 
 function buildViewport(camera: Camera, size: Size): MapViewport {
@@ -53,7 +64,7 @@ export function useMapCamera(screenSize: Size): MapCamera {
 
   useEffect(() => {
     if (position && !hasMoved.current) {
-      moveCamera({center: position, zoom: NEIGHBOURHOOD_ZOOM}, 0);
+      moveCamera(buildNeighbourhoodCamera(position), 0);
     }
   }, [moveCamera, position]);
 
@@ -78,7 +89,7 @@ export function useMapCamera(screenSize: Size): MapCamera {
     mapRef,
     viewport,
     showAll,
-    showPosition: center => moveCamera({center, zoom: NEIGHBOURHOOD_ZOOM}, MOVE_DURATION_MS),
+    showPosition: center => moveCamera(buildNeighbourhoodCamera(center), MOVE_DURATION_MS),
     onGesture: () => void (hasMoved.current = true),
     onViewportChange(newViewport, size) {
       mapSize.current = size;

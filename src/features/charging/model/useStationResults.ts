@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import type {LatLon} from '@/domain/geo/coordinates';
+import {projectToView} from '@/domain/geo/mercator';
 import {clusterStations, type StationCluster} from '@/domain/stations/clusterStations';
 import type {Station} from '@/domain/stations/station';
 import type {StationFilter} from '@/domain/stations/stationFilter';
@@ -19,12 +20,16 @@ import {useStationMatcher, type StationMatcher} from './useStationMatcher';
 import {useViewportTiles} from './useViewportTiles';
 
 const NO_FILTER: StationFilter = {};
+/** How far a marker reaches above its position. */
+const MARKER_HEIGHT = 24;
 
 export interface StationCriteria {
   /** Trimmed. */
   query: string;
   isFavoritesOnly: boolean;
   viewport: MapViewport;
+  /** The height of the controls above the map. Markers under them would only be clutter. */
+  controlsHeight: number;
   isScreenFocused: boolean;
 }
 
@@ -47,8 +52,13 @@ export interface StationResults extends StationCriteria {
   isCovered: boolean;
 }
 
+function getOffsetFromTop(position: LatLon, {bounds, zoom}: MapViewport): number {
+  const topCamera = {center: {lat: bounds.north, lon: position.lon}, zoom};
+  return projectToView(position, topCamera, {width: 0, height: 0}).y;
+}
+
 export function useStationResults(criteria: StationCriteria): StationResults {
-  const {query, isFavoritesOnly, viewport, isScreenFocused} = criteria;
+  const {query, isFavoritesOnly, viewport, controlsHeight, isScreenFocused} = criteria;
   const {filter, labels} = useStationFilter();
   const matcher = useStationMatcher(filter);
   const position = useUserPosition();
@@ -75,8 +85,8 @@ export function useStationResults(criteria: StationCriteria): StationResults {
   );
   const showsOverview = narrowedStations === null && !isDisconnected;
   const clusters = useMemo(
-    () => clusterStations(selections, showsOverview ? overviewTiles : [], viewport),
-    [overviewTiles, selections, showsOverview, viewport],
+    () => clusterStations(selections, showsOverview ? overviewTiles : [], viewport).filter(cluster => getOffsetFromTop(cluster, viewport) >= controlsHeight + MARKER_HEIGHT),
+    [controlsHeight, overviewTiles, selections, showsOverview, viewport],
   );
   const nearestStation = useMemo(
     () => (narrowedStations ?? findNearestStations(selections, origin, 1)).at(0),

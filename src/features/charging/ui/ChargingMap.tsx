@@ -17,16 +17,14 @@ import {useMapMarkers} from './useMapMarkers';
 interface ChargingMapProps {
   model: ChargingScreenModel;
   mapStyle: MapStyle;
-  /** The height of the controls above the map. */
-  coveredHeight: number;
 }
 
-export function ChargingMap({model, mapStyle, coveredHeight}: ChargingMapProps): ReactElement {
+export function ChargingMap({model, mapStyle}: ChargingMapProps): ReactElement {
   const {camera, openStation} = model;
   const {filter, viewport} = model.results;
   const [stationsToChoose, setStationsToChoose] = useState<Station[]>([]);
   const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
-  const markers = useMapMarkers(model, coveredHeight, setStationsToChoose);
+  const markers = useMapMarkers(model, setStationsToChoose);
 
   function chooseStation(station: Station): void {
     setStationsToChoose([]);

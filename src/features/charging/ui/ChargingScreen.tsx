@@ -23,7 +23,9 @@ const ESTIMATED_SUMMARY_HEIGHT = 108;
 const ESTIMATED_CONTROLS_HEIGHT = 160;
 
 export function ChargingScreen(): ReactElement {
-  const model = useChargingScreen();
+  const controls = useLayoutSize();
+  const controlsHeight = controls.size?.height ?? ESTIMATED_CONTROLS_HEIGHT;
+  const model = useChargingScreen(controlsHeight);
   const {results, isListShown} = model;
   const insets = useSafeAreaInsets();
   const scheme = useScheme();
@@ -32,10 +34,8 @@ export function ChargingScreen(): ReactElement {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const frame = useSafeAreaFrame();
   const screen = useLayoutSize();
-  const controls = useLayoutSize();
   const summary = useLayoutSize();
   const collapsedHeight = SHEET_HANDLE_HEIGHT + (summary.size?.height ?? ESTIMATED_SUMMARY_HEIGHT);
-  const controlsHeight = controls.size?.height ?? ESTIMATED_CONTROLS_HEIGHT;
   // The keyboard can leave less room than the collapsed panel takes.
   const expandedHeight = Math.max(
     collapsedHeight + 1,
@@ -57,7 +57,7 @@ export function ChargingScreen(): ReactElement {
         aria-hidden={isListShown}
         className={clsx('flex-1', isListShown && 'pointer-events-none')}
         style={{marginBottom: collapsedHeight - PANEL_OVERLAP}}>
-        <ChargingMap model={model} mapStyle={mapStyle} coveredHeight={controlsHeight} />
+        <ChargingMap model={model} mapStyle={mapStyle} />
       </View>
       <View
         onLayout={controls.onLayout}

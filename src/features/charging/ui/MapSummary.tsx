@@ -28,7 +28,7 @@ function NoticeRow({icon, message, action}: NoticeRowProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3 py-2">
       {!action && <Icon as={icon} color="foregroundMuted" />}
-      <Text variant="caption" numberOfLines={4} className="flex-1">
+      <Text variant="caption" className="flex-1">
         {message}
       </Text>
       {action && <Button {...action} size="small" />}

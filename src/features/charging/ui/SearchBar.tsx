@@ -40,7 +40,7 @@ export function SearchBar({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 px-1 font-sans text-[1rem] text-foreground web:outline-none"
+        className="min-h-11 min-w-0 flex-1 px-0 font-sans text-[1rem] text-foreground web:outline-none"
       />
       {text !== '' && (
         <IconButton

@@ -1,6 +1,4 @@
 import {useMemo} from 'react';
-import type {LatLon} from '@/domain/geo/coordinates';
-import {projectToView} from '@/domain/geo/mercator';
 import {
   isInseparable,
   MIN_ITEMIZED_ZOOM,
@@ -11,25 +9,16 @@ import {matchesFilter, selectConnectors} from '@/domain/stations/stationFilter';
 import {useIsStatusStale} from '@/entities/station/model/useIsStatusStale';
 import {useUserPosition} from '@/entities/station/model/userPosition';
 import {buildStationMarker} from '@/entities/station/ui/StationPin';
-import type {MapMarker, MapViewport} from '@/shared/services/mapTypes';
+import type {MapMarker} from '@/shared/services/mapTypes';
 import {useScheme} from '@/shared/theme/ThemeScope';
 import {DotMarker} from '@/shared/ui/map/DotMarker';
 import type {ChargingScreenModel} from '../model/useChargingScreen';
 import {buildClusterMarker} from './ClusterMarker';
 
 const MIN_CLUSTER_ZOOM_STEP = 1;
-/** How far a marker reaches above its position. */
-const MARKER_HEIGHT = 28;
 
-function getOffsetFromTop(position: LatLon, {bounds, zoom}: MapViewport): number {
-  const topCamera = {center: {lat: bounds.north, lon: position.lon}, zoom};
-  return projectToView(position, topCamera, {width: 0, height: 0}).y;
-}
-
-/** Leaves out the markers within `coveredHeight` of the top, where they would clutter the controls. */
 export function useMapMarkers(
   model: ChargingScreenModel,
-  coveredHeight: number,
   listStations: (stations: Station[]) => void,
 ): MapMarker[] {
   const {openStation} = model;
@@ -67,12 +56,10 @@ export function useMapMarkers(
       });
     }
 
-    return clusters
-      .filter(cluster => getOffsetFromTop(cluster, viewport) >= coveredHeight + MARKER_HEIGHT)
-      .map(buildMarker);
+    return clusters.map(buildMarker);
   }, [
     clusters,
-    coveredHeight,
+    
     filter,
     isStale,
     listStations,

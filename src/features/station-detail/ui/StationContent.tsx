@@ -21,6 +21,8 @@ import {ConnectorCard} from './ConnectorCard';
 import {DirectionsButton} from './DirectionsButton';
 import {StationFacts} from './StationFacts';
 
+const LONG_NAME_LENGTH = 32;
+
 interface StationContentProps extends Pick<
   StationResult,
   'isStale' | 'isRemoved' | 'isAwaitingStatus'
@@ -38,7 +40,7 @@ function StationHeading({station}: {station: Station}): ReactElement {
   return (
     <View className="gap-0.5">
       <Text variant="label">{station.operatorName}</Text>
-      <Text variant="title" role="heading">
+      <Text variant={station.name.length > LONG_NAME_LENGTH ? 'header' : 'title'} role="heading">
         {station.name}
       </Text>
       <Text color="foregroundMuted" selectable>
