@@ -99,3 +99,17 @@ test('with the backend down, Record works and the map shows an error until the n
 
   await waitForStations(page);
 });
+
+test('a feed that has been silent for 25 minutes shows the offline banner', async ({page}) => {
+  await page.route(`${addresses.apiUrl}/station-tiles/status?*`, async route => {
+    const response = await route.fetch();
+    const statuses: object[] = await response.json();
+    const json = statuses.map(status => ({...status, dataAgeMs: 25.5 * 60_000}));
+    await route.fulfill({response, json});
+  });
+
+  await openApp(page);
+
+  await expect(page.getByRole('alert')).toContainText(/^Status unavailable offline.*2\d min ago/);
+  await page.unrouteAll({behavior: 'wait'});
+});

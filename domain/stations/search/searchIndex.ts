@@ -91,7 +91,8 @@ function findEntries(
     accepts: entry => !exactEntries.includes(entry) && accepts(entry),
     maxCount: APPROXIMATE_RESULT_COUNT - exactEntries.length,
   };
-  const missingLimit = exactEntries.length > 0 ? 0 : Math.min(MAX_MISSING_TOKEN_COUNT, request.tokens.length / 2);
+  const missingLimit =
+    exactEntries.length > 0 ? 0 : Math.min(MAX_MISSING_TOKEN_COUNT, request.tokens.length / 2);
   let candidates: SearchEntry[] = [];
   for (let count = 0; count <= missingLimit && candidates.length === 0; count++) {
     candidates = findCandidates({...request, maxMissingCount: count});

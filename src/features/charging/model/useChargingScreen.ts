@@ -39,7 +39,13 @@ export function useChargingScreen(controlsHeight: number): ChargingScreenModel {
   const manifestTiles = useStationCache(state => state.manifest?.tiles) ?? [];
   const query = useDeferredValue(searchText.trim());
   const {viewport} = camera;
-  const results = useStationResults({query, isFavoritesOnly, viewport, controlsHeight, isScreenFocused});
+  const results = useStationResults({
+    query,
+    isFavoritesOnly,
+    viewport,
+    controlsHeight,
+    isScreenFocused,
+  });
 
   function showMap(): void {
     Keyboard.dismiss();

@@ -38,7 +38,10 @@ export interface MapCamera {
 function buildNeighbourhoodCamera(position: LatLon): Camera {
   const {x, y} = projectMercator(position);
   const worldSize = WORLD_SIZE_AT_ZOOM_ZERO * 2 ** NEIGHBOURHOOD_ZOOM;
-  return {center: unprojectMercator({x, y: y - POSITION_OFFSET / worldSize}), zoom: NEIGHBOURHOOD_ZOOM};
+  return {
+    center: unprojectMercator({x, y: y - POSITION_OFFSET / worldSize}),
+    zoom: NEIGHBOURHOOD_ZOOM,
+  };
 }
 
 function buildViewport(camera: Camera, size: Size): MapViewport {

@@ -85,7 +85,10 @@ export function useStationResults(criteria: StationCriteria): StationResults {
   );
   const showsOverview = narrowedStations === null && !isDisconnected;
   const clusters = useMemo(
-    () => clusterStations(selections, showsOverview ? overviewTiles : [], viewport).filter(cluster => getOffsetFromTop(cluster, viewport) >= controlsHeight + MARKER_HEIGHT),
+    () =>
+      clusterStations(selections, showsOverview ? overviewTiles : [], viewport).filter(
+        cluster => getOffsetFromTop(cluster, viewport) >= controlsHeight + MARKER_HEIGHT,
+      ),
     [controlsHeight, overviewTiles, selections, showsOverview, viewport],
   );
   const nearestStation = useMemo(

@@ -57,17 +57,7 @@ export function useMapMarkers(
     }
 
     return clusters.map(buildMarker);
-  }, [
-    clusters,
-    
-    filter,
-    isStale,
-    listStations,
-    openStation,
-    scheme,
-    showAll,
-    viewport,
-  ]);
+  }, [clusters, filter, isStale, listStations, openStation, scheme, showAll, viewport]);
 
   return useMemo(() => {
     const content = <DotMarker color="userPosition" hasHalo />;
