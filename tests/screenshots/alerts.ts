@@ -17,7 +17,7 @@ import {createLogin} from '../support/testUsers';
 import {createUserApi} from '../support/userApi';
 
 // Away from the default position, so that these stations stay out of other screenshots.
-const BERN = {lat: 46.95, lon: 7.44, address: 'Uferstrasse 12, 3011 Bern'};
+const BERN = {id: 'bern-1', lat: 46.95, lon: 7.44, address: 'Uferstrasse 12, 3011 Bern'};
 const IN_BERN = {position: {lat: 46.948, lon: 7.447, accuracyM: 6}};
 const LONG_NAME = 'Einkaufszentrum Aarepark, Tiefgarage Süd, Ebene 3 beim Lift';
 
@@ -52,7 +52,7 @@ test('alerts', async ({page}) => {
   const login = await createLogin();
   const userApi = createUserApi(login);
   const station = await putBusyStation(BERN);
-  const otherStation = await putBusyStation({...BERN, lat: 46.93, name: LONG_NAME});
+  const otherStation = await putBusyStation({...BERN, id: 'bern-2', lat: 46.93, name: LONG_NAME});
   await openApp(page, {device: IN_BERN});
   await signIn(page, login);
   await waitForStations(page);
@@ -113,7 +113,7 @@ test('watched areas', async ({page}) => {
   await page.getByRole('textbox', {name: 'Name', exact: true}).fill('Home');
   await click(page, 'Save area');
   await expect(page.getByText('2 of 20')).toBeVisible();
-  await putBusyStation({...BERN, name: 'Ladepark Wankdorf'});
+  await putBusyStation({...BERN, id: randomUUID(), name: 'Ladepark Wankdorf'});
   await click(page, 'Dismiss notification');
   await captureScreen(page, 'areas');
 

@@ -23,11 +23,11 @@ export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
   const navigation = useAppNavigation();
   const age = formatAge(useCurrentTime() - (alert.endedAt ?? alert.createdAt));
   return (
-    <View className={clsx(CARD_CLASSES, 'flex-row items-center pr-1')}>
+    <View className={clsx(CARD_CLASSES, 'flex-row items-center pr-2')}>
       <Pressable
         role="button"
         onPress={() => navigation.push('StationDetail', {stationId: alert.stationId})}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-3 active:opacity-70">
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-70">
         <PlugIcon type={alert.connectorType} size={40} />
         <View className="flex-1 gap-1">
           <Text variant="rowTitle" numberOfLines={2}>
