@@ -1,6 +1,11 @@
+import {AppRegistry} from 'react-native';
 import {parsePointLog} from '@/domain/recording/parsePointLog';
+import {yieldToEventLoop} from '@/shared/lib/yieldToEventLoop';
 import type {RecorderFailure, TrackRecorder} from '@/shared/services/recordingServices';
 import NativeTrackRecorder from '../specs/NativeTrackRecorder';
+
+// TrackRecorderModule.kt starts this task after each fix in the background.
+AppRegistry.registerHeadlessTask('RunDueTimers', () => yieldToEventLoop);
 
 export const trackRecorder: TrackRecorder = {
   start: () => NativeTrackRecorder.start(),
