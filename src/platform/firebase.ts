@@ -1,7 +1,6 @@
 import {initializeApp} from 'firebase/app';
 import {getReactNativePersistence, initializeAuth, type Persistence} from 'firebase/auth';
 import {getFirestore} from 'firebase/firestore';
-import Config from 'react-native-config';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -9,6 +8,7 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import type {CoreServices} from '@/shared/services/coreServices';
+import {requireSetting} from './config';
 
 /** Readable after the first unlock, so that a launch in the background finds the session. */
 export const keychainPersistence: Persistence = getReactNativePersistence({
@@ -29,8 +29,8 @@ export const keychainPersistence: Persistence = getReactNativePersistence({
 
 export function createFirebaseServices(): Pick<CoreServices, 'auth' | 'firestore'> {
   const app = initializeApp({
-    apiKey: Config.FIREBASE_API_KEY,
-    projectId: Config.FIREBASE_PROJECT_ID,
+    apiKey: requireSetting('FIREBASE_API_KEY'),
+    projectId: requireSetting('FIREBASE_PROJECT_ID'),
   });
   return {
     auth: initializeAuth(app, {persistence: keychainPersistence}),

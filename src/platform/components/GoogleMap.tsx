@@ -1,6 +1,6 @@
 import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
 import {memo, useImperativeHandle, useRef, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import NativeMap, {
   Circle,
   Polyline,
@@ -9,7 +9,7 @@ import NativeMap, {
   type LatLng,
   type MapMarker as NativeMarker,
 } from 'react-native-maps';
-import type {LatLon} from '@/domain/geo/coordinates';
+import {computeDistanceM, type LatLon} from '@/domain/geo/coordinates';
 import {computeVisibleBounds, type Camera} from '@/domain/geo/mercator';
 import {createId} from '@/shared/lib/createId';
 import type {MapPolyline, PlatformMapProps} from '@/shared/services/mapTypes';
@@ -22,7 +22,8 @@ import {GoogleMapMarker} from './GoogleMapMarker';
 const PANEL_PADDING = {top: PANEL_OVERLAP, bottom: PANEL_OVERLAP, left: 0, right: 0};
 // Android reports loaded tiles only once, so later waits end by this timeout.
 const TILE_TIMEOUT_MS = 3_000;
-const DASH_PATTERN = [6, 10];
+const DASH_PATTERN_PX = [6, 10];
+const IOS_DASH_COUNT = 20;
 
 function toLatLng({lat, lon}: LatLon): LatLng {
   return {latitude: lat, longitude: lon};
@@ -30,6 +31,18 @@ function toLatLng({lat, lon}: LatLon): LatLng {
 
 function toNativeCamera({center, zoom}: Camera): NativeCamera {
   return {center: toLatLng(center), zoom, heading: 0, pitch: 0};
+}
+
+/** iOS measures the pattern in metres along the line, and allocates an object for each dash. */
+function computeDashPattern(points: readonly LatLon[]): number[] {
+  if (Platform.OS !== 'ios') {
+    return DASH_PATTERN_PX;
+  }
+  const lengthM = points
+    .slice(1)
+    .reduce((sumM, point, index) => sumM + computeDistanceM(points[index], point), 0);
+  const dashLengthM = Math.max(1, lengthM / (2 * IOS_DASH_COUNT));
+  return [dashLengthM, dashLengthM];
 }
 
 const RouteLine = memo(function RouteLine({
@@ -45,7 +58,7 @@ const RouteLine = memo(function RouteLine({
       strokeColor={color}
       strokeWidth={width}
       zIndex={zIndex}
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
+      lineDashPattern={isDashed ? computeDashPattern(points) : undefined}
     />
   );
 });

@@ -10,6 +10,9 @@ import type {
   Network,
 } from '@/shared/services/coreServices';
 
+// By default the library polls a Google server for `isInternetReachable`, which the app never reads.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
 export const network: Network = {
   subscribe: listener =>
     NetInfo.addEventListener(state =>
