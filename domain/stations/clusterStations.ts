@@ -21,8 +21,8 @@ const MAX_SEPARATING_ZOOM = 18;
 /** Stations this close to their cluster's centre overlap even at `MAX_SEPARATING_ZOOM`. */
 const SAME_SPOT_RADIUS_M = 15;
 
-/** The extent of a marker around its position, in points. A pin stands above its position. */
-const PIN_EXTENT = {halfWidth: 48, top: 36, bottom: 0};
+/** The part of a marker that no other may cover, in points. A pin stands above its position. */
+const PIN_EXTENT = {halfWidth: 40, top: 26, bottom: 0};
 const CLUSTER_EXTENT = {halfWidth: 24, top: 24, bottom: 24};
 
 function addArea(grid: ClusterGrid, bounds: Bounds, count: number): void {

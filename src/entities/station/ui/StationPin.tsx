@@ -10,7 +10,7 @@ import {
 import {formatPowerKw, getMaxPowerKw} from '@/domain/stations/connectorGroups';
 import type {Connector, Station} from '@/domain/stations/station';
 import type {MapMarker} from '@/shared/services/mapTypes';
-import type {ColorScheme, ColorToken} from '@/shared/theme/palettes';
+import {applyOpacity, type ColorScheme, type ColorToken} from '@/shared/theme/palettes';
 import {usePalette} from '@/shared/theme/ThemeScope';
 import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
@@ -24,13 +24,14 @@ interface StationPinProps {
 
 // A marker is drawn to a bitmap of its own size, so the padding leaves room for the shadow.
 const PIN_SHADOW = {boxShadow: '0px 1px 4px rgba(10, 17, 22, 0.3)'};
-const TAIL_OUTLINE_COLOR = 'rgba(10, 17, 22, 0.22)';
 
 function StationPin({countText, powerText, color}: StationPinProps): ReactElement {
   const palette = usePalette();
   return (
     <View className="items-center px-1 pt-1.5">
-      <View className="flex-row items-center rounded-full bg-card p-[3px]" style={PIN_SHADOW}>
+      <View
+        className="flex-row items-center rounded-full border border-foregroundMuted/40 bg-card p-0.5"
+        style={PIN_SHADOW}>
         <View
           className="min-h-[26px] flex-row items-center gap-0.5 rounded-full pl-1.5 pr-2"
           style={{backgroundColor: palette[color]}}>
@@ -49,7 +50,11 @@ function StationPin({countText, powerText, color}: StationPinProps): ReactElemen
         )}
       </View>
       <Svg width={12} height={7} style={{marginTop: -1}}>
-        <Path d="M0 0l6 6.5L12 0" fill={palette.card} stroke={TAIL_OUTLINE_COLOR} />
+        <Path
+          d="M0 0l6 6.5L12 0"
+          fill={palette.card}
+          stroke={applyOpacity(palette.foregroundMuted, 0.4)}
+        />
       </Svg>
     </View>
   );

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {Station} from '@/domain/stations/station';
@@ -37,7 +37,7 @@ export function useChargingScreen(controlsHeight: number): ChargingScreenModel {
   const location = useLocation(isScreenFocused);
   const camera = useMapCamera(useSafeAreaFrame());
   const manifestTiles = useStationCache(state => state.manifest?.tiles) ?? [];
-  const query = useDeferredValue(searchText.trim());
+  const query = searchText.trim();
   const {viewport} = camera;
   const results = useStationResults({
     query,

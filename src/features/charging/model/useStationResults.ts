@@ -97,11 +97,11 @@ export function useStationResults(criteria: StationCriteria): StationResults {
   );
 
   // Online, a status that is merely waiting for its refresh is greyed without the banner.
-  const representatives =
-    narrowedStations ??
-    nearbyTiles
-      .filter(tile => isDisconnected || intersectsBounds(tile.bounds, viewport.bounds))
-      .map(tile => tile.stations[0]);
+  const representatives = narrowedStations?.length
+    ? narrowedStations
+    : nearbyTiles
+        .filter(tile => isDisconnected || intersectsBounds(tile.bounds, viewport.bounds))
+        .map(tile => tile.stations[0]);
 
   return {
     ...criteria,

@@ -26,7 +26,7 @@ export function SearchBar({
 }: SearchBarProps): ReactElement {
   return (
     <View
-      className="mx-4 min-h-[52px] flex-row items-center rounded-full bg-card px-1.5"
+      className="mx-4 min-h-[52px] flex-row items-center rounded-full border border-divider bg-card px-1"
       style={floatingShadow}>
       <MenuButton />
       <TextInput
