@@ -84,6 +84,21 @@ test('a record that fails to parse is kept in quarantine and counted', async () 
   expect(database.quarantine.store.getState().count).toBe(1);
 });
 
+test.each([
+  ['lacks a field', {schemaVersion: 1, fields: {name: 'Ioniq'}}],
+  ['has an unknown schema version', {schemaVersion: 2, fields: buildVehicle()}],
+])('a stored record that %s is quarantined', async (_problem, record) => {
+  const storage = createMemoryStorage();
+  await storage.setItem(
+    'guest/vehicles/v1',
+    JSON.stringify({id: 'v1', isDeleted: false, clocks: {}, ...record}),
+  );
+
+  const {database} = await openVehicles(storage);
+
+  expect(database.quarantine.store.getState().count).toBe(1);
+});
+
 test("moved guest records are pending in the user's partition and gone from the guest's", async () => {
   const {database, vehicles} = await openVehicles();
   await vehicles.create(buildVehicle({id: 'v1'}));

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {number, object, string, type Schema} from 'yup';
+import {number, object, string, type ObjectSchema} from 'yup';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {chargeStopSchema, type ChargeStop} from '@/domain/energy/chargeStop';
 import {vehicleSchema, type Vehicle} from '@/domain/energy/vehicle';
@@ -68,7 +68,7 @@ export async function openDatabase(storage: KeyValueStorage, clock: Clock): Prom
 
   function createUserRepository<T extends Identified>(
     name: RepositoryName,
-    schema: Schema<T>,
+    schema: ObjectSchema<T>,
   ): LoadableRepository<T> {
     return createRepository(name, schema, {
       storage,

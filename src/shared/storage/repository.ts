@@ -1,4 +1,4 @@
-import type {Schema} from 'yup';
+import type {ObjectSchema} from 'yup';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {RepositoryName} from '@/domain/sync/firestorePaths';
 import {
@@ -67,34 +67,48 @@ export interface LoadableRepository<T extends Identified> extends Repository<T> 
 
 export function createRepository<T extends Identified>(
   name: RepositoryName,
-  schema: Schema<T>,
+  schema: ObjectSchema<T>,
   dependencies: RepositoryDependencies,
 ): LoadableRepository<T> {
   const {storage, quarantine, deviceId, getTime, getUserId, runExclusive} = dependencies;
   const emptyState: RepositoryState<T> = {records: new Map(), pendingIds: new Set()};
   const store = createStore(() => emptyState);
   const entries = new Map<string, StoredEntry>();
+  const fieldNames = Object.keys(schema.fields).filter(field => field !== 'id');
 
   function toRecord({id, fields}: Pick<StoredRecord, 'id' | 'fields'>): T {
     return {...fields, id} as T;
   }
 
-  function assertValid(record: StoredRecord): void {
+  function assertComplete(record: StoredRecord): void {
     if (record.schemaVersion !== SCHEMA_VERSION) {
       throw new RangeError(
         `schemaVersion must be ${SCHEMA_VERSION}, received ${record.schemaVersion}`,
       );
     }
+    const missingName = record.isDeleted
+      ? undefined
+      : fieldNames.find(field => !(field in record.fields));
+    if (missingName) {
+      throw new TypeError(`Record ${record.id} has no field ${missingName}`);
+    }
+  }
+
+  function assertValid(record: StoredRecord): void {
+    assertComplete(record);
     if (!record.isDeleted) {
       schema.validateSync(toRecord(record), {strict: true});
     }
   }
 
-  /** Returns the parsed entry, or quarantines `value` and returns nothing. */
+  /**
+   * Returns the parsed entry, or quarantines `value` and returns nothing. Its values were validated
+   * when it was written; doing that again would delay the launch of a large journal by seconds.
+   */
   async function parseEntry(key: string, value: string): Promise<StoredEntry[]> {
     try {
       const entry: StoredEntry = JSON.parse(value);
-      assertValid(entry);
+      assertComplete(entry);
       return [entry];
     } catch {
       await quarantine.add(key, value);
