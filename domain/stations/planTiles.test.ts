@@ -53,6 +53,21 @@ test('never lets the viewport displace a saved country', () => {
   expect(planIds(tiles, [], {savedCountries: ['FI']})).toEqual(['v0', 'v1', 'v2', 'v3', 'saved']);
 });
 
+test("adds the few foreign stations of a saved country's feed", () => {
+  const tiles = [
+    ...VISIBLE_TILES,
+    buildSummary('fi.FI.', 20, {country: 'FI'}),
+    buildSummary('fi.SE.', 21, {country: 'SE', stationCount: 2}),
+    buildSummary('nl.BE.', 22, {country: 'BE', stationCount: 2}),
+  ];
+
+  expect(planIds(tiles, [], {savedCountries: ['FI']})).toEqual([
+    ...VISIBLE_IDS,
+    'fi.FI.',
+    'fi.SE.',
+  ]);
+});
+
 test('keeps a cached area when its tile has been split', () => {
   const tiles = [...VISIBLE_TILES, buildSummary('nl.NL.10', 20), buildSummary('nl.NL.11', 21)];
 

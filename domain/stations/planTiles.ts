@@ -10,6 +10,7 @@ export const MAX_SAVED_BYTE_COUNT = 20_000_000;
 const MAX_DOWNLOADED_VIEW_STATION_COUNT = 12_000;
 /** These tiles load even when out of view, so that the nearest station is always known. */
 const NEAREST_TILE_COUNT = 4;
+const MAX_BORDER_TILE_STATION_COUNT = 10;
 
 export interface TileViewport {
   center: LatLon;
@@ -61,6 +62,15 @@ export function isSameArea(tileId: string, otherTileId: string): boolean {
   return tileId.startsWith(otherTileId) || otherTileId.startsWith(tileId);
 }
 
+/** A national feed lists a handful of stations just across the border, which come with the country. */
+function selectBorderTiles(tiles: TileSummary[], savedTiles: TileSummary[]): TileSummary[] {
+  const getFeedId = (tile: TileSummary): string => tile.id.split('.')[0];
+  const savedFeedIds = new Set(savedTiles.map(getFeedId));
+  return tiles.filter(
+    tile => tile.stationCount <= MAX_BORDER_TILE_STATION_COUNT && savedFeedIds.has(getFeedId(tile)),
+  );
+}
+
 function takeWithinBudget(tiles: readonly TileSummary[], maxByteCount: number): TileSummary[] {
   let byteCount = 0;
   return tiles.filter(tile => (byteCount += tile.byteCount) <= maxByteCount);
@@ -87,6 +97,7 @@ export function planTiles(
       MAX_CACHE_BYTE_COUNT - savedByteCount,
     ),
     ...savedTiles,
+    ...selectBorderTiles(tiles, savedTiles),
     ...tiles.filter(tile => filterCountries.includes(tile.country)),
     ...tiles.filter(
       ({id}) => cachedTileIds.has(id) || replacedIds.some(other => isSameArea(id, other)),

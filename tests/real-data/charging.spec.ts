@@ -4,7 +4,7 @@ import {filterFastCcs2, getStationRows, searchStations} from '../support/chargin
 test('a guest loads the Swiss snapshot, filters it and opens a station', async ({page}) => {
   await openApp(page);
   await page.getByRole('button', {name: 'List', exact: true}).click();
-  await expect(page.getByRole('heading', {name: /^9,[34]\d\d stations$/})).toBeVisible();
+  await expect(page.getByRole('heading', {name: '9,399 stations'})).toBeVisible();
 
   const sheet = await filterFastCcs2(page);
   await sheet.getByRole('button', {name: 'Show 1,306 stations'}).click();
