@@ -102,6 +102,12 @@ test('a note in a hidden zone stays without its position', () => {
   expect(view.moments).toMatchObject([{caption: 'Coffee by the water', location: null}]);
 });
 
+test('a note that a trim left far from the route stays without its position', () => {
+  const view = redactWalk({moments: [buildPlacedMoment('note', 1000, 3000)]});
+
+  expect(view.moments).toMatchObject([{caption: 'Coffee by the water', location: null}]);
+});
+
 test('a place in a hidden zone is omitted', () => {
   expect(redactWalk({moments: [buildPlacedMoment('place', 350)]}).moments).toEqual([]);
 });

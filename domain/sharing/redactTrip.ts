@@ -22,7 +22,7 @@ export interface TripContents {
 type GetImageUri = (moment: Moment) => string | null;
 
 export const MIN_VISIBLE_ROUTE_LENGTH_M = 2 * HIDDEN_END_LENGTH_M;
-const MAX_PHOTO_OFFSET_M = 200;
+const MAX_MOMENT_OFFSET_M = 200;
 
 function buildView(
   {trip, parts, moments, chargeStops}: TripContents,
@@ -37,20 +37,17 @@ function buildView(
 
 function isNearRoute(position: LatLon, route: Route): boolean {
   const nearest = locateNearest(route, position);
-  return nearest !== null && computeDistanceM(position, nearest) <= MAX_PHOTO_OFFSET_M;
+  return nearest !== null && computeDistanceM(position, nearest) <= MAX_MOMENT_OFFSET_M;
 }
 
-function redactMoments(view: TripView, moments: readonly Moment[], zone: HiddenZone): MomentView[] {
-  const gpsPlacedIds = new Set(
-    moments.filter(moment => moment.placement?.placedBy === 'gps').map(moment => moment.id),
-  );
+function redactMoments(view: TripView, zone: HiddenZone): MomentView[] {
   return view.moments.flatMap(moment => {
-    const {id, kind, location} = moment;
-    // A photo far from the route may come from home: taken before leaving, or in a trimmed part.
+    const {kind, location} = moment;
+    // A photo or note far from the route may be from home: before leaving, or in a trimmed part.
     const isShown =
       location !== null &&
       !isInHiddenZone(location, zone) &&
-      (!gpsPlacedIds.has(id) || isNearRoute(location, view.route));
+      (kind === 'place' || isNearRoute(location, view.route));
     if (isShown) {
       return moment;
     }
@@ -97,7 +94,7 @@ export function redactTrip(contents: TripContents, getImageUri: GetImageUri): Tr
     stats: {...view.stats, stopCount: stops.length},
     bounds: computeBounds(samples),
     route: {...view.route, stops},
-    moments: redactMoments(view, contents.moments, zone),
+    moments: redactMoments(view, zone),
     chargeStops: view.chargeStops.map(chargeStop => redactChargeStop(chargeStop, zone)),
   };
 }
