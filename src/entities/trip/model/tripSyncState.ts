@@ -31,17 +31,27 @@ function listTripAndPartIds({records}: RepositoryState<Trip>, tripId: string): s
   return [tripId, ...parts.map(part => part.id)];
 }
 
-/** A trip is pending until the server has it with its parts, moments, photos and charge stops. */
-export function useTripSyncState(tripId: string): SyncState {
-  const {trips, moments, chargeStops} = useRepositories();
-  const isGuest = useUserId() === null;
-  const tripIds = useStore(
-    trips.store,
+function useTripAndPartIds(tripId: string): string[] {
+  return useStore(
+    useRepositories().trips.store,
     useShallow(state => listTripAndPartIds(state, tripId)),
   );
-  const isTripPending = useStore(trips.store, state =>
+}
+
+/** Returns whether the server lacks a change to the trip's own record, or to one of its parts. */
+export function useIsTripRecordPending(tripId: string): boolean {
+  const tripIds = useTripAndPartIds(tripId);
+  return useStore(useRepositories().trips.store, state =>
     tripIds.some(id => state.pendingIds.has(id)),
   );
+}
+
+/** A trip is pending until the server has it with its parts, moments, photos and charge stops. */
+export function useTripSyncState(tripId: string): SyncState {
+  const {moments, chargeStops} = useRepositories();
+  const isGuest = useUserId() === null;
+  const tripIds = useTripAndPartIds(tripId);
+  const isTripPending = useIsTripRecordPending(tripId);
   const hasPendingMoment = useStore(moments.store, state => hasPendingChild(state, tripIds));
   const hasPendingCharge = useStore(chargeStops.store, state => hasPendingChild(state, tripIds));
   if (isGuest) {

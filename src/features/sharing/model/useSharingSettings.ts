@@ -1,5 +1,5 @@
-import {useStore} from 'zustand';
 import type {Trip, Visibility} from '@/domain/trips/trip';
+import {useIsTripRecordPending} from '@/entities/trip/model/tripSyncState';
 import {useChangePrivacy} from '@/entities/trip/model/useChangePrivacy';
 import {useRepositories, useUserId} from '@/shared/container/useAppContainer';
 import {useRecord} from '@/shared/storage/useRecords';
@@ -17,7 +17,7 @@ export function useSharingSettings(trip: Trip): SharingSettings {
   const {trips} = useRepositories();
   const changePrivacy = useChangePrivacy();
   const isGuest = useUserId() === null;
-  const isPending = useStore(trips.store, state => state.pendingIds.has(trip.id));
+  const isPending = useIsTripRecordPending(trip.id);
   const journey = useRecord(trips, trip.parentJourneyId);
   return {
     isGuest,
