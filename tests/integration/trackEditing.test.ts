@@ -47,6 +47,17 @@ test('trimming a long track lets timers run before it ends', async () => {
   expect(onTimeout).toHaveBeenCalled();
 });
 
+test('two concurrent edits leave the trip with its track', async () => {
+  const {container, trips, trip} = await launchWithWalk();
+
+  await Promise.all([
+    changeTripActivity(container, trip, 'hiking'),
+    trimTrip(container, trip, MIDDLE_RANGE),
+  ]);
+
+  expect(await getTrackStore(container).readChunks(trips.get(trip.id)!)).toHaveLength(1);
+});
+
 test('a trim that cannot be stored leaves the trip as it was', async () => {
   const {device, container, trips, trip} = await launchWithWalk();
   device.setState({isStorageFull: true});

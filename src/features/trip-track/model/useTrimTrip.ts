@@ -62,7 +62,9 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
       (await runTask(() => trimTrip(container, trip, range)))
     ) {
       showToast({message: 'Trip trimmed.'});
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   }
 
