@@ -65,6 +65,21 @@ test('a drive with an EV asks for the battery level at the start and at the end'
   ]);
 });
 
+test('a charge logged on the way is in the currency of the current country', async () => {
+  const {services} = await renderRecordTab({
+    prepare: ({repositories}) => repositories.vehicles.create(buildVehicle()),
+  });
+  await press('radio', 'Ioniq');
+  await press('button', 'Start');
+  await press('button', 'Skip');
+  await screen.findByText('Recording · Driving');
+  await act(() => services.routePlayer.play(WALK));
+
+  await press('button', 'Log charge');
+
+  expect(await screen.findByLabelText('Currency')).toHaveDisplayValue('CHF');
+});
+
 test('"always" is explained once, and a refusal still starts the recording', async () => {
   await renderRecordTab({
     device: {
