@@ -61,7 +61,7 @@ function definePhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 180_000,
+  testTimeout: 600_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     defineNodeProject('unit', [

@@ -4,7 +4,7 @@ import {
   RADIANS_PER_DEGREE,
   type LatLon,
 } from '@/domain/geo/coordinates';
-import {interpolate} from '@/domain/route/locateOnRoute';
+import {interpolateLinearly} from '@/domain/route/locateOnRoute';
 import type {Track, TrackPoint} from '@/domain/track/track';
 import {createSeededRandom} from './seededRandom';
 
@@ -76,14 +76,14 @@ function buildPath(options: TrackOptions, getRandom: () => number): Vertex[] {
       const offset = 0.25 * curvature * bend(fraction);
       const reliefM = curvature * Math.min(80, computeDistanceM(from, to) / 100) * relief(fraction);
       const position = {
-        lat: interpolate(from.lat, to.lat, fraction) - offset * (to.lon - from.lon) * lonScale,
-        lon: interpolate(from.lon, to.lon, fraction) + (offset * (to.lat - from.lat)) / lonScale,
+        lat: interpolateLinearly(from.lat, to.lat, fraction) - offset * (to.lon - from.lon) * lonScale,
+        lon: interpolateLinearly(from.lon, to.lon, fraction) + (offset * (to.lat - from.lat)) / lonScale,
       };
       const previous = path[path.length - 1];
       const stepSpeedMps = speedMps * (1 + SPEED_VARIATION * pace(fraction));
       path.push({
         ...position,
-        altM: interpolate(arrival.altM, to.altM ?? DEFAULT_ALT_M, fraction) + reliefM,
+        altM: interpolateLinearly(arrival.altM, to.altM ?? DEFAULT_ALT_M, fraction) + reliefM,
         elapsedS: previous.elapsedS + computeDistanceM(previous, position) / stepSpeedMps,
       });
     }
@@ -120,13 +120,13 @@ export function generateTrack(options: TrackOptions): Track {
       t: Math.round(startAt + index * stepS * 1000),
       ...offsetPosition(
         {
-          lat: interpolate(from.lat, to.lat, fraction),
-          lon: interpolate(from.lon, to.lon, fraction),
+          lat: interpolateLinearly(from.lat, to.lat, fraction),
+          lon: interpolateLinearly(from.lon, to.lon, fraction),
         },
         drift.northM + getNoise(jitterM),
         drift.eastM + getNoise(jitterM),
       ),
-      altM: interpolate(from.altM, to.altM, fraction) + drift.upM,
+      altM: interpolateLinearly(from.altM, to.altM, fraction) + drift.upM,
       speedMps: hasDeviceSpeed ? speedMps * (1 + getNoise(0.02)) : null,
       accuracyM: 5 + getNoise(1),
     };

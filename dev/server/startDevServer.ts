@@ -21,8 +21,8 @@ export async function startDevServer(
     .use(createPushDevRouter())
     .listen(Number(new URL(addresses.devServerUrl).port), addresses.host);
   await once(server, 'listening');
-  await Promise.all([
-    startPolling(dependencies),
-    seedAccounts(dependencies).then(() => seedCommunity(dependencies)),
-  ]);
+  // In sequence: the emulator aborts a transaction that waits behind the poller's bulk writes.
+  await seedAccounts(dependencies);
+  await seedCommunity(dependencies);
+  await startPolling(dependencies);
 }

@@ -5,7 +5,7 @@ import {resolveTariff} from './resolveTariff';
 
 const SATURDAY_NOON = '2026-09-12T12:00+02:00';
 
-function resolve(tariffs: object[], isoTime = SATURDAY_NOON, powerKw: number | null = 50) {
+function resolvePrice(tariffs: object[], isoTime = SATURDAY_NOON, powerKw: number | null = 50) {
   const time = Date.parse(isoTime);
   return resolveTariff(
     tariffs.map(overrides => tariffSchema.parse(buildOcpiTariff(overrides))),
@@ -14,13 +14,13 @@ function resolve(tariffs: object[], isoTime = SATURDAY_NOON, powerKw: number | n
 }
 
 function resolveComponents(components: object[], overrides: object = {}) {
-  return resolve([{elements: [{price_components: components}], ...overrides}]);
+  return resolvePrice([{elements: [{price_components: components}], ...overrides}]);
 }
 
 /** The restricted price is 0.2, and the price otherwise is 0.5. */
 function resolveRestrictedPrice(restrictions: object, isoTime?: string, powerKw?: number | null) {
   const elements = [buildEnergyElement(0.2, restrictions), buildEnergyElement(0.5)];
-  return resolve([{elements}], isoTime, powerKw)?.pricePerKwh;
+  return resolvePrice([{elements}], isoTime, powerKw)?.pricePerKwh;
 }
 
 test('adds VAT to a net price', () => {
@@ -68,7 +68,7 @@ test.each([{type: 'TIME', price: 2}, {type: 'ENERGY', price: null}, {type: 'FLAT
 );
 
 test('no tariff gives null', () => {
-  expect(resolve([])).toBeNull();
+  expect(resolvePrice([])).toBeNull();
 });
 
 test.each([
@@ -78,13 +78,13 @@ test.each([
 ])('among the types %j it prefers index %d', (types, expectedIndex) => {
   const tariffs = types.map((type, index) => ({type, elements: [buildEnergyElement(index)]}));
 
-  expect(resolve(tariffs)?.pricePerKwh).toBe(expectedIndex);
+  expect(resolvePrice(tariffs)?.pricePerKwh).toBe(expectedIndex);
 });
 
 test.each([{end_date_time: '2026-09-01T00:00:00Z'}, {start_date_time: '2026-10-01T00:00:00Z'}])(
   'ignores a tariff with %j',
   validity => {
-    expect(resolve([validity])).toBeNull();
+    expect(resolvePrice([validity])).toBeNull();
   },
 );
 

@@ -1,4 +1,4 @@
-import {findFirstIndex, getRouteEnds, interpolate} from '../route/locateOnRoute';
+import {findFirstIndex, getRouteEnds, interpolateLinearly} from '../route/locateOnRoute';
 import type {Route} from '../track/track';
 
 /** A point of the piecewise linear mapping between trip time and replay time at 1×. */
@@ -76,22 +76,22 @@ export function buildReplayTimeline(route: Route): ReplayTimeline | null {
   return {knots, durationMs: knots[knots.length - 1].replayMs};
 }
 
-function convert(knots: Knot[], from: keyof Knot, to: keyof Knot, value: number): number {
+function convertTime(knots: Knot[], from: keyof Knot, to: keyof Knot, value: number): number {
   const index = findFirstIndex(knots.length - 2, candidate => knots[candidate + 1][from] >= value);
   const start = knots[index];
   const end = knots[index + 1];
   const fraction = (value - start[from]) / (end[from] - start[from]);
-  return interpolate(start[to], end[to], Math.max(0, Math.min(1, fraction)));
+  return interpolateLinearly(start[to], end[to], Math.max(0, Math.min(1, fraction)));
 }
 
 /** Returns the trip time at `fraction` of the replay, from 0 to 1. */
 export function getTripTime({knots, durationMs}: ReplayTimeline, fraction: number): number {
-  return convert(knots, 'replayMs', 't', fraction * durationMs);
+  return convertTime(knots, 'replayMs', 't', fraction * durationMs);
 }
 
 /** Returns the fraction of the replay at which trip time `t` is shown. */
 export function getReplayFraction({knots, durationMs}: ReplayTimeline, t: number): number {
-  return convert(knots, 't', 'replayMs', t) / durationMs;
+  return convertTime(knots, 't', 'replayMs', t) / durationMs;
 }
 
 /** Returns how long the whole replay takes at `speed`. */

@@ -19,7 +19,7 @@ export function findFirstIndex(length: number, predicate: (index: number) => boo
   return low;
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateLinearly(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -31,15 +31,18 @@ function interpolateSamples(from: RouteSample, to: RouteSample, fraction: number
     return to;
   }
   return {
-    lat: interpolate(from.lat, to.lat, fraction),
-    lon: unwrapLongitude(interpolate(from.lon, unwrapLongitude(to.lon, from.lon), fraction), 0),
-    t: interpolate(from.t, to.t, fraction),
-    distanceM: interpolate(from.distanceM, to.distanceM, fraction),
+    lat: interpolateLinearly(from.lat, to.lat, fraction),
+    lon: unwrapLongitude(
+      interpolateLinearly(from.lon, unwrapLongitude(to.lon, from.lon), fraction),
+      0,
+    ),
+    t: interpolateLinearly(from.t, to.t, fraction),
+    distanceM: interpolateLinearly(from.distanceM, to.distanceM, fraction),
     altM:
       from.altM === null || to.altM === null
         ? (from.altM ?? to.altM)
-        : interpolate(from.altM, to.altM, fraction),
-    speedMps: interpolate(from.speedMps, to.speedMps, fraction),
+        : interpolateLinearly(from.altM, to.altM, fraction),
+    speedMps: interpolateLinearly(from.speedMps, to.speedMps, fraction),
     isAfterGap: to.isAfterGap,
   };
 }

@@ -1,7 +1,7 @@
 import type {Route} from '../track/track';
 import {
   getRouteEnds,
-  interpolate,
+  interpolateLinearly,
   locateAtDistance,
   locateAtTime,
   type RouteAxis,
@@ -24,7 +24,10 @@ export function sampleProfile(
   const locate = axis === 't' ? locateAtTime : locateAtDistance;
   const values = Array.from({length: count}, (_, index) => {
     const fraction = index / Math.max(1, count - 1);
-    return locate(route, interpolate(ends.first[axis], ends.last[axis], fraction))?.[field] ?? null;
+    return (
+      locate(route, interpolateLinearly(ends.first[axis], ends.last[axis], fraction))?.[field] ??
+      null
+    );
   });
   const firstKnown = values.find(value => value !== null);
   if (firstKnown === undefined) {

@@ -6,8 +6,8 @@ import {
   WORLD_SIZE_AT_ZOOM_ZERO,
   type Camera,
 } from '../geo/mercator';
-import {interpolate} from '../route/locateOnRoute';
-import {clamp} from './easing';
+import {interpolateLinearly} from '../route/locateOnRoute';
+import {clampToRange} from './easing';
 import {FRAME, SNAPSHOT_VIEW_SIZE, type Point, type Rect} from './videoFormat';
 import {locateOnPath, type VideoPath} from './videoPath';
 
@@ -40,7 +40,7 @@ function smoothPoints(points: Point[]): Point[] {
   return points.map((_, center) => {
     const mean = {x: 0, y: 0};
     for (let offset = -SMOOTHING_RADIUS; offset <= SMOOTHING_RADIUS; offset += 1) {
-      const point = points[clamp(center + offset, 0, points.length - 1)];
+      const point = points[clampToRange(center + offset, 0, points.length - 1)];
       mean.x += point.x / windowSize;
       mean.y += point.y / windowSize;
     }
@@ -52,8 +52,8 @@ function frameTarget(target: Point, magnification: number): Rect {
   const width = FRAME.width / magnification;
   const height = FRAME.height / magnification;
   return {
-    x: clamp(target.x - MARKER_ANCHOR.x / magnification, 0, FRAME.width - width),
-    y: clamp(target.y - MARKER_ANCHOR.y / magnification, 0, FRAME.height - height),
+    x: clampToRange(target.x - MARKER_ANCHOR.x / magnification, 0, FRAME.width - width),
+    y: clampToRange(target.y - MARKER_ANCHOR.y / magnification, 0, FRAME.height - height),
     width,
     height,
   };
@@ -88,10 +88,10 @@ export function resizeRect(rect: Rect, width: number, height: number): Rect {
 
 export function interpolateRects(from: Rect, to: Rect, fraction: number): Rect {
   return {
-    x: interpolate(from.x, to.x, fraction),
-    y: interpolate(from.y, to.y, fraction),
-    width: interpolate(from.width, to.width, fraction),
-    height: interpolate(from.height, to.height, fraction),
+    x: interpolateLinearly(from.x, to.x, fraction),
+    y: interpolateLinearly(from.y, to.y, fraction),
+    width: interpolateLinearly(from.width, to.width, fraction),
+    height: interpolateLinearly(from.height, to.height, fraction),
   };
 }
 

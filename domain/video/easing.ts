@@ -1,10 +1,10 @@
-export function clamp(value: number, min: number, max: number): number {
+export function clampToRange(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
 /** Returns how far `value` is from `start` to `end`, from 0 to 1. */
 export function computeFraction(value: number, start: number, end: number): number {
-  return end > start ? clamp((value - start) / (end - start), 0, 1) : Number(value >= end);
+  return end > start ? clampToRange((value - start) / (end - start), 0, 1) : Number(value >= end);
 }
 
 /** Rises smoothly from 0 at `start` to 1 at `end`. */

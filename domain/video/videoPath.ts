@@ -1,6 +1,6 @@
 import {computeBounds} from '../geo/coordinates';
 import {fitPaddedCamera, projectToView, type Camera} from '../geo/mercator';
-import {findFirstIndex, interpolate, locateAtDistance} from '../route/locateOnRoute';
+import {findFirstIndex, interpolateLinearly, locateAtDistance} from '../route/locateOnRoute';
 import type {Route, RouteSample} from '../track/track';
 import {computeFraction} from './easing';
 import {FRAME, type Point} from './videoFormat';
@@ -38,7 +38,7 @@ function resampleSegment(segment: RouteSample[], stepM: number): RouteSample[] {
   const endM = segment[segment.length - 1].distanceM;
   const stepCount = Math.max(1, Math.round((endM - startM) / stepM));
   return Array.from({length: stepCount + 1}, (_, index) =>
-    locateAtDistance(route, interpolate(startM, endM, index / stepCount))!,
+    locateAtDistance(route, interpolateLinearly(startM, endM, index / stepCount))!,
   );
 }
 
@@ -110,10 +110,10 @@ export function locateOnPath(
   const fraction = computeFraction(value, from[axis], to[axis]);
   const point = {
     ...to,
-    x: interpolate(from.x, to.x, fraction),
-    y: interpolate(from.y, to.y, fraction),
-    progress: interpolate(from.progress, to.progress, fraction),
-    distanceM: interpolate(from.distanceM, to.distanceM, fraction),
+    x: interpolateLinearly(from.x, to.x, fraction),
+    y: interpolateLinearly(from.y, to.y, fraction),
+    progress: interpolateLinearly(from.progress, to.progress, fraction),
+    distanceM: interpolateLinearly(from.distanceM, to.distanceM, fraction),
   };
   return {point, passedCount};
 }

@@ -1,5 +1,5 @@
-import {findFirstIndex, interpolate} from '../route/locateOnRoute';
-import {clamp, easeBetween} from './easing';
+import {findFirstIndex, interpolateLinearly} from '../route/locateOnRoute';
+import {clampToRange, easeBetween} from './easing';
 import {FRAME_RATE, MAX_VIDEO_MOMENT_COUNT} from './videoFormat';
 
 /** An interval in which the marker rests at `progress` while a moment is shown. */
@@ -33,7 +33,7 @@ export function planTimeline(distanceM: number, holdProgresses: readonly number[
     );
   }
   // Two more seconds for each tenfold distance beyond a kilometre.
-  const preferredTravelS = clamp(
+  const preferredTravelS = clampToRange(
     MIN_TRAVEL_S + 2 * Math.log10(distanceM / 1000),
     MIN_TRAVEL_S,
     MAX_TRAVEL_S,
@@ -58,11 +58,15 @@ export function getProgress(timeline: VideoTimeline, timeS: number): number {
   let from = {progress: 0, endS: timeline.travelStartS};
   for (const hold of timeline.holds) {
     if (timeS < hold.endS) {
-      return interpolate(from.progress, hold.progress, easeBetween(timeS, from.endS, hold.startS));
+      return interpolateLinearly(
+        from.progress,
+        hold.progress,
+        easeBetween(timeS, from.endS, hold.startS),
+      );
     }
     from = hold;
   }
-  return interpolate(from.progress, 1, easeBetween(timeS, from.endS, timeline.travelEndS));
+  return interpolateLinearly(from.progress, 1, easeBetween(timeS, from.endS, timeline.travelEndS));
 }
 
 /** Returns the time at which the marker reaches `progress`, to the nearest frame. */

@@ -9,7 +9,7 @@ import {buildPoint, buildPoints, TRACK_ORIGIN} from '../support/trackBuilders';
 const directory = mkdtempSync(join(tmpdir(), 'wayvolt-'));
 afterAll(() => rmSync(directory, {recursive: true}));
 
-function inspect(text: string, ...options: string[]) {
+function runInspectTrack(text: string, ...options: string[]) {
   const path = join(directory, 'track.gpx');
   writeFileSync(path, text);
   const command = ['--import', 'tsx', 'scripts/inspectTrack.ts', path, ...options];
@@ -20,7 +20,7 @@ test('--hide-ends prints the full figures and a route that starts 400 m in', () 
   const track = [buildPoints(201, index => buildPoint(5 * index, 10 * index))];
   const text = serializeGpx({title: 'Run', activity: 'running'}, track);
 
-  const result = JSON.parse(inspect(text, '--activity', 'running', '--hide-ends').stdout);
+  const result = JSON.parse(runInspectTrack(text, '--activity', 'running', '--hide-ends').stdout);
 
   const [lat, lon] = result.segments[0][0];
   expect(result).toMatchObject({distanceM: expect.closeTo(2_000, 0), pointCount: 201});
@@ -28,7 +28,7 @@ test('--hide-ends prints the full figures and a route that starts 400 m in', () 
 });
 
 test('exits with 1 and one line for a broken file', () => {
-  expect(inspect('<gpx><trk>', '--activity', 'running')).toMatchObject({
+  expect(runInspectTrack('<gpx><trk>', '--activity', 'running')).toMatchObject({
     status: 1,
     stdout: '',
     stderr: 'This file is cut off at line 1. Export it again.\n',

@@ -21,7 +21,7 @@ const BERN = {id: 'bern-1', lat: 46.95, lon: 7.44, address: 'Uferstrasse 12, 301
 const IN_BERN = {position: {lat: 46.948, lon: 7.447, accuracyM: 6}};
 const LONG_NAME = 'Einkaufszentrum Aarepark, Tiefgarage Süd, Ebene 3 beim Lift';
 
-async function click(page: Page, name: string | RegExp) {
+async function clickButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', {name, exact: true}).click();
 }
 
@@ -37,13 +37,13 @@ async function setNotificationPermission(
 test('alerts and areas as a guest', async ({page}) => {
   const station = await putBusyStation(BERN);
   await openApp(page, {device: {...IN_BERN, incomingUrl: station.url}});
-  await click(page, 'Alert me when free');
+  await clickButton(page, 'Alert me when free');
   await captureScreen(page, 'alert-sign-in');
-  await click(page, 'Not now');
-  await click(page, 'Back');
+  await clickButton(page, 'Not now');
+  await clickButton(page, 'Back');
   await openDrawerItem(page, 'Alerts');
   await captureScreen(page, 'alerts-signed-out');
-  await click(page, 'Back');
+  await clickButton(page, 'Back');
   await openDrawerItem(page, 'Watched areas');
   await captureScreen(page, 'areas-signed-out');
 });
@@ -62,21 +62,21 @@ test('alerts', async ({page}) => {
   await expect(page.getByText("We couldn't load your alerts")).toBeVisible();
   await captureScreen(page, 'alerts-error');
   await page.unrouteAll();
-  await click(page, 'Retry');
+  await clickButton(page, 'Retry');
   await expect(page.getByText('No alerts yet')).toBeVisible();
   await captureScreen(page, 'alerts-empty');
 
   await setNotificationPermission(page, 'blocked');
   await setDevice(page, {incomingUrl: station.url});
-  await click(page, 'Alert me when free');
+  await clickButton(page, 'Alert me when free');
   await captureScreen(page, 'alert-permission-blocked');
   await setNotificationPermission(page, 'requestable');
   await expect(page.getByText('Allow notifications')).toBeVisible();
   await captureScreen(page, 'alert-permission');
-  await click(page, 'Allow');
+  await clickButton(page, 'Allow');
   await expect(page.getByText('Which connector?')).toBeVisible();
   await captureScreen(page, 'alert-picker');
-  await click(page, 'Set alert');
+  await clickButton(page, 'Set alert');
   await page.getByText('Type 2 free nearby').scrollIntoViewIfNeeded();
   await captureScreen(page, 'alert-on-station');
 
@@ -84,12 +84,12 @@ test('alerts', async ({page}) => {
   const {data} = await userApi.post('/alerts', request);
   await userApi.post(`/alerts/${data.alert.id}/cancellation`);
   await userApi.post('/alerts', {...request, connectorType: 'Type2'});
-  await click(page, 'Back');
+  await clickButton(page, 'Back');
   await station.freeConnector();
   await expect(page.getByText('Fired', {exact: true})).toBeVisible();
   await expect(page.getByText('A Type 2 connector is free')).toBeVisible();
   await captureScreen(page, 'alerts-push-banner');
-  await click(page, 'Dismiss notification');
+  await clickButton(page, 'Dismiss notification');
 
   await page.evaluate(() => window.services.pushControls.state.setState({hasDistributor: false}));
   await setDevice(page, {isOnline: false});
@@ -105,18 +105,18 @@ test('watched areas', async ({page}) => {
   await expect(page.getByText('No watched areas yet')).toBeVisible();
   await captureScreen(page, 'areas-empty');
 
-  await click(page, 'Add an area');
-  await click(page, 'Save area');
+  await clickButton(page, 'Add an area');
+  await clickButton(page, 'Save area');
   await captureScreen(page, 'area-editor-invalid');
   const area = {name: LONG_NAME, centerLat: 46.72, centerLon: 7.7, radiusKm: 18};
   await createUserApi(login).put(`/areas/${randomUUID()}`, area);
   await page.getByRole('textbox', {name: 'Name', exact: true}).fill('Home');
-  await click(page, 'Save area');
+  await clickButton(page, 'Save area');
   await expect(page.getByText('2 of 20')).toBeVisible();
   await putBusyStation({...BERN, id: randomUUID(), name: 'Ladepark Wankdorf'});
-  await click(page, 'Dismiss notification');
+  await clickButton(page, 'Dismiss notification');
   await captureScreen(page, 'areas');
 
-  await click(page, /^Edit Home/);
+  await clickButton(page, /^Edit Home/);
   await captureScreen(page, 'area-editor');
 });

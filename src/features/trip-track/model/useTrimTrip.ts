@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {interpolate, locateAtTime} from '@/domain/route/locateOnRoute';
+import {interpolateLinearly, locateAtTime} from '@/domain/route/locateOnRoute';
 import type {Route} from '@/domain/track/track';
 import {trimSegments, type TimeRange} from '@/domain/track/trimSegments';
 import type {Trip} from '@/domain/trips/trip';
@@ -49,7 +49,7 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
 
   const range = useMemo(() => {
     const getTime = (step: number): number =>
-      interpolate(trip.summary.startAt, trip.summary.endAt, step / TRIM_STEP_COUNT);
+      interpolateLinearly(trip.summary.startAt, trip.summary.endAt, step / TRIM_STEP_COUNT);
     return {startAt: getTime(startStep), endAt: getTime(endStep)};
   }, [endStep, startStep, trip.summary]);
   const keptLine = useMemo(() => ({segments: trimSegments(route.segments, range)}), [range, route]);

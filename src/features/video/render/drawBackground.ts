@@ -1,4 +1,4 @@
-import {interpolate} from '@/domain/route/locateOnRoute';
+import {interpolateLinearly} from '@/domain/route/locateOnRoute';
 import {projectToFrame} from '@/domain/video/cameraPlan';
 import {FRAME, type Point} from '@/domain/video/videoFormat';
 import {drawGradient, drawImage, drawLines} from '@/shared/graphics/painter';
@@ -76,9 +76,9 @@ export function drawScrims(context: FrameContext, strength: number): void {
     applyOpacity(palette.background, opacity * strength),
   );
   const {short, tall} = SCRIM_HEIGHTS;
-  const topHeight = interpolate(short, tall, scene.titleOpacity);
+  const topHeight = interpolateLinearly(short, tall, scene.titleOpacity);
   drawGradient(context, {...FRAME, height: topHeight}, colors);
-  const bottomHeight = interpolate(tall, short, scene.titleOpacity);
+  const bottomHeight = interpolateLinearly(tall, short, scene.titleOpacity);
   const bottom = {...FRAME, y: FRAME.height - bottomHeight, height: bottomHeight};
   drawGradient(context, bottom, colors.reverse());
 }

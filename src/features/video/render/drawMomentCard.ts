@@ -1,8 +1,8 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import type {Size} from '@/domain/geo/mercator';
-import {interpolate} from '@/domain/route/locateOnRoute';
+import {interpolateLinearly} from '@/domain/route/locateOnRoute';
 import {projectToFrame} from '@/domain/video/cameraPlan';
-import {clamp} from '@/domain/video/easing';
+import {clampToRange} from '@/domain/video/easing';
 import type {VideoMoment} from '@/domain/video/storyboard';
 import {FRAME, type Point, type Rect} from '@/domain/video/videoFormat';
 import {drawText, measureText, type TextBlock} from '@/shared/graphics/drawText';
@@ -29,7 +29,7 @@ function drawSurface(context: FrameContext, width: number, height: number): Rect
 }
 
 function drawPhoto(context: FrameContext, image: SkImage, caption: string, zoom: number): void {
-  const aspectRatio = clamp(image.width() / image.height(), 3 / 4, 3 / 2);
+  const aspectRatio = clampToRange(image.width() / image.height(), 3 / 4, 3 / 2);
   const width = Math.min(MAX_PHOTO_SIZE.width, MAX_PHOTO_SIZE.height * aspectRatio);
   const height = width / aspectRatio;
   const text: TextBlock = {
@@ -99,8 +99,8 @@ export function drawMomentCard(context: FrameContext): void {
 
   canvas.save();
   canvas.translate(
-    interpolate(origin.x, CARD_CENTER.x, scale),
-    interpolate(origin.y, CARD_CENTER.y, scale),
+    interpolateLinearly(origin.x, CARD_CENTER.x, scale),
+    interpolateLinearly(origin.y, CARD_CENTER.y, scale),
   );
   canvas.rotate(direction * TILT_DEGREES * scale, 0, 0);
   canvas.scale(scale, scale);

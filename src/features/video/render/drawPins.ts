@@ -1,5 +1,5 @@
 import {projectToFrame} from '@/domain/video/cameraPlan';
-import {clamp} from '@/domain/video/easing';
+import {clampToRange} from '@/domain/video/easing';
 import type {VideoMoment} from '@/domain/video/storyboard';
 import {SAFE_AREA, type Point, type Rect} from '@/domain/video/videoFormat';
 import {drawText, measureText, type TextBlock} from '@/shared/graphics/drawText';
@@ -87,8 +87,8 @@ export function drawChargeLabels(context: FrameContext): void {
     const textSize = measureText(context, text);
     const width = textSize.width + 2 * LABEL_PADDING;
     const pin = projectToFrame(position, scene.viewport);
-    const x = clamp(pin.x - width / 2, SAFE_AREA.x, SAFE_AREA.x + SAFE_AREA.width - width);
-    const y = clamp(pin.y - LABEL_OFFSET, LABEL_Y_RANGE.min, LABEL_Y_RANGE.max);
+    const x = clampToRange(pin.x - width / 2, SAFE_AREA.x, SAFE_AREA.x + SAFE_AREA.width - width);
+    const y = clampToRange(pin.y - LABEL_OFFSET, LABEL_Y_RANGE.min, LABEL_Y_RANGE.max);
     drawBox(context, {x, y, width, height: LABEL_HEIGHT}, LABEL_HEIGHT / 2, {
       color: palette.headerBackground,
       opacity,
