@@ -76,8 +76,11 @@ function buildPath(options: TrackOptions, getRandom: () => number): Vertex[] {
       const offset = 0.25 * curvature * bend(fraction);
       const reliefM = curvature * Math.min(80, computeDistanceM(from, to) / 100) * relief(fraction);
       const position = {
-        lat: interpolateLinearly(from.lat, to.lat, fraction) - offset * (to.lon - from.lon) * lonScale,
-        lon: interpolateLinearly(from.lon, to.lon, fraction) + (offset * (to.lat - from.lat)) / lonScale,
+        lat:
+          interpolateLinearly(from.lat, to.lat, fraction) - offset * (to.lon - from.lon) * lonScale,
+        lon:
+          interpolateLinearly(from.lon, to.lon, fraction) +
+          (offset * (to.lat - from.lat)) / lonScale,
       };
       const previous = path[path.length - 1];
       const stepSpeedMps = speedMps * (1 + SPEED_VARIATION * pace(fraction));

@@ -108,6 +108,10 @@ test('a note that a trim left far from the route stays without its position', ()
   expect(view.moments).toMatchObject([{caption: 'Coffee by the water', location: null}]);
 });
 
+test('a place that a trim left far from the route is omitted', () => {
+  expect(redactWalk({moments: [buildPlacedMoment('place', 1000, 3000)]}).moments).toEqual([]);
+});
+
 test('a place in a hidden zone is omitted', () => {
   expect(redactWalk({moments: [buildPlacedMoment('place', 350)]}).moments).toEqual([]);
 });

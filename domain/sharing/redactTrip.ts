@@ -43,11 +43,9 @@ function isNearRoute(position: LatLon, route: Route): boolean {
 function redactMoments(view: TripView, zone: HiddenZone): MomentView[] {
   return view.moments.flatMap(moment => {
     const {kind, location} = moment;
-    // A photo or note far from the route may be from home: before leaving, or in a trimmed part.
+    // A moment far from the route may be from home: before leaving, or in a trimmed part.
     const isShown =
-      location !== null &&
-      !isInHiddenZone(location, zone) &&
-      (kind === 'place' || isNearRoute(location, view.route));
+      location !== null && !isInHiddenZone(location, zone) && isNearRoute(location, view.route);
     if (isShown) {
       return moment;
     }
