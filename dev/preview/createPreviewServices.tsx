@@ -31,7 +31,8 @@ function CssGradient({colors, style, children}: LinearGradientProps): ReactEleme
 }
 
 export async function createPreviewServices(options: PreviewOptions): Promise<FakeServices> {
-  const device = createDevice({isOnline: navigator.onLine, ...options.device});
+  // The backend is on loopback, so the simulated phone starts online even when the computer is not.
+  const device = createDevice(options.device);
   window.addEventListener('online', () => device.setState({isOnline: true}));
   window.addEventListener('offline', () => device.setState({isOnline: false}));
 
