@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {signOut} from 'firebase/auth';
 import {buildVehicle} from '../support/builders';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 import {createLogin, signInContainer, type Login} from '../support/testUsers';
 
 const prepareGuestVehicle = ({repositories}) =>
@@ -37,7 +37,7 @@ test.each([
   await openDrawerItem('Sign in');
   await submitPassword(login);
 
-  await press('button', answer);
+  await pressByRole('button', answer);
 
   await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
   expect(await listVehicleKeys(phone)).toEqual([getExpectedKey(login.userId)]);
@@ -60,7 +60,7 @@ test('a failed Google sign-in shows an error and signs nobody in', async () => {
   services.accountOutcomes.setState({oauth: 'failed'});
   await openDrawerItem('Sign in');
 
-  await press('button', 'Continue with Google');
+  await pressByRole('button', 'Continue with Google');
 
   expect(await screen.findByText(/We couldn't sign you in/)).toBeOnTheScreen();
   expect(services.auth.currentUser).toBeNull();
@@ -75,9 +75,9 @@ test('signing out offline warns about unsynced changes and keeps them', async ()
   });
   await openDrawerItem('Account');
 
-  await press('button', 'Sign out');
+  await pressByRole('button', 'Sign out');
   expect(await screen.findByText(/Not in your account yet: 1 change\./)).toBeOnTheScreen();
-  await press('button', 'Sign out anyway');
+  await pressByRole('button', 'Sign out anyway');
 
   expect(await screen.findByText("You're browsing as a guest")).toBeOnTheScreen();
   expect(await listVehicleKeys(phone)).toEqual([`user/${login.userId}/vehicles/v1`]);

@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {DeviceState} from '../../dev/fakes/core/deviceState';
 import {FakeMap} from '../../dev/fakes/core/fakeComponents';
 import {putBusyStation} from '../support/alertStations';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 import {createLogin, signInContainer} from '../support/testUsers';
 import {createUserApi} from '../support/userApi';
 
@@ -21,8 +21,8 @@ async function renderStation() {
 }
 
 async function setAlert() {
-  await press('button', 'Alert me when free');
-  await press('button', 'Set alert');
+  await pressByRole('button', 'Alert me when free');
+  await pressByRole('button', 'Set alert');
   await screen.findByText('Waiting for Type 2');
 }
 
@@ -31,8 +31,8 @@ test('a blocked permission is explained, and the picker follows once it is grant
   const {permissions} = device.getState();
   act(() => device.setState({permissions: {...permissions, notifications: 'blocked'}}));
 
-  await press('button', 'Alert me when free');
-  await press('button', 'Open Settings');
+  await pressByRole('button', 'Alert me when free');
+  await pressByRole('button', 'Open Settings');
   expect(device.getState().openedUrls).toEqual(['app-settings:']);
   act(() => device.setState({isForeground: false}));
   act(() => device.setState({isForeground: true, permissions}));
@@ -44,11 +44,11 @@ test('a blocked permission is explained, and the picker follows once it is grant
 test('a push in the foreground shows a banner, which opens the station', async () => {
   const {station, services} = await renderStation();
   await setAlert();
-  await press('button', 'Back');
+  await pressByRole('button', 'Back');
 
   await station.freeConnector();
   await act(() => services.pushControls.deliverPushes());
-  await press('button', new RegExp(PUSH_TITLE));
+  await pressByRole('button', new RegExp(PUSH_TITLE));
 
   expect(await screen.findByText('1 of 2 free')).toBeOnTheScreen();
   expect(screen.queryByText(PUSH_TITLE)).toBeNull();
@@ -57,9 +57,9 @@ test('a push in the foreground shows a banner, which opens the station', async (
 test('without a distributor, a fired alert shows as a notification while recording', async () => {
   const {station, services, device} = await renderStation();
   services.pushControls.state.setState({hasDistributor: false});
-  await press('button', 'Alert me when free');
+  await pressByRole('button', 'Alert me when free');
   expect(await screen.findByText('This phone has no push app')).toBeOnTheScreen();
-  await press('button', 'Set alert');
+  await pressByRole('button', 'Set alert');
   await screen.findByText('Waiting for Type 2');
 
   await station.freeConnector();
@@ -81,8 +81,8 @@ test('an alert is cancelled from the Alerts screen', async () => {
   await userApi.post('/alerts', {stationId, connectorType: 'Type2'});
   await openDrawerItem('Alerts');
 
-  await press('button', 'Cancel the Type 2 alert at Old Mill Garage');
-  await press('button', 'Cancel alert');
+  await pressByRole('button', 'Cancel the Type 2 alert at Old Mill Garage');
+  await pressByRole('button', 'Cancel alert');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   expect(screen.getByText('0 of 20')).toBeOnTheScreen();
@@ -91,10 +91,10 @@ test('an alert is cancelled from the Alerts screen', async () => {
 test('a phone that has signed out gets no push', async () => {
   const {station, services} = await renderStation();
   await setAlert();
-  await press('button', 'Back');
+  await pressByRole('button', 'Back');
   await openDrawerItem('Account');
-  await press('button', 'Sign out');
-  await press('button', 'Yes, sign out');
+  await pressByRole('button', 'Sign out');
+  await pressByRole('button', 'Yes, sign out');
   await screen.findByText("You're browsing as a guest");
 
   await station.freeConnector();
@@ -105,18 +105,18 @@ test('a phone that has signed out gets no push', async () => {
 test('an area is drawn, named and saved, and then deleted', async () => {
   const {userApi} = await renderSignedIn();
   await openDrawerItem('Watched areas');
-  await press('button', 'Add an area');
+  await pressByRole('button', 'Add an area');
 
-  await press('button', 'Save area');
+  await pressByRole('button', 'Save area');
   expect(await screen.findByText('Give this area a name.')).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Cabin');
   const map = screen.UNSAFE_getAllByType(FakeMap).at(-1)!;
   await act(async () => map.props.onPress({lat: 64.5, lon: 28.5}));
-  await press('button', 'Save area');
+  await pressByRole('button', 'Save area');
 
-  await press('button', 'Edit Cabin, 10 km radius');
+  await pressByRole('button', 'Edit Cabin, 10 km radius');
   expect((await userApi.get('/areas')).data).toMatchObject([{centerLat: 64.5, centerLon: 28.5}]);
-  await press('button', 'Delete area');
-  await press('button', 'Delete');
+  await pressByRole('button', 'Delete area');
+  await pressByRole('button', 'Delete');
   expect(await screen.findByText('No watched areas yet')).toBeOnTheScreen();
 });

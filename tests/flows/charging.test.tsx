@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 import {addFavorite} from '@/entities/station/model/favorites';
 import {buildConnector, buildStation, buildVehicle} from '../support/builders';
 import {putStations} from '../support/putStations';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 
 // No other test and no generated station is in Iceland.
 const REYKJAVIK = {lat: 64.146, lon: -21.94, accuracyM: 5};
@@ -51,12 +51,12 @@ test('a guest opens a pin, sees its connectors and gets directions', async () =>
     device: {openableSchemes: ['https', 'comgooglemaps', 'google.navigation']},
   });
 
-  await press('button', 'Pin: Riverside Hub, 1 of 2 free, 150 kW');
+  await pressByRole('button', 'Pin: Riverside Hub, 1 of 2 free, 150 kW');
   expect(await screen.findByText('CCS2 · 150 kW')).toBeOnTheScreen();
   expect(screen.getByText('64%')).toBeOnTheScreen();
   for (const app of ['Google Maps', '2GIS']) {
-    await press('button', 'Directions');
-    await press('button', app);
+    await pressByRole('button', 'Directions');
+    await pressByRole('button', app);
   }
 
   expect(device.getState().openedUrls).toEqual([
@@ -69,18 +69,18 @@ test('a guest opens a pin, sees its connectors and gets directions', async () =>
 
 test('filters survive a restart, and the empty state names and clears them', async () => {
   const {disk} = await openMap();
-  await press('button', 'Filters');
-  await press('checkbox', 'CHAdeMO');
-  await press('checkbox', 'Iceland');
+  await pressByRole('button', 'Filters');
+  await pressByRole('checkbox', 'CHAdeMO');
+  await pressByRole('checkbox', 'Iceland');
   expect(await screen.findByRole('button', {name: 'Show 1 station'})).toBeOnTheScreen();
-  await press('switch', 'Available only');
+  await pressByRole('switch', 'Available only');
   screen.unmount();
 
   await renderApp({disk, device: {position: REYKJAVIK}});
   expect(
     await screen.findByText('Your filters: Available only, CHAdeMO, Iceland.'),
   ).toBeOnTheScreen();
-  await press('button', 'Clear filters');
+  await pressByRole('button', 'Clear filters');
 
   expect(await screen.findByText('2 stations here')).toBeOnTheScreen();
 });
@@ -88,16 +88,16 @@ test('filters survive a restart, and the empty state names and clears them', asy
 test('"Fits my car" hides other plugs, and Station detail prices a charge', async () => {
   await openMap({prepare: ({repositories}) => repositories.vehicles.create(buildVehicle())});
 
-  await press('checkbox', 'Fits my car');
+  await pressByRole('checkbox', 'Fits my car');
   expect(screen.queryByRole('button', {name: GARAGE_PIN})).toBeNull();
-  await press('button', /^Pin: Riverside Hub/);
+  await pressByRole('button', /^Pin: Riverside Hub/);
 
   expect(await screen.findByText('About €20.58 for your Ioniq')).toBeOnTheScreen();
 });
 
 test('going offline greys the pins and suspends "Available only"', async () => {
   const {device} = await openMap();
-  await press('checkbox', 'Available');
+  await pressByRole('checkbox', 'Available');
   expect(screen.queryByRole('button', {name: GARAGE_PIN})).toBeNull();
 
   await act(async () => device.setState({isOnline: false, clockOffsetMs: 2 * 3_600_000}));
@@ -109,12 +109,12 @@ test('going offline greys the pins and suspends "Available only"', async () => {
 test('a favorite opens although it is filtered out and no longer in the feed', async () => {
   const removedStation = {...GARAGE, id: 'removed', name: 'Old Depot'};
   await openMap({prepare: container => addFavorite(container, removedStation)});
-  await press('button', 'Filters');
-  await press('checkbox', 'Tesla');
-  await press('button', 'Close');
+  await pressByRole('button', 'Filters');
+  await pressByRole('checkbox', 'Tesla');
+  await pressByRole('button', 'Close');
 
-  await press('checkbox', 'Favorites');
-  await press('button', /^Pin: Old Depot/);
+  await pressByRole('checkbox', 'Favorites');
+  await pressByRole('button', /^Pin: Old Depot/);
 
   expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
   expect(screen.getByText('CHAdeMO · 50 kW')).toBeOnTheScreen();
@@ -137,9 +137,9 @@ test('after an offline restart, search works and says which countries it covers'
 test('each station at one coordinate can be chosen', async () => {
   await openMap({device: {position: AKUREYRI}});
 
-  await press('button', 'Group of 2 stations, with a free connector');
+  await pressByRole('button', 'Group of 2 stations, with a free connector');
   expect(await screen.findByText('2 stations at this spot')).toBeOnTheScreen();
-  await press('button', /^South Bay/);
+  await pressByRole('button', /^South Bay/);
 
   expect(await screen.findByRole('heading', {name: 'South Bay'})).toBeOnTheScreen();
 });
@@ -149,10 +149,10 @@ test("Settings lists the user's country, and saves and removes another", async (
   await openDrawerItem('Settings');
   expect(await screen.findByRole('button', {name: 'Remove Iceland'})).toBeOnTheScreen();
 
-  await press('button', /^Save a country/);
-  await press('button', /^Switzerland/);
-  await press('button', 'Remove Switzerland');
-  await press('button', 'Remove');
+  await pressByRole('button', /^Save a country/);
+  await pressByRole('button', /^Switzerland/);
+  await pressByRole('button', 'Remove Switzerland');
+  await pressByRole('button', 'Remove');
 
   expect(screen.queryByRole('button', {name: 'Remove Switzerland'})).toBeNull();
 });

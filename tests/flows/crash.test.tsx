@@ -2,7 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 import {App} from '@/app/App';
 import {fakeComponents} from '../../dev/fakes/core/fakeComponents';
 import {createFakePhone} from '../support/fakePhone';
-import {press} from '../support/renderApp';
+import {pressByRole} from '../support/renderApp';
 
 test('a failed launch shows the fallback, and Try again recovers', async () => {
   const {services} = await createFakePhone({components: fakeComponents});
@@ -11,7 +11,7 @@ test('a failed launch shows the fallback, and Try again recovers', async () => {
   render(<App services={services} />);
   await screen.findByText('Something went wrong');
 
-  await press('button', 'Try again');
+  await pressByRole('button', 'Try again');
 
   expect(await screen.findByText('Find a free charger')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type {Trip} from '@/domain/trips/trip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {buildChargeStop, buildVehicle, START_TIME} from '../support/builders';
 import {saveDrive} from '../support/evFixtures';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 
 const READINGS = {vehicleId: 'vehicle-1', batteryKwh: 60, batteryStartPct: 80, batteryEndPct: 30};
 
@@ -16,9 +16,9 @@ function prepareDrive(fields: Partial<Trip> = READINGS, chargeStops = [buildChar
 }
 
 async function openEnergyTab() {
-  await press('tab', 'Journal');
-  await press('button', /^Drive north/);
-  await press('tab', 'EV');
+  await pressByRole('tab', 'Journal');
+  await pressByRole('button', /^Drive north/);
+  await pressByRole('tab', 'EV');
 }
 
 async function typeText(label: string, text: string) {
@@ -28,17 +28,17 @@ async function typeText(label: string, text: string) {
 test('a bad battery level gets a field message and keeps the rest of the form', async () => {
   await renderApp({prepare: prepareDrive({}, [])});
   await openEnergyTab();
-  await press('button', 'Add battery readings');
-  await press('radio', 'Ioniq');
+  await pressByRole('button', 'Add battery readings');
+  await pressByRole('radio', 'Ioniq');
   await typeText('At the end', '30');
 
   for (const text of ['101', '-1', 'full']) {
     await typeText('At the start', text);
-    await press('button', 'Save readings');
+    await pressByRole('button', 'Save readings');
     expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen();
   }
   await typeText('At the start', ' 80,0 ');
-  await press('button', 'Save readings');
+  await pressByRole('button', 'Save readings');
 
   expect(await screen.findByLabelText('Estimated consumption 15.0 kWh/100 km')).toBeOnTheScreen();
 });
@@ -55,9 +55,9 @@ test('Add on a stretch opens the charge that lacks its reading', async () => {
   await renderApp({prepare: prepareDrive()});
   await openEnergyTab();
 
-  await press('button', 'Add a reading to stretch 2');
+  await pressByRole('button', 'Add a reading to stretch 2');
   await typeText('Battery after', '75');
-  await press('button', 'Save charge');
+  await pressByRole('button', 'Save charge');
 
   expect(await screen.findByText('75% → 30%')).toBeOnTheScreen();
 });
@@ -77,9 +77,9 @@ test('deleting a charge takes its energy out of the consumption', async () => {
   await renderApp({prepare: prepareDrive(READINGS, [buildChargeStop({stationName: 'Hub'})])});
   await openEnergyTab();
 
-  await press('button', /^Hub/);
-  await press('button', 'Delete charge');
-  await press('button', 'Delete');
+  await pressByRole('button', /^Hub/);
+  await pressByRole('button', 'Delete charge');
+  await pressByRole('button', 'Delete');
 
   expect(await screen.findByLabelText('Estimated consumption 15.0 kWh/100 km')).toBeOnTheScreen();
 });
@@ -88,15 +88,15 @@ test("editing and deleting a vehicle leave its trips' consumption as it was", as
   await renderApp({prepare: prepareDrive()});
   await openDrawerItem('Garage');
 
-  await press('button', 'Edit Ioniq');
+  await pressByRole('button', 'Edit Ioniq');
   await typeText('Battery capacity', '90');
-  await press('button', 'Save vehicle');
+  await pressByRole('button', 'Save vehicle');
   expect(await screen.findByLabelText('Measured range 450 km')).toBeOnTheScreen();
-  await press('button', 'Edit Ioniq');
-  await press('button', 'Delete vehicle');
-  await press('button', 'Delete');
+  await pressByRole('button', 'Edit Ioniq');
+  await pressByRole('button', 'Delete vehicle');
+  await pressByRole('button', 'Delete');
   await screen.findByText('Your garage is empty');
-  await press('button', 'Back');
+  await pressByRole('button', 'Back');
   await openEnergyTab();
 
   expect(await screen.findByLabelText('Estimated consumption 20.0 kWh/100 km')).toBeOnTheScreen();
@@ -105,12 +105,12 @@ test("editing and deleting a vehicle leave its trips' consumption as it was", as
 test('a failed save is reported and keeps what was typed', async () => {
   const {device} = await renderApp();
   await openDrawerItem('Garage');
-  await press('button', 'Add a vehicle');
+  await pressByRole('button', 'Add a vehicle');
   await typeText('Name', 'Zoe');
   await typeText('Battery capacity', '52');
   device.setState({isStorageFull: true});
 
-  await press('button', 'Save vehicle');
+  await pressByRole('button', 'Save vehicle');
 
   // The open sheet is modal, so Testing Library counts the toast above it as hidden.
   expect(

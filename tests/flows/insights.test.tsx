@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {buildTrip} from '../support/builders';
 import {saveDrive} from '../support/evFixtures';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 
 async function prepareTwoYears(container: AppContainer) {
   await saveDrive(container);
@@ -16,8 +16,8 @@ test('insights open on the latest year and switch to all time', async () => {
   await openDrawerItem('Insights');
   expect(await screen.findByLabelText('Distance 200 km')).toBeOnTheScreen();
 
-  await press('button', '2026');
-  await press('radio', 'All time');
+  await pressByRole('button', '2026');
+  await pressByRole('radio', 'All time');
 
   expect(await screen.findByLabelText('Distance 220 km')).toBeOnTheScreen();
   expect(screen.getByText('2 active days')).toBeOnTheScreen();
@@ -28,7 +28,7 @@ test('a personal best opens its trip', async () => {
   await renderApp({prepare: prepareTwoYears});
   await openDrawerItem('Insights');
 
-  await press('button', 'Longest drive 200 km, Drive north');
+  await pressByRole('button', 'Longest drive 200 km, Drive north');
 
   expect(await screen.findByRole('heading', {name: 'Drive north'})).toBeOnTheScreen();
 });
@@ -41,14 +41,14 @@ test('a trip is compared with one found by search', async () => {
       await saveDrive(container, {id: 'trip-3', title: 'Another drive'});
     },
   });
-  await press('tab', 'Journal');
-  await press('button', /^Drive north/);
-  await press('button', 'More actions');
-  await press('button', 'Compare with another trip');
+  await pressByRole('tab', 'Journal');
+  await pressByRole('button', /^Drive north/);
+  await pressByRole('button', 'More actions');
+  await pressByRole('button', 'Compare with another trip');
 
   fireEvent.changeText(await screen.findByLabelText('Search your trips'), 'zurich');
   expect(screen.queryByRole('button', {name: /^Another drive/})).not.toBeOnTheScreen();
-  await press('button', /^Zürich again/);
+  await pressByRole('button', /^Zürich again/);
 
   expect(await screen.findByLabelText('Distance: A 200 km, B 200 km')).toBeOnTheScreen();
 });

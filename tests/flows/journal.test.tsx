@@ -3,7 +3,7 @@ import {saveJourney} from '@/entities/trip/model/journeyWrites';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {START_TIME} from '../support/builders';
 import {buildPhoto, toPhotoUri} from '../support/photos';
-import {press, renderApp} from '../support/renderApp';
+import {pressByRole, renderApp} from '../support/renderApp';
 import {saveStraightTrip} from '../support/straightTrips';
 
 const HOUR_MS = 3_600_000;
@@ -21,7 +21,7 @@ async function saveTwoTrips(container: AppContainer, walkStartAt = START_TIME + 
 
 async function openJournal(options: Parameters<typeof renderApp>[0] = {prepare: saveTwoTrips}) {
   const phone = await renderApp({...options, device: {isOnline: false, ...options.device}});
-  await press('tab', 'Journal');
+  await pressByRole('tab', 'Journal');
   return phone;
 }
 
@@ -32,7 +32,7 @@ async function typeText(label: string, text: string) {
 test('the empty journal leads to Record', async () => {
   await openJournal({});
 
-  await press('button', 'Record your first trip');
+  await pressByRole('button', 'Record your first trip');
 
   expect(screen.getByRole('tab', {name: 'Record'})).toBeSelected();
 });
@@ -40,9 +40,9 @@ test('the empty journal leads to Record', async () => {
 test('the journal lists and filters trips without reading a track', async () => {
   const {services} = await renderApp({prepare: saveTwoTrips, device: {isOnline: false}});
   const reads = [jest.spyOn(services.storage, 'getItem'), jest.spyOn(services.storage, 'getMany')];
-  await press('tab', 'Journal');
+  await pressByRole('tab', 'Journal');
 
-  await press('radio', 'Walking');
+  await pressByRole('radio', 'Walking');
 
   expect(screen.getByText('Lunch walk')).toBeOnTheScreen();
   expect(screen.queryByText('Morning ride')).toBeNull();
@@ -51,11 +51,11 @@ test('the journal lists and filters trips without reading a track', async () => 
 
 test('combining overlapping trips is refused with both named', async () => {
   await openJournal({prepare: container => saveTwoTrips(container, START_TIME + 60_000)});
-  await press('button', 'Select trips');
-  await press('checkbox', /^Morning ride/);
-  await press('checkbox', /^Lunch walk/);
+  await pressByRole('button', 'Select trips');
+  await pressByRole('checkbox', /^Morning ride/);
+  await pressByRole('checkbox', /^Lunch walk/);
 
-  await press('button', 'Combine into journey');
+  await pressByRole('button', 'Combine into journey');
 
   expect(screen.getByText(/^“Morning ride” and “Lunch walk” overlap in time/)).toBeOnTheScreen();
 });
@@ -72,12 +72,12 @@ test('adding a trip to a public journey asks first, and keeps its title', async 
       await saveStraightTrip(container, {title: 'Ride home', startAt: START_TIME + 2 * HOUR_MS});
     },
   });
-  await press('button', /^Weekend/);
-  await press('button', 'Add a trip');
-  await press('button', /^Ride home/);
+  await pressByRole('button', /^Weekend/);
+  await pressByRole('button', 'Add a trip');
+  await pressByRole('button', /^Ride home/);
   expect(screen.getByText(/^Everyone can see “Weekend”/)).toBeOnTheScreen();
 
-  await press('button', 'Add and share');
+  await pressByRole('button', 'Add and share');
 
   expect(await screen.findByLabelText('Distance 9.0 km')).toBeOnTheScreen();
   expect(screen.getByRole('heading', {name: 'Weekend'})).toBeOnTheScreen();
@@ -88,11 +88,11 @@ test('deleting a journey can keep its trips', async () => {
     prepare: async container =>
       saveJourney(container, {id: 'journey', title: 'Weekend'}, await saveTwoTrips(container)),
   });
-  await press('button', /^Weekend/);
-  await press('button', 'More actions');
-  await press('button', 'Delete journey');
+  await pressByRole('button', /^Weekend/);
+  await pressByRole('button', 'More actions');
+  await pressByRole('button', 'Delete journey');
 
-  await press('button', /^Keep its trips/);
+  await pressByRole('button', /^Keep its trips/);
 
   expect(await screen.findByRole('button', {name: /^Morning ride,/})).toBeOnTheScreen();
   expect(screen.queryByText('Weekend')).toBeNull();
@@ -100,15 +100,15 @@ test('deleting a journey can keep its trips', async () => {
 
 test('a title over the limit gets a field message and keeps the notes', async () => {
   await openJournal();
-  await press('button', /^Morning ride/);
-  await press('button', 'Add notes');
+  await pressByRole('button', /^Morning ride/);
+  await pressByRole('button', 'Add notes');
   await typeText('Notes', 'Headwind all the way');
   await typeText('Title', 'a'.repeat(121));
-  await press('button', 'Save');
+  await pressByRole('button', 'Save');
   expect(await screen.findByText('Use at most 120 characters')).toBeOnTheScreen();
 
   await typeText('Title', 'Windy ride');
-  await press('button', 'Save');
+  await pressByRole('button', 'Save');
 
   expect(await screen.findByRole('heading', {name: 'Windy ride'})).toBeOnTheScreen();
   expect(await screen.findByText('Headwind all the way')).toBeOnTheScreen();
@@ -117,12 +117,12 @@ test('a title over the limit gets a field message and keeps the notes', async ()
 test('an unplaced photo is placed by hand', async () => {
   const {services} = await openJournal();
   services.selectLibraryPhotos([toPhotoUri(buildPhoto())]);
-  await press('button', /^Morning ride/);
-  await press('tab', 'Moments');
-  await press('button', 'Add photos');
-  await press('button', 'Place on the route');
+  await pressByRole('button', /^Morning ride/);
+  await pressByRole('tab', 'Moments');
+  await pressByRole('button', 'Add photos');
+  await pressByRole('button', 'Place on the route');
 
-  await press('button', 'Place it here');
+  await pressByRole('button', 'Place it here');
 
   expect(await screen.findByRole('button', {name: 'Options for Photo'})).toBeOnTheScreen();
   expect(screen.getByText(/^10:0\d · 1\.5 km$/)).toBeOnTheScreen();
@@ -132,11 +132,11 @@ test('an unplaced photo is placed by hand', async () => {
 test('a blocked camera leads to Settings', async () => {
   const {device} = await openJournal();
   device.setState(({permissions}) => ({permissions: {...permissions, camera: 'blocked'}}));
-  await press('button', /^Morning ride/);
-  await press('tab', 'Moments');
-  await press('button', 'Open the camera');
+  await pressByRole('button', /^Morning ride/);
+  await pressByRole('tab', 'Moments');
+  await pressByRole('button', 'Open the camera');
 
-  await press('button', 'Open Settings');
+  await pressByRole('button', 'Open Settings');
 
   expect(device.getState().openedUrls).toEqual(['app-settings:']);
 });

@@ -3,7 +3,7 @@ import type {Services} from '@/shared/services/services';
 import {createSolidJpeg} from '../support/createSolidJpeg';
 import {loadNodeGraphics} from '../support/loadNodeGraphics';
 import {generateWalk, saveTripWithPhotos, type TripPhoto} from '../support/playbackTrips';
-import {press, renderApp} from '../support/renderApp';
+import {pressByRole, renderApp} from '../support/renderApp';
 
 // With reduced motion nothing plays by itself. An endless animation would keep `act` from settling.
 jest.mock('react-native-reanimated', () => ({
@@ -27,8 +27,8 @@ async function openWalk({lengthM = 3000, photos = [] as TripPhoto[]} = {}) {
       await saveTripWithPhotos(container, generateWalk(lengthM), {title: 'Morning walk'}, photos);
     },
   });
-  await press('tab', 'Journal');
-  await press('button', /^Morning walk/);
+  await pressByRole('tab', 'Journal');
+  await pressByRole('button', /^Morning walk/);
   return phone;
 }
 
@@ -38,16 +38,16 @@ async function startStalledExport({videoEncoder}: Services) {
   const appendFrame = jest
     .spyOn(videoEncoder, 'appendFrame')
     .mockImplementation(() => new Promise(resolve => (resume = resolve)));
-  await press('button', 'Make a video');
+  await pressByRole('button', 'Make a video');
   await screen.findByRole('button', {name: /^Create video/, disabled: false});
-  await press('button', /^Create video/);
+  await pressByRole('button', /^Create video/);
   await waitFor(() => expect(appendFrame).toHaveBeenCalled());
   return () => act(async () => resume());
 }
 
 test('a screen reader can step through a replay', async () => {
   await openWalk();
-  await press('button', 'Replay');
+  await pressByRole('button', 'Replay');
   const timeline = await screen.findByRole('slider', {name: 'Timeline'});
 
   for (const actionName of ['decrement', 'increment', 'increment']) {
@@ -59,17 +59,17 @@ test('a screen reader can step through a replay', async () => {
 
 test('a short trip gets a video only after its ends are shown', async () => {
   await openWalk({lengthM: 700});
-  await press('button', 'Make a video');
+  await pressByRole('button', 'Make a video');
   expect(await screen.findByText('No route left to show')).toBeOnTheScreen();
 
-  await press('switch', 'Hide start and finish');
+  await pressByRole('switch', 'Hide start and finish');
 
   expect(await screen.findByRole('button', {name: 'Create video · 15 s'})).toBeOnTheScreen();
 });
 
 test('missing and corrupt photos are reported, and the others are used', async () => {
   await openWalk({photos: [PHOTO, {...PHOTO, jpegBase64: null}, {...PHOTO, jpegBase64: 'AAAA'}]});
-  await press('button', 'Make a video');
+  await pressByRole('button', 'Make a video');
 
   expect(await screen.findByText("2 photos aren't available")).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Create video · 19 s'})).toBeOnTheScreen();
@@ -77,7 +77,7 @@ test('missing and corrupt photos are reported, and the others are used', async (
 
 test('a map without tiles gives way to the plain background, with a notice', async () => {
   const {device} = await openWalk();
-  await press('button', 'Make a video');
+  await pressByRole('button', 'Make a video');
   expect(
     await screen.findByText('The video uses a plain background instead of a map.'),
   ).toBeOnTheScreen();
@@ -95,7 +95,7 @@ test('Cancel returns to the options and discards the encoded frames', async () =
   const {services} = await openWalk();
   const resume = await startStalledExport(services);
 
-  await press('button', 'Cancel');
+  await pressByRole('button', 'Cancel');
   await resume();
 
   expect(await screen.findByRole('button', {name: /^Create video/})).toBeEnabled();

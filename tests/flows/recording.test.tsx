@@ -7,7 +7,7 @@ import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
 import {buildVehicle, START_TIME} from '../support/builders';
 import {createFakePhone} from '../support/fakePhone';
 import {WALK_OPTIONS} from '../support/recordingPhone';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 import {serializeGpx} from '../support/serializeGpx';
 
 const {permissions} = createDevice().getState();
@@ -19,26 +19,26 @@ async function readTrips(services: FakeServices) {
 
 async function renderRecordTab(options: Parameters<typeof renderApp>[0] = {}) {
   const phone = await renderApp({...options, device: {isOnline: false, ...options.device}});
-  await press('tab', 'Record');
+  await pressByRole('tab', 'Record');
   return phone;
 }
 
 test('a walk is recorded offline, shows on other tabs and lands in the journal', async () => {
   const {services} = await renderRecordTab();
-  await press('radio', 'Walking');
-  await press('button', 'Start');
+  await pressByRole('radio', 'Walking');
+  await pressByRole('button', 'Start');
   await screen.findByText('Recording · Walking');
   await act(() => services.routePlayer.play(WALK));
-  await press('button', 'Pause');
+  await pressByRole('button', 'Pause');
   await screen.findByText('Paused · Walking');
-  await press('button', 'Resume');
+  await pressByRole('button', 'Resume');
 
-  await press('tab', 'Journal');
-  await press('button', /^Recording, 1\.0 km/);
-  await press('button', 'Stop');
-  await press('button', 'Finish');
+  await pressByRole('tab', 'Journal');
+  await pressByRole('button', /^Recording, 1\.0 km/);
+  await pressByRole('button', 'Stop');
+  await pressByRole('button', 'Finish');
 
-  await press('button', 'Back');
+  await pressByRole('button', 'Back');
   expect(await screen.findByRole('button', {name: / walk.*1\.0 km/})).toBeOnTheScreen();
 });
 
@@ -46,18 +46,18 @@ test('a drive with an EV asks for the battery level at the start and at the end'
   const {services} = await renderRecordTab({
     prepare: ({repositories}) => repositories.vehicles.create(buildVehicle()),
   });
-  await press('radio', 'Ioniq');
-  await press('button', 'Start');
+  await pressByRole('radio', 'Ioniq');
+  await pressByRole('button', 'Start');
   fireEvent.changeText(await screen.findByLabelText('Battery level'), '80');
-  await press('button', 'Continue');
+  await pressByRole('button', 'Continue');
   await screen.findByRole('button', {name: 'Log charge'});
   await act(() => services.routePlayer.play(WALK));
 
-  await press('button', 'Stop');
-  await press('button', 'Finish');
+  await pressByRole('button', 'Stop');
+  await pressByRole('button', 'Finish');
   await screen.findByText('Battery at the end');
   fireEvent.changeText(screen.getByLabelText('Battery level'), '79,5');
-  await press('button', 'Continue');
+  await pressByRole('button', 'Continue');
 
   await screen.findByRole('tab', {name: 'Stats'});
   expect(await readTrips(services)).toMatchObject([
@@ -69,13 +69,13 @@ test('a charge logged on the way is in the currency of the current country', asy
   const {services} = await renderRecordTab({
     prepare: ({repositories}) => repositories.vehicles.create(buildVehicle()),
   });
-  await press('radio', 'Ioniq');
-  await press('button', 'Start');
-  await press('button', 'Skip');
+  await pressByRole('radio', 'Ioniq');
+  await pressByRole('button', 'Start');
+  await pressByRole('button', 'Skip');
   await screen.findByText('Recording · Driving');
   await act(() => services.routePlayer.play(WALK));
 
-  await press('button', 'Log charge');
+  await pressByRole('button', 'Log charge');
 
   expect(await screen.findByLabelText('Currency')).toHaveDisplayValue('CHF');
 });
@@ -86,13 +86,13 @@ test('"always" is explained once, and a refusal still starts the recording', asy
       permissions: {...permissions, location: 'requestable', backgroundLocation: 'requestable'},
     },
   });
-  await press('button', 'Start');
-  await press('button', 'Not now');
-  await press('button', 'Stop');
-  await press('button', 'Discard');
-  await press('button', 'Discard trip');
+  await pressByRole('button', 'Start');
+  await pressByRole('button', 'Not now');
+  await pressByRole('button', 'Stop');
+  await pressByRole('button', 'Discard');
+  await pressByRole('button', 'Discard trip');
 
-  await press('button', 'Start');
+  await pressByRole('button', 'Start');
 
   expect(await screen.findByText('Recording · Driving')).toBeOnTheScreen();
 });
@@ -105,9 +105,9 @@ test('a refused permission disables Start and links to the settings', async () =
     },
   });
 
-  await press('button', 'Start');
+  await pressByRole('button', 'Start');
   await screen.findByText("We can't see your location");
-  await press('button', 'Settings');
+  await pressByRole('button', 'Settings');
 
   expect(screen.getByRole('button', {name: 'Start'})).toBeDisabled();
   expect(device.getState().openedUrls).toEqual(['app-settings:']);
@@ -133,7 +133,7 @@ test('after a kill while paused, the next launch offers to finish the trip', asy
 
   const {services} = await renderApp({disk: killed.disk, device: {isOnline: false}});
   await screen.findByText('Your trip is safe');
-  await press('button', 'Finish');
+  await pressByRole('button', 'Finish');
 
   await waitFor(async () =>
     expect(await readTrips(services)).toMatchObject([{state: 'finished', summary: {stopCount: 1}}]),
@@ -150,12 +150,12 @@ test('Apple Health and a GPX file import from Settings', async () => {
   };
   await openDrawerItem('Settings');
 
-  await press('button', /^Import from Apple Health/);
+  await pressByRole('button', /^Import from Apple Health/);
   await screen.findByText('2 imported');
-  await press('button', 'Done');
-  await press('button', /^Import a GPX file/);
-  await press('radio', 'Hiking');
-  await press('button', 'Add to journal');
+  await pressByRole('button', 'Done');
+  await pressByRole('button', /^Import a GPX file/);
+  await pressByRole('radio', 'Hiking');
+  await pressByRole('button', 'Add to journal');
 
   await screen.findByRole('tab', {name: 'Stats'});
   expect(await readTrips(services)).toMatchObject([

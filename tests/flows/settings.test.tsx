@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildTrip} from '../support/builders';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 
 test('choosing miles changes the distances in the journal', async () => {
   await renderApp({
@@ -9,9 +9,9 @@ test('choosing miles changes the distances in the journal', async () => {
   });
   await openDrawerItem('Settings');
 
-  await press('radio', 'Miles');
-  await press('button', 'Back');
-  await press('tab', 'Journal');
+  await pressByRole('radio', 'Miles');
+  await pressByRole('button', 'Back');
+  await pressByRole('tab', 'Journal');
 
   expect(await screen.findAllByText(/10\.0 mi/)).not.toHaveLength(0);
 });
@@ -22,8 +22,8 @@ test('shared diagnostics hold these facts and nothing else', async () => {
   });
   await openDrawerItem('Settings');
 
-  await press('button', /^Diagnostics/);
-  await press('button', 'Share details');
+  await pressByRole('button', /^Diagnostics/);
+  await pressByRole('button', 'Share details');
 
   expect(device.getState().sharedContents).toMatchObject([
     {

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {saveTrackAsTrip} from '@/entities/trip/model/saveTrackAsTrip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {buildTrack, STRAIGHT_CORNERS} from '../support/hiddenEnds';
-import {press, renderApp} from '../support/renderApp';
+import {pressByRole, renderApp} from '../support/renderApp';
 import {createLogin, signInContainer} from '../support/testUsers';
 
 async function openSharingTabOffline({corners = STRAIGHT_CORNERS, isSignedIn = true} = {}) {
@@ -14,9 +14,9 @@ async function openSharingTabOffline({corners = STRAIGHT_CORNERS, isSignedIn = t
     }
   }
   await renderApp({prepare, device: {isOnline: false}});
-  await press('tab', 'Journal');
-  await press('button', /^Morning walk/);
-  await press('tab', 'Sharing');
+  await pressByRole('tab', 'Journal');
+  await pressByRole('button', /^Morning walk/);
+  await pressByRole('tab', 'Sharing');
 }
 
 test('a guest is asked to sign in and gets no visibility choice', async () => {
@@ -43,7 +43,7 @@ test('the owner of a 799 m trip is told why others see no route', async () => {
 test('a trip made public offline is pending, and its link cannot be copied yet', async () => {
   await openSharingTabOffline();
 
-  await press('radio', 'Public');
+  await pressByRole('radio', 'Public');
 
   expect(await screen.findByRole('button', {name: 'Copy link'})).toBeDisabled();
   expect(
@@ -53,10 +53,10 @@ test('a trip made public offline is pending, and its link cannot be copied yet',
 
 test('showing the ends of a shared trip needs a confirmation', async () => {
   await openSharingTabOffline();
-  await press('radio', 'Friends');
+  await pressByRole('radio', 'Friends');
 
-  await press('switch', 'Hide start and finish');
-  await press('button', 'Cancel');
+  await pressByRole('switch', 'Hide start and finish');
+  await pressByRole('button', 'Cancel');
 
   expect(
     screen.getByRole('switch', {name: 'Hide start and finish', includeHiddenElements: true}),
@@ -65,10 +65,10 @@ test('showing the ends of a shared trip needs a confirmation', async () => {
 
 test('a trip saved in Discover is in the saved list', async () => {
   await renderApp();
-  await press('tab', 'Explore');
+  await pressByRole('tab', 'Explore');
 
-  await press('button', 'Save to favorites: Klausen Pass from Altdorf');
-  await press('tab', 'Saved');
+  await pressByRole('button', 'Save to favorites: Klausen Pass from Altdorf');
+  await pressByRole('tab', 'Saved');
 
   expect(
     await screen.findByRole('button', {name: /^Klausen Pass from Altdorf, Cycling/}),
@@ -78,20 +78,20 @@ test('a trip saved in Discover is in the saved list', async () => {
 test('a saved trip that is no longer shared is counted and can be removed', async () => {
   const savedRoute = {id: 'saved-1', ownerId: 'seed-ben', tripId: 'greifensee', addedAt: 1};
   await renderApp({prepare: ({repositories}) => repositories.savedRoutes.create(savedRoute)});
-  await press('tab', 'Explore');
-  await press('tab', 'Saved');
+  await pressByRole('tab', 'Explore');
+  await pressByRole('tab', 'Saved');
   await screen.findByText('1 saved trip is no longer shared');
 
-  await press('button', 'Remove');
+  await pressByRole('button', 'Remove');
 
   expect(screen.queryByText('1 saved trip is no longer shared')).toBeNull();
 });
 
 test("another user's trip opens read-only, with its notes and no Sharing tab", async () => {
   await renderApp();
-  await press('tab', 'Explore');
+  await pressByRole('tab', 'Explore');
 
-  await press('button', /^Klausen Pass from Altdorf/);
+  await pressByRole('button', /^Klausen Pass from Altdorf/);
 
   expect(await screen.findByText(/^Start early/)).toBeOnTheScreen();
   expect(screen.queryByRole('tab', {name: 'Sharing'})).toBeNull();

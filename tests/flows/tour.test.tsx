@@ -1,19 +1,19 @@
 import {screen} from '@testing-library/react-native';
-import {openDrawerItem, press, renderApp} from '../support/renderApp';
+import {openDrawerItem, pressByRole, renderApp} from '../support/renderApp';
 
 test('Next leads through the three cards to the charging map', async () => {
   await renderApp({settings: {tourDone: false}});
 
-  await press('button', 'Next');
-  await press('button', 'Next');
-  await press('button', 'Get started');
+  await pressByRole('button', 'Next');
+  await pressByRole('button', 'Next');
+  await pressByRole('button', 'Get started');
 
   expect(await screen.findByRole('tab', {name: 'Charge'})).toBeSelected();
 });
 
 test('a skipped tour does not show after a restart', async () => {
   const {disk} = await renderApp({settings: {tourDone: false}});
-  await press('button', 'Skip');
+  await pressByRole('button', 'Skip');
   screen.unmount();
 
   await renderApp({disk});
@@ -25,7 +25,7 @@ test('Settings reopens the tour', async () => {
   await renderApp();
   await openDrawerItem('Settings');
 
-  await press('button', 'Show the tour again');
+  await pressByRole('button', 'Show the tour again');
 
   expect(screen.getByText('Find a free charger')).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export function layOutMaps() {
   }
 }
 
-export async function press(
+export async function pressByRole(
   role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch',
   name: string | RegExp,
 ) {
@@ -32,7 +32,7 @@ export async function press(
 }
 
 export async function openDrawerItem(name: string) {
-  await press('button', 'Open menu');
+  await pressByRole('button', 'Open menu');
   // Reanimated reveals the drawer through animated props, which Jest's tree does not receive.
   const drawer = within(screen.getByTestId('drawer', {includeHiddenElements: true}));
   const options = {includeHiddenElements: true};
