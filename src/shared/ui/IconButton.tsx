@@ -35,7 +35,7 @@ export function IconButton({
       style={isFloating ? floatingShadow : undefined}
       className={clsx(
         'size-11 items-center justify-center rounded-full active:opacity-60',
-        isFloating && 'bg-card',
+        isFloating && 'border border-divider bg-card',
         isDisabled && 'opacity-40',
       )}>
       <Icon as={icon} size={22} color={color} isFilled={isFilled} />
