@@ -8,6 +8,7 @@ import {
   openDrawerItem,
   openTab,
   test,
+  waitUntilSettled,
 } from '../support/browser';
 import {signIn} from '../support/signIn';
 import {createLogin} from '../support/testUsers';
@@ -61,6 +62,7 @@ test('a guest finds a public trip by filter and area, replays it and compares it
   await page.getByRole('radio', {name: 'Hiking'}).click();
   await expect(page.getByRole('button', {name: /^Klausen Pass/})).toBeHidden();
   await expect(page.getByRole('button', {name: 'Show Seealpsee and the Ebenalp'})).toBeVisible();
+  await waitUntilSettled(page);
   await page.mouse.move(60, 300);
   await page.mouse.down();
   await page.mouse.move(75, 310, {steps: 5});

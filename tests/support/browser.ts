@@ -78,7 +78,7 @@ export async function openDrawerItem(page: Page, name: string) {
   await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
 }
 
-async function waitUntilSettled(page: Page) {
+export async function waitUntilSettled(page: Page) {
   // Covers the longest transition of the drawer, a sheet or a camera.
   await page.waitForTimeout(600);
   await expect(page.locator('[data-map-state=loading]:visible')).toHaveCount(0);
