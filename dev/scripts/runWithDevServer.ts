@@ -7,7 +7,11 @@ import {startDevServer} from '../server/startDevServer';
 /** Runs inside the emulators: starts the dev server, then runs `BACKEND_COMMAND`. */
 async function main(): Promise<void> {
   const addresses = readDevAddresses(process.env);
-  await startDevServer(createDevDependencies(addresses), addresses);
+  // The emulator loads a function on its first request, which takes seconds.
+  await Promise.all([
+    fetch(addresses.apiUrl),
+    startDevServer(createDevDependencies(addresses), addresses),
+  ]);
   const [exitCode] = await once(
     spawn(process.env.BACKEND_COMMAND!, {shell: true, stdio: 'inherit'}),
     'exit',
