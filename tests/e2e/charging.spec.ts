@@ -1,4 +1,12 @@
-import {addresses, expect, openApp, openTab, setDevice, test} from '../support/browser';
+import {
+  addresses,
+  expect,
+  openApp,
+  openTab,
+  setDevice,
+  test,
+  waitUntilSettled,
+} from '../support/browser';
 import {buildConnector, buildStation} from '../support/builders';
 import {filterFastCcs2, getStationRows, searchStations, waitForStations} from '../support/charging';
 import {putStations} from '../support/putStations';
@@ -112,4 +120,25 @@ test('a feed that has been silent for 25 minutes shows the offline banner', asyn
 
   await expect(page.getByRole('alert')).toContainText(/^Status unavailable offline.*2\d min ago/);
   await page.unrouteAll({behavior: 'wait'});
+});
+
+test('dragging the panel opens the list and closes it again', async ({page}) => {
+  async function dragPanel(fromY: number, toY: number) {
+    await page.mouse.move(195, fromY);
+    await page.mouse.down();
+    await page.mouse.move(195, toY, {steps: 10});
+    await page.mouse.up();
+  }
+  const getHandleY = async (name: RegExp) =>
+    (await page.getByRole('heading', {name}).boundingBox())!.y - 22;
+  await openApp(page);
+  await waitForStations(page);
+  await waitUntilSettled(page);
+
+  await dragPanel(await getHandleY(/stations? here$/), 200);
+  await expect(page.getByTestId('station-list')).toBeVisible();
+
+  await waitUntilSettled(page);
+  await dragPanel(await getHandleY(/stations?$/), 650);
+  await waitForStations(page);
 });
