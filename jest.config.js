@@ -22,6 +22,8 @@ const uncompiledPackages = [
   'agent-base',
   'proxy-agent-negotiate',
   'country-to-currency',
+  '@exodus',
+  'encoding-sniffer',
   'uuid',
   'yocto-queue',
 ];
