@@ -6,3 +6,7 @@ test('the Licences screen lists every dependency; run `npm run licences` to upda
 
   expect(shownNames).toEqual(listLicences().map(({name}) => name));
 });
+
+test('every dependency names its licence', () => {
+  expect(listLicences().filter(({licence}) => !licence)).toEqual([]);
+});

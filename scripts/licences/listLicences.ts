@@ -3,6 +3,9 @@ import packageJson from '../../package.json';
 
 export const LICENCES_PATH = 'src/features/settings/model/licences.json';
 
+/** Packages that name their licence only in their README. */
+const README_LICENCES: Record<string, string> = {'@gluestack-ui/utils': 'MIT'};
+
 interface Licence {
   name: string;
   licence: string;
@@ -21,11 +24,12 @@ function unwrapLines(text: string): string {
 export function listLicences(): Licence[] {
   return Object.keys(packageJson.dependencies).map(name => {
     const directory = `node_modules/${name}`;
-    const {license = 'See text'} = JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
+    const manifest = JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
+    const licence: string = manifest.license ?? README_LICENCES[name];
     const texts = readdirSync(directory)
       .filter(fileName => /^licen[cs]e/i.test(fileName))
       .sort()
       .map(fileName => unwrapLines(readFileSync(`${directory}/${fileName}`, 'utf8')));
-    return {name, licence: license, text: texts.join('\n\n') || `Licensed under ${license}.`};
+    return {name, licence, text: texts.join('\n\n') || `Licensed under ${licence}.`};
   });
 }
