@@ -2,7 +2,7 @@ import {createContext, use, useEffect, useState, type ReactElement, type ReactNo
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {floatingShadow} from '@/shared/theme/shadows';
-import {ThemeScope} from '@/shared/theme/ThemeScope';
+import {ThemeScope, useScheme} from '@/shared/theme/ThemeScope';
 import type {Action} from './Banner';
 import {Button} from './Button';
 import {Text} from './Text';
@@ -13,6 +13,8 @@ interface Toast {
 }
 
 const TOAST_DURATION_MS = 5_000;
+// Below the header row. At the bottom, a toast would cover the main action or be under the keyboard.
+const TOP_OFFSET = 68;
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {
   throw new Error('useToast requires a ToastProvider');
@@ -26,6 +28,7 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const insets = useSafeAreaInsets();
+  const inverseScheme = useScheme() === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     if (!toast) {
@@ -46,18 +49,18 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       {children}
       {toast && (
         <ThemeScope
-          scheme="dark"
+          scheme={inverseScheme}
           style={{
             position: 'absolute',
             left: 16,
             right: 16,
-            bottom: insets.bottom + 84,
+            top: insets.top + TOP_OFFSET,
             pointerEvents: toast.action ? 'auto' : 'none',
           }}>
           <View
             role="status"
             style={floatingShadow}
-            className="flex-row items-center rounded-button bg-headerBackground pl-4 pr-2">
+            className="flex-row items-center rounded-button border border-divider bg-card pl-4 pr-2">
             <Text variant="captionMedium" className="flex-1 py-3.5 pr-2">
               {toast.message}
             </Text>
