@@ -1,5 +1,10 @@
 import {buildChargeStop, buildTrip} from '../../tests/support/builders';
-import {findPartAtTime, guessChargeCurrency, guessChargeTime} from './chargeDefaults';
+import {
+  findPartAtTime,
+  guessChargeCurrency,
+  guessChargeTime,
+  resolvePickedTime,
+} from './chargeDefaults';
 
 describe('guessChargeCurrency', () => {
   test("prefers the trip's latest charge", () => {
@@ -37,4 +42,16 @@ test.each([
   ];
 
   expect(findPartAtTime(parts, time).id).toBe(expectedId);
+});
+
+test.each([
+  ['2026-09-12T14:00+02:00', '2026-09-12T14:00+02:00'],
+  ['2026-09-13T14:00+02:00', '2026-09-13T14:00+01:00'],
+])('a charge picked as %s on a journey into UTC+1 is at %s', (pickedTime, expected) => {
+  const parts = [
+    buildTrip({summary: {startAt: Date.parse('2026-09-12T08:00Z'), utcOffsetMinutes: 120}}),
+    buildTrip({summary: {startAt: Date.parse('2026-09-13T08:00Z'), utcOffsetMinutes: 60}}),
+  ];
+
+  expect(resolvePickedTime(parts, Date.parse(pickedTime), 120)).toBe(Date.parse(expected));
 });

@@ -4,6 +4,7 @@ import type {ChargeStop} from './chargeStop';
 
 const CURRENCIES_BY_COUNTRY: Record<string, string> = countryToCurrency;
 const FALLBACK_CURRENCY = 'EUR';
+const MS_PER_MINUTE = 60_000;
 
 /** Returns the currency of the trip's latest charge, else of its country, else of any charge. */
 export function guessChargeCurrency(trip: Trip, chargeStops: readonly ChargeStop[]): string {
@@ -24,4 +25,19 @@ export function guessChargeTime({state, summary}: Trip, now: number): number {
 /** Returns the part that is under way or last ended at `time`. `parts` are in time order. */
 export function findPartAtTime(parts: readonly Trip[], time: number): Trip {
   return parts.filter(part => part.summary.startAt <= time).at(-1) ?? parts[0];
+}
+
+/**
+ * `pickedTime` comes from a picker that showed `pickerOffsetMinutes`. Returns the time at which the
+ * picked wall-clock reading occurs in the part that it falls in. `parts` are in time order.
+ */
+export function resolvePickedTime(
+  parts: readonly Trip[],
+  pickedTime: number,
+  pickerOffsetMinutes: number,
+): number {
+  const getTimeInPart = ({summary}: Trip): number =>
+    pickedTime + (pickerOffsetMinutes - summary.utcOffsetMinutes) * MS_PER_MINUTE;
+  const startedParts = parts.filter(part => part.summary.startAt <= getTimeInPart(part));
+  return getTimeInPart(startedParts.at(-1) ?? parts[0]);
 }

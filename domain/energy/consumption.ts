@@ -1,6 +1,7 @@
 import type {Trip} from '../trips/trip';
 import {isDuringTrip} from '../trips/tripWindow';
 import type {ChargeStop} from './chargeStop';
+import {isDrive} from './isDrive';
 
 export const MIN_ESTIMATE_DISTANCE_M = 5_000;
 
@@ -65,7 +66,7 @@ export function sumAddedKwh(chargeStops: readonly Pick<ChargeStop, 'addedKwh'>[]
 }
 
 function computeTripEnergyUse(trip: Trip, chargeStops: readonly ChargeStop[]): EnergyUse | null {
-  if (trip.activity !== 'driving') {
+  if (!isDrive(trip)) {
     return null;
   }
   return computeEnergyUse({

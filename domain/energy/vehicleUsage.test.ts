@@ -45,6 +45,18 @@ test("leaves out a journey, a running recording and another vehicle's trip", () 
   });
 });
 
+test('leaves out the charges of a drive that was changed to another activity', () => {
+  const trips = [{...drive, activity: 'cycling' as const}];
+
+  expect(computeVehicleUsage(buildVehicle(), trips, [buildChargeStop()])).toEqual({
+    tripCount: 0,
+    distanceM: 0,
+    addedKwh: 0,
+    costs: [],
+    measuredRange: null,
+  });
+});
+
 test('an overnight charge counts for cost but not for consumption', () => {
   const overnightCharge = buildChargeStop({at: drive.summary.endAt + 3_600_000, cost: 8});
 

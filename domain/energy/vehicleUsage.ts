@@ -1,3 +1,4 @@
+import {isJourney} from '../journeys/journey';
 import type {Trip} from '../trips/trip';
 import type {ChargeStop} from './chargeStop';
 import {
@@ -6,6 +7,7 @@ import {
   sumCostsByCurrency,
   type CurrencyTotal,
 } from './consumption';
+import {isDrive} from './isDrive';
 import type {Vehicle} from './vehicle';
 
 export interface MeasuredRange {
@@ -31,11 +33,11 @@ export function computeVehicleUsage(
   chargeStops: readonly ChargeStop[],
 ): VehicleUsage {
   const drives = trips.filter(
-    ({vehicleId, state, source, activity}) =>
-      vehicleId === vehicle.id &&
-      state === 'finished' &&
-      source !== 'combined' &&
-      activity === 'driving',
+    trip =>
+      trip.vehicleId === vehicle.id &&
+      trip.state === 'finished' &&
+      !isJourney(trip) &&
+      isDrive(trip),
   );
   const driveIds = new Set(drives.map(({id}) => id));
   const charges = chargeStops.filter(({tripId}) => driveIds.has(tripId));

@@ -15,6 +15,28 @@ test.each([
   expect(formatDateRange(range)).toBe(expected);
 });
 
+test("a range ends on the date of its last part's UTC offset", () => {
+  const period = {
+    startAt: Date.parse('2026-09-12T08:00Z'),
+    endAt: Date.parse('2026-09-14T01:00Z'),
+    utcOffsetMinutes: 120,
+    utcOffsetChanges: [{at: Date.parse('2026-09-13T20:00Z'), utcOffsetMinutes: -240}],
+  };
+
+  expect(formatDateRange(period)).toBe('12–13 Sep 2026');
+});
+
+test('a range that crosses the date line eastwards lists the earlier date first', () => {
+  const period = {
+    startAt: Date.parse('2026-09-12T18:00Z'),
+    endAt: Date.parse('2026-09-13T07:00Z'),
+    utcOffsetMinutes: 720,
+    utcOffsetChanges: [{at: Date.parse('2026-09-13T06:00Z'), utcOffsetMinutes: -600}],
+  };
+
+  expect(formatDateRange(period)).toBe('12–13 Sep 2026');
+});
+
 test('an age under an hour is in minutes', () => {
   expect(formatAge(5.5 * 60_000)).toBe('5 min ago');
 });

@@ -3,9 +3,43 @@ import utc from 'dayjs/plugin/utc';
 
 dayjs.extend(utc);
 
+export interface UtcOffsetChange {
+  at: number;
+  utcOffsetMinutes: number;
+}
+
+/** The time span of a trip or journey, with the UTC offsets that apply during it. */
+export interface LocalPeriod {
+  startAt: number;
+  endAt: number;
+  /** Applies until the first change. */
+  utcOffsetMinutes: number;
+  /** In time order: the start of each journey part whose offset differs from the one before. */
+  utcOffsetChanges?: UtcOffsetChange[];
+}
+
 /** Returns the wall-clock time at `utcOffsetMinutes`, independent of the phone's time zone. */
 export function toLocalTime(time: number, utcOffsetMinutes: number): Dayjs {
   return dayjs.utc(time).add(utcOffsetMinutes, 'minute');
+}
+
+/** Returns the wall-clock time at the UTC offset that `period` has at `time`. */
+export function toPeriodTime(time: number, period: LocalPeriod): Dayjs {
+  const latestChange = period.utcOffsetChanges?.filter(({at}) => at <= time).at(-1);
+  return toLocalTime(time, (latestChange ?? period).utcOffsetMinutes);
+}
+
+/** Returns the local dates of the period's ends, earliest first. */
+function getEndDates(period: LocalPeriod): Dayjs[] {
+  // A journey that crosses the date line eastwards can end on an earlier date than it starts.
+  return [period.startAt, period.endAt]
+    .map(time => toPeriodTime(time, period).startOf('day'))
+    .sort((first, second) => first.diff(second));
+}
+
+export function countLocalDays(period: LocalPeriod): number {
+  const [start, end] = getEndDates(period);
+  return end.diff(start, 'day') + 1;
 }
 
 export function formatTime(time: number, utcOffsetMinutes: number): string {
@@ -14,11 +48,10 @@ export function formatTime(time: number, utcOffsetMinutes: number): string {
 
 /** Returns "6 Sep 2026", "12–14 Sep 2026" or "30 Sep – 2 Oct 2026". */
 export function formatDateRange(
-  {startAt, endAt, utcOffsetMinutes}: {startAt: number; endAt: number; utcOffsetMinutes: number},
+  period: LocalPeriod,
   {hasYear}: {hasYear: boolean} = {hasYear: true},
 ): string {
-  const start = toLocalTime(startAt, utcOffsetMinutes);
-  const end = toLocalTime(endAt, utcOffsetMinutes);
+  const [start, end] = getEndDates(period);
   const isSameYear = start.isSame(end, 'year');
   const endText = end.format(hasYear || !isSameYear ? 'D MMM YYYY' : 'D MMM');
   if (start.isSame(end, 'day')) {

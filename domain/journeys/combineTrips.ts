@@ -47,10 +47,11 @@ export function createJourney(
   fields: Pick<Trip, 'id' | 'title'> & Partial<Pick<Trip, 'notes'>>,
   parts: readonly Trip[],
 ): Trip {
+  const {utcOffsetChanges, ...storedSummary} = summarizeJourney(parts);
   return createTrip({
     ...fields,
     source: 'combined',
     activity: findMainActivity(parts),
-    summary: summarizeJourney(parts),
+    summary: storedSummary,
   });
 }

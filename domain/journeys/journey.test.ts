@@ -171,3 +171,20 @@ describe('planCombination', () => {
     );
   });
 });
+
+describe('a journey into another time zone', () => {
+  const parts = [
+    buildPart('Zurich', 0, 1),
+    buildPart('New York', 15, 16, {utcOffsetMinutes: -240}),
+  ];
+
+  test("counts its days up to the last part's local date", () => {
+    expect(describeJourney(summarizeJourney(parts), 2)).toBe('Journey · 2 trips');
+  });
+
+  test('stores no offset changes, which the Firestore rules would refuse', () => {
+    const {summary} = createJourney({id: 'journey', title: 'Holiday'}, parts);
+
+    expect(summary).not.toHaveProperty('utcOffsetChanges');
+  });
+});

@@ -1,3 +1,4 @@
+import type {LocalPeriod, UtcOffsetChange} from '../format/dates';
 import {computeBounds} from '../geo/coordinates';
 import type {Activity, Trip, TripStats, TripSummary} from '../trips/trip';
 
@@ -14,6 +15,18 @@ export function getTripParts(trip: Trip, trips: readonly Trip[]): Trip[] {
   return isJourney(trip)
     ? sortByStartTime(trips.filter(other => other.parentJourneyId === trip.id))
     : [trip];
+}
+
+/** `partStarts` are in time order. */
+export function listUtcOffsetChanges(
+  partStarts: readonly Pick<LocalPeriod, 'startAt' | 'utcOffsetMinutes'>[],
+): UtcOffsetChange[] {
+  return partStarts
+    .slice(1)
+    .filter(
+      (part, previousIndex) => part.utcOffsetMinutes !== partStarts[previousIndex].utcOffsetMinutes,
+    )
+    .map(({startAt, utcOffsetMinutes}) => ({at: startAt, utcOffsetMinutes}));
 }
 
 /** `parts` must be in time order and not empty. */
@@ -40,6 +53,7 @@ export function summarizeJourney(parts: readonly Trip[]): TripSummary {
     endAt: Math.max(...summaries.map(summary => summary.endAt)),
     timeZone: summaries[0].timeZone,
     utcOffsetMinutes: summaries[0].utcOffsetMinutes,
+    utcOffsetChanges: listUtcOffsetChanges(summaries),
     countries: [...new Set(summaries.flatMap(summary => summary.countries))],
     bounds: computeBounds(corners),
     previewRoute: summaries.flatMap(summary => summary.previewRoute),

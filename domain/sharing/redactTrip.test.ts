@@ -32,6 +32,11 @@ function redactWalk(contents: Partial<TripContents> = {}) {
   );
 }
 
+function redactDriveCharges(track: Track, chargeStops: TripContents['chargeStops']) {
+  const trip = {...buildPart(track).trip, activity: 'driving' as const};
+  return redactWalk({parts: [{trip, track}], chargeStops}).chargeStops;
+}
+
 function getTimeAt(distanceM: number) {
   return START_TIME + distanceM * 500;
 }
@@ -120,9 +125,9 @@ test.each([
   ['in the first 400 m', getTimeAt(300)],
   ['before the trip', START_TIME - HOUR_MS],
 ])('a charge %s keeps only its energy and cost', (_, at) => {
-  const view = redactWalk({chargeStops: [buildChargeStop({at, stationName: 'Our garage'})]});
+  const chargeStops = [buildChargeStop({at, stationName: 'Our garage'})];
 
-  expect(view.chargeStops).toEqual([
+  expect(redactDriveCharges(buildTrack(STRAIGHT_CORNERS), chargeStops)).toEqual([
     {id: 'charge-1', addedKwh: 10, cost: 5, currency: 'EUR', stationName: null, location: null},
   ]);
 });
@@ -143,9 +148,11 @@ test('a charge during a pause on the visible route keeps its station', () => {
   ];
   const chargeStops = [buildChargeStop({stationName: 'Riverside Hub'})];
 
-  const view = redactWalk({parts: [buildPart(track)], chargeStops});
+  expect(redactDriveCharges(track, chargeStops)[0].stationName).toBe('Riverside Hub');
+});
 
-  expect(view.chargeStops[0].stationName).toBe('Riverside Hub');
+test('a trip that is no longer a drive shares no charge', () => {
+  expect(redactWalk({chargeStops: [buildChargeStop()]}).chargeStops).toEqual([]);
 });
 
 test('a stop in a hidden zone is omitted and not counted', () => {

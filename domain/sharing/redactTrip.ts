@@ -88,6 +88,7 @@ export function redactTrip(contents: TripContents, getImageUri: GetImageUri): Tr
     startAt: samples.at(0)?.t ?? view.startAt,
     endAt: samples.at(-1)?.t ?? view.endAt,
     utcOffsetMinutes: view.utcOffsetMinutes,
+    utcOffsetChanges: view.utcOffsetChanges,
     countries: findCountries(samples),
     stats: {...view.stats, stopCount: stops.length},
     bounds: computeBounds(samples),

@@ -13,7 +13,7 @@ function buildPart(id: string, startAt: number, lon: number): TripPart {
     {...sample, lat: 1, t: startAt + HOUR_MS, distanceM: 1_000},
   ];
   return {
-    trip: buildTrip({id, summary: {startAt, distanceM: 1_000}}),
+    trip: buildTrip({id, activity: 'driving', summary: {startAt, distanceM: 1_000}}),
     route: {segments: [segment], stops: [], slopes: []},
   };
 }
@@ -91,6 +91,14 @@ test('only a charge during its trip has a location', () => {
   );
 
   expect(view.chargeStops.map(({location}) => location?.distanceM)).toEqual([500, undefined]);
+});
+
+test('a drive that was changed to another activity shows no charge stops', () => {
+  const part = {...parts[0], trip: {...parts[0].trip, activity: 'cycling' as const}};
+
+  expect(buildTripView(part.trip, [part], [], [buildChargeStop()], () => null).chargeStops).toEqual(
+    [],
+  );
 });
 
 test('a moment on an empty route has no location', () => {

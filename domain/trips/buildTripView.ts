@@ -1,6 +1,7 @@
 import type {ChargeStop} from '../energy/chargeStop';
+import {isDrive} from '../energy/isDrive';
 import type {LatLon} from '../geo/coordinates';
-import {isJourney, resolveJourney} from '../journeys/journey';
+import {isJourney, listUtcOffsetChanges, resolveJourney} from '../journeys/journey';
 import type {Moment} from '../moments/moment';
 import {joinRoutes} from '../route/joinRoutes';
 import {locateAtTime, locateNearest} from '../route/locateOnRoute';
@@ -43,6 +44,7 @@ function locateMoment(moment: Moment, part: TripPart, route: Route): RouteLocati
 /**
  * Builds the owner's view of `trip`. `parts` are in time order; a plain trip is its own single
  * part. Moments and charge stops of other trips are ignored, and the rest come in time order.
+ * Only a drive shows its charge stops.
  */
 export function buildTripView(
   trip: Trip,
@@ -55,6 +57,13 @@ export function buildTripView(
   const {activity, summary} = isJourney(trip) ? resolveJourney(trip, partTrips) : trip;
   const {distanceM, movingTimeS, maxSpeedMps, ascentM, descentM, stopCount} = summary;
   const route = joinRoutes(parts.map(part => part.route));
+
+  // The offsets come from the routes, so that a redacted view has no time of a hidden point.
+  const partStarts = parts.flatMap(part => {
+    const firstSample = part.route.segments.at(0)?.at(0);
+    const {utcOffsetMinutes} = part.trip.summary;
+    return firstSample ? {startAt: firstSample.t, utcOffsetMinutes} : [];
+  });
 
   const momentViews = parts
     .flatMap(part =>
@@ -71,7 +80,7 @@ export function buildTripView(
       return {id, kind, caption, imageUri: kind === 'photo' ? getImageUri(moment) : null, location};
     });
 
-  const chargeStopViews = partTrips.flatMap(partTrip =>
+  const chargeStopViews = partTrips.filter(isDrive).flatMap(partTrip =>
     chargeStops
       .filter(chargeStop => chargeStop.tripId === partTrip.id)
       .sort((a, b) => a.at - b.at)
@@ -88,7 +97,8 @@ export function buildTripView(
     activity,
     startAt: summary.startAt,
     endAt: summary.endAt,
-    utcOffsetMinutes: summary.utcOffsetMinutes,
+    utcOffsetMinutes: (partStarts.at(0) ?? summary).utcOffsetMinutes,
+    utcOffsetChanges: listUtcOffsetChanges(partStarts),
     countries: summary.countries,
     stats: {distanceM, movingTimeS, maxSpeedMps, ascentM, descentM, stopCount},
     bounds: summary.bounds,

@@ -1,4 +1,5 @@
 import {array, boolean, number, object, string, type ObjectSchema} from 'yup';
+import type {UtcOffsetChange} from '../format/dates';
 import {boundsSchema, type Bounds} from '../geo/coordinates';
 import {MAX_NOTES_LENGTH, MAX_TITLE_LENGTH} from '../limits';
 
@@ -27,6 +28,8 @@ export interface TripSummary extends TripStats {
   endAt: number;
   timeZone: string;
   utcOffsetMinutes: number;
+  /** Derived from a journey's parts by `resolveJourney`, and never stored. */
+  utcOffsetChanges?: UtcOffsetChange[];
   /** ISO 3166-1 alpha-2 codes in order of first visit. */
   countries: string[];
   bounds: Bounds | null;
@@ -60,7 +63,7 @@ export interface Trip {
 export const batteryPctSchema = number().min(0).max(100).nullable().defined();
 const quantitySchema = number().min(0).required();
 
-const tripSummarySchema: ObjectSchema<TripSummary> = object({
+const tripSummarySchema: ObjectSchema<Omit<TripSummary, 'utcOffsetChanges'>> = object({
   distanceM: quantitySchema,
   movingTimeS: quantitySchema,
   maxSpeedMps: quantitySchema,

@@ -1,4 +1,5 @@
 import type {ChargeStop} from '../energy/chargeStop';
+import type {LocalPeriod} from '../format/dates';
 import type {Bounds, LatLon} from '../geo/coordinates';
 import type {Moment} from '../moments/moment';
 import type {Route} from '../track/track';
@@ -27,14 +28,11 @@ export interface ChargeStopView extends Pick<ChargeStop, 'id' | 'addedKwh' | 'co
  * A trip or journey ready to display. The owner's view and the output of `redactTrip` share this
  * type, so replay, compare, video and the web viewer draw either.
  */
-export interface TripView {
+export interface TripView extends LocalPeriod {
   id: string;
   title: string;
   notes: string;
   activity: Activity;
-  startAt: number;
-  endAt: number;
-  utcOffsetMinutes: number;
   countries: string[];
   stats: TripStats;
   bounds: Bounds | null;

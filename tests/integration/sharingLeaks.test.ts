@@ -23,7 +23,7 @@ const PUBLIC_KEYS = `view owner hasHiddenEnds cards nextCursor userId displayNam
   stats distanceM movingTimeS maxSpeedMps ascentM descentM stopCount bounds south west north east
   route segments stops slopes lat lon t altM speedMps isAfterGap
   startDistanceM lengthM elevationChangeM gradientPct moments kind caption imageUri location
-  chargeStops addedKwh cost currency stationName`.split(/\s+/);
+  chargeStops addedKwh cost currency stationName utcOffsetChanges at`.split(/\s+/);
 
 /** The owner's records carry this word in each value that must stay private. */
 const PRIVATE_TEXT_PATTERN = /secret|@example\.com|Exif|media:|\.jpg/i;
@@ -67,8 +67,8 @@ async function storePart(ownerId: string, track: Track, fields: Pick<Trip, 'id'>
   const [points] = track;
   const tripId = fields.id;
   await storeTrip(dependencies, ownerId, track, {
-    title: 'Morning walk',
-    activity: 'walking',
+    title: 'Morning drive',
+    activity: 'driving',
     vehicleId: 'secret-vehicle',
     batteryStartPct: 80,
     ...fields,

@@ -11,8 +11,8 @@ export function SharedTripRow({card}: {card: SharedTripCard}): ReactElement {
   const navigation = useAppNavigation();
   const units = useUnits();
   const reference = getCardReference(card);
-  const {title, activity, startAt, endAt, utcOffsetMinutes, countries, previewRoute, stats} = card;
-  const summary = {...stats, startAt, endAt, utcOffsetMinutes, countries, previewRoute};
+  const {title, activity, stats} = card;
+  const summary = {...card, ...stats};
   return (
     <View>
       <View className="min-h-11 flex-row items-center pl-1">

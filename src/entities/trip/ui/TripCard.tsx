@@ -5,7 +5,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type {ReactElement, ReactNode} from 'react';
 import {Image, Pressable, StyleSheet, View} from 'react-native';
 import {getCountryName} from '@/domain/format/countries';
-import {formatDateRange} from '@/domain/format/dates';
+import {formatDateRange, type LocalPeriod} from '@/domain/format/dates';
 import {ACTIVITY_LABELS} from '@/domain/format/labels';
 import {
   joinMeasurement,
@@ -23,12 +23,11 @@ import {StatGrid, type StatProps} from '@/shared/ui/Stat';
 import {Text} from '@/shared/ui/Text';
 import {RouteThumbnail} from './RouteThumbnail';
 
-type DateField = 'startAt' | 'endAt' | 'utcOffsetMinutes';
 type StatField = 'distanceM' | 'movingTimeS' | 'ascentM';
 
 /** What a card shows of a trip. A `Trip` satisfies it. */
 export interface TripCardData extends Pick<Trip, 'title' | 'activity'> {
-  summary: Pick<TripSummary, DateField | StatField | 'countries' | 'previewRoute'>;
+  summary: LocalPeriod & Pick<TripSummary, StatField | 'countries' | 'previewRoute'>;
 }
 
 export interface TripCardProps {

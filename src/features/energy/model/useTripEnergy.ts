@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import type {ChargeStop} from '@/domain/energy/chargeStop';
+import {isDrive} from '@/domain/energy/isDrive';
 import type {Route} from '@/domain/track/track';
 import type {Trip} from '@/domain/trips/trip';
 import {useTripRoutes} from '@/entities/trip/model/useTripRoutes';
@@ -21,7 +22,7 @@ interface TripEnergy {
 export function useTripEnergy(tripId: string): TripEnergy {
   const {parts} = useTrip(tripId);
   const allChargeStops = useRecords(useRepositories().chargeStops);
-  const drives = useMemo(() => parts.filter(({activity}) => activity === 'driving'), [parts]);
+  const drives = useMemo(() => parts.filter(isDrive), [parts]);
   const chargeStops = useMemo(
     () => allChargeStops.filter(chargeStop => drives.some(({id}) => id === chargeStop.tripId)),
     [allChargeStops, drives],

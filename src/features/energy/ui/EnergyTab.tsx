@@ -36,7 +36,7 @@ export function EnergyTab({tripId}: {tripId: string}): ReactElement {
       <EmptyState
         icon={Car}
         title="EV figures are for drives"
-        message="Driving trips show their battery levels, charges and consumption here."
+        message="Driving trips show their battery levels, charges and consumption here. If this was a drive before, change it back to see them again."
       />
     );
   }

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {useStore} from 'zustand';
-import {formatTime, toLocalTime} from '@/domain/format/dates';
+import {countLocalDays, toPeriodTime} from '@/domain/format/dates';
 import {measureDistance, measureSpeed} from '@/domain/format/measurements';
 import {REPLAY_SPEEDS, type ReplaySpeed} from '@/domain/replay/replayTimeline';
 import type {TripView} from '@/domain/trips/tripView';
@@ -23,17 +23,13 @@ export function ReplayReadout({
 }): ReactElement {
   const units = useUnits();
   const {t, distanceM, speedMps} = useStore(player.store, state => state.displayedPosition.sample);
-  const {startAt, endAt, utcOffsetMinutes} = view;
-  const isOneDay = toLocalTime(startAt, utcOffsetMinutes).isSame(
-    toLocalTime(endAt, utcOffsetMinutes),
-    'day',
-  );
+  const localTime = toPeriodTime(t, view);
   return (
     <StatGrid
       stats={[
         {
-          label: isOneDay ? 'Time' : toLocalTime(t, utcOffsetMinutes).format('ddd D MMM'),
-          measurement: {value: formatTime(t, utcOffsetMinutes), unit: ''},
+          label: countLocalDays(view) > 1 ? localTime.format('ddd D MMM') : 'Time',
+          measurement: {value: localTime.format('HH:mm'), unit: ''},
         },
         {label: 'Distance', measurement: measureDistance(distanceM, units)},
         {label: 'Speed', measurement: measureSpeed(speedMps, units)},
