@@ -74,6 +74,16 @@ test.each([
   expect(plist.parse(readText(`ios/${path}`))).toMatchObject(expected);
 });
 
+test('Info.plist names the scene delegate', () => {
+  const {UIApplicationSceneManifest} = plist.parse(readText('ios/Wayvolt/Info.plist'));
+
+  expect(UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [
+      {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+    ],
+  });
+});
+
 test('every Android resource is well-formed XML', () => {
   const paths = listFiles('android/app/src', /\.xml$/).map(path => `android/app/src/${path}`);
 

@@ -2,7 +2,7 @@ import {Linking} from 'react-native';
 import type {Links} from '@/shared/services/coreServices';
 import RemotePush from '../specs/NativeRemotePush';
 
-/** Incoming links are those of the system and those of tapped push notifications. */
+/** Tapped links and notifications arrive through `Linking` on Android, and `RemotePush` on iOS. */
 export const links: Links = {
   open: url => Linking.openURL(url),
   getInitialUrl: async () => (await Linking.getInitialURL()) ?? RemotePush.takeTappedUrl(),

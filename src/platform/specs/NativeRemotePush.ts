@@ -18,7 +18,7 @@ export interface Spec extends TurboModule {
   registerDevice(vapidPublicKey: string): Promise<string>;
   /** Shows `message` as if it had been pushed, for an Android phone without a distributor. */
   showNotification(message: string): Promise<void>;
-  /** Returns the `url` of the last tapped notification, once. Android opens it by an intent. */
+  /** Returns the URL of the last tapped notification or link, once. Android uses an intent instead. */
   takeTappedUrl(): Promise<string | null>;
   /** Emitted when `takeTappedUrl` has a value. */
   readonly onTap: CodegenTypes.EventEmitter<void>;
