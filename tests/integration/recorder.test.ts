@@ -132,6 +132,15 @@ test('a revoked permission interrupts the recording and keeps its points', async
   expect(getRecording()).toMatchObject({status: 'interrupted', figures: {keptPointCount: 11}});
 });
 
+test('a service that is refused after Start interrupts the recording', async () => {
+  const {services, getRecording} = await startWalk();
+
+  await services.trackRecorder.abort('start_refused');
+  await waitForIdle();
+
+  expect(getRecording()?.status).toBe('interrupted');
+});
+
 test('a refused restart leaves the trip recoverable', async () => {
   const {services, launch, walk} = await startWalk();
   await walk(1, 20);

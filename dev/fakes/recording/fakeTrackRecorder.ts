@@ -1,5 +1,9 @@
 import type {TrackPoint} from '@/domain/track/track';
-import type {RecorderListener, TrackRecorder} from '@/shared/services/recordingServices';
+import type {
+  RecorderFailure,
+  RecorderListener,
+  TrackRecorder,
+} from '@/shared/services/recordingServices';
 import type {FakeContext} from '../fakeContext';
 
 const STORAGE_KEY = 'trackRecorder';
@@ -15,6 +19,8 @@ interface NativeState {
 export interface FakeTrackRecorder extends TrackRecorder {
   /** Makes `start` reject, as when Android refuses a foreground service. */
   isStartRefused: boolean;
+  /** Ends the capture as the system would, and emits `failure`. */
+  abort(failure: RecorderFailure): Promise<void>;
   /** Delivers fixes as the system would: only while running and with location services on. */
   deliver(points: TrackPoint[]): Promise<void>;
 }
@@ -40,13 +46,17 @@ export function createFakeTrackRecorder({
     return (await loadedState).isRunning && device.getState().permissions.location === 'granted';
   }
 
+  async function abort(failure: RecorderFailure): Promise<void> {
+    await updateState(() => ({isRunning: false}));
+    listeners.forEach(listener => listener.onFailure(failure));
+  }
+
   device.subscribe(async ({permissions, isLocationEnabled}, previous) => {
     if (!(await loadedState).isRunning) {
       return;
     }
     if (permissions.location !== 'granted') {
-      await updateState(() => ({isRunning: false}));
-      listeners.forEach(listener => listener.onFailure('permission_denied'));
+      await abort('permission_denied');
     } else if (previous.isLocationEnabled && !isLocationEnabled) {
       listeners.forEach(listener => listener.onFailure('location_disabled'));
     }
@@ -55,6 +65,7 @@ export function createFakeTrackRecorder({
   const recorder: FakeTrackRecorder = {
     isStartRefused: false,
     isRunning,
+    abort,
     async start() {
       if (recorder.isStartRefused || device.getState().permissions.location !== 'granted') {
         throw new Error(recorder.isStartRefused ? 'start_refused' : 'permission_denied');

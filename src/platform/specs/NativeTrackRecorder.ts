@@ -5,7 +5,8 @@ import {TurboModuleRegistry, type CodegenTypes, type TurboModule} from 'react-na
  * or not JavaScript runs. It knows nothing of trips or pauses, and filters nothing.
  *
  * A line is `t,lat,lon,altM,speedMps,accuracyM\n`, in ASCII with a decimal point. `t` is the fix's
- * time on the device's wall clock in epoch milliseconds. An unknown value is an empty field.
+ * time on the device's wall clock in epoch milliseconds, and `altM` is above sea level. An unknown
+ * value is an empty field.
  *
  * A cursor is a byte offset into all that was ever appended. The log file is named after the
  * cursor of its first byte.
@@ -29,8 +30,9 @@ export interface Spec extends TurboModule {
   /** Emitted after each append. */
   readonly onAppend: CodegenTypes.EventEmitter<void>;
   /**
-   * Emits `permission_denied` (capturing has stopped), `location_disabled` (capturing continues
-   * when location services return) or `write_failed` (the lines are retried with the next fix).
+   * Emits `permission_denied` or `start_refused` (capturing has stopped), `location_disabled`
+   * (capturing continues when location services return) or `write_failed` (the lines are retried
+   * with the next fix).
    */
   readonly onFailure: CodegenTypes.EventEmitter<string>;
 }

@@ -2,8 +2,9 @@ import type {Track, TrackPoint} from '@/domain/track/track';
 import type {Activity} from '@/domain/trips/trip';
 import type {Unsubscribe} from './coreServices';
 
-/** After `permission_denied` capturing has stopped. After the others it continues. */
-export type RecorderFailure = 'permission_denied' | 'location_disabled' | 'write_failed';
+/** After `permission_denied` and `start_refused` capturing has stopped; otherwise it continues. */
+export type RecorderFailure =
+  'permission_denied' | 'start_refused' | 'location_disabled' | 'write_failed';
 
 export interface RecorderListener {
   onAppend(): void;

@@ -166,7 +166,7 @@ export function createRecorder(
   }
 
   async function handleFailure(failure: RecorderFailure): Promise<void> {
-    flags.isCapturing &&= failure !== 'permission_denied';
+    flags.isCapturing &&= failure !== 'permission_denied' && failure !== 'start_refused';
     await tryStorePoints(true);
     flags.hasSaveFailure ||= failure === 'write_failed';
   }
