@@ -6,6 +6,14 @@ import type {Palette} from '@/shared/theme/palettes';
 const TRAVELLED_WIDTH = 5;
 const UPCOMING_WIDTH = 3;
 
+function buildPolyline(
+  {index, points, isGap}: TrailChunk,
+  color: string,
+  width: number,
+): MapPolyline {
+  return {id: `chunk-${index}`, points, isDashed: isGap, color, width};
+}
+
 /** Returns the route in grey ahead of `position`, and in colour behind it. */
 export function buildTrailPolylines(
   chunks: readonly TrailChunk[],
@@ -13,22 +21,13 @@ export function buildTrailPolylines(
   palette: Palette,
 ): MapPolyline[] {
   const {passed, upcoming, partial} = buildTrail(chunks, position);
-  const buildTravelled = ({points, isGap}: TrailChunk, id: string): MapPolyline => ({
-    id,
-    points,
-    isDashed: isGap,
-    color: palette.routeLine,
-    width: TRAVELLED_WIDTH,
-  });
-  return [
-    ...upcoming.map(({index, points, isGap}) => ({
-      id: `upcoming-${index}`,
-      points,
-      isDashed: isGap,
-      color: palette.statusUnknown,
-      width: UPCOMING_WIDTH,
-    })),
-    ...passed.map(chunk => buildTravelled(chunk, `passed-${chunk.index}`)),
-    ...(partial ? [buildTravelled(partial, 'partial')] : []),
-  ];
+  // In reverse order each chunk keeps its index, and with it its native line, and colour covers grey.
+  const polylines = [
+    ...passed.map(chunk => buildPolyline(chunk, palette.routeLine, TRAVELLED_WIDTH)),
+    ...upcoming.map(chunk => buildPolyline(chunk, palette.statusUnknown, UPCOMING_WIDTH)),
+  ].reverse();
+  if (partial) {
+    polylines.push({...buildPolyline(partial, palette.routeLine, TRAVELLED_WIDTH), id: 'partial'});
+  }
+  return polylines;
 }
