@@ -118,8 +118,10 @@ export function createFakeDeviceServices(device: Device): DeviceServices {
     geolocation: createFakeGeolocation(device),
     links: createFakeLinks(device),
     share: {
-      open: async content =>
-        device.setState(({sharedContents}) => ({sharedContents: [...sharedContents, content]})),
+      async open(content) {
+        device.setState(({sharedContents}) => ({sharedContents: [...sharedContents, content]}));
+        return 'shared';
+      },
       copyText: clipboardText => device.setState({clipboardText}),
     },
     haptics: {

@@ -8,7 +8,8 @@ export const share: ShareSheet = {
       content.kind === 'text'
         ? {message: content.message}
         : {urls: content.uris, type: content.mimeType};
-    await Share.open({...payload, title: content.title, failOnCancel: false});
+    const {success} = await Share.open({...payload, title: content.title, failOnCancel: false});
+    return success ? 'shared' : 'dismissed';
   },
   copyText: text => Clipboard.setString(text),
 };

@@ -69,8 +69,8 @@ export type ShareContent =
   | {kind: 'files'; title: string; uris: string[]; mimeType: string};
 
 export interface ShareSheet {
-  /** Resolves when the sheet closes, also if the user dismissed it. */
-  open(content: ShareContent): Promise<void>;
+  /** Resolves when the sheet closes. */
+  open(content: ShareContent): Promise<'shared' | 'dismissed'>;
   copyText(text: string): void;
 }
 

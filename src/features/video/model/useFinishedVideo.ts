@@ -5,7 +5,7 @@ import {VIDEO_PATH} from './exportVideo';
 
 export interface FinishedVideo {
   saveStatus: 'unsaved' | 'saving' | 'saved' | 'denied' | 'failed';
-  /** True once the video has been saved or handed to the share sheet. */
+  /** True once the video has been saved or shared. */
   isKept: boolean;
   save: () => Promise<void>;
   share: () => Promise<void>;
@@ -26,8 +26,13 @@ export function useFinishedVideo(title: string): FinishedVideo {
 
   async function share(): Promise<void> {
     try {
-      await services.share.open({kind: 'files', title, uris: [uri], mimeType: 'video/mp4'});
-      setIsShared(true);
+      const outcome = await services.share.open({
+        kind: 'files',
+        title,
+        uris: [uri],
+        mimeType: 'video/mp4',
+      });
+      setIsShared(isShared || outcome === 'shared');
     } catch {
       showToast({message: "We couldn't share the video. Try again, or save it first."});
     }

@@ -9,7 +9,7 @@ import {View} from 'react-native';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
-import type {Confirmation} from '@/shared/ui/sheet/useConfirm';
+import {useConfirm, type Confirmation} from '@/shared/ui/sheet/useConfirm';
 import {Text} from '@/shared/ui/Text';
 import {useFinishedVideo} from '../model/useFinishedVideo';
 import {useLeaveConfirmation} from '../model/useLeaveConfirmation';
@@ -91,14 +91,22 @@ export function ProgressPanel({
 export function FinishedPanel({title, onEdit}: {title: string; onEdit: () => void}): ReactElement {
   const {saveStatus, isKept, save, share, openSettings} = useFinishedVideo(title);
   useLeaveConfirmation(!isKept, DISCARD_CONFIRMATION);
+  const confirm = useConfirm();
   const isSaved = saveStatus === 'saved';
+
+  async function requestEdit(): Promise<void> {
+    if (isKept || (await confirm(DISCARD_CONFIRMATION))) {
+      onEdit();
+    }
+  }
+
   return (
     <>
       <View className="flex-row items-center justify-between">
         <Text variant="subheader" role="status" className="shrink">
           {isSaved ? 'Saved to your photos' : 'Your video is ready'}
         </Text>
-        <Button label="Edit" variant="plain" size="small" className="-mr-3" onPress={onEdit} />
+        <Button label="Edit" variant="plain" size="small" className="-mr-3" onPress={requestEdit} />
       </View>
       {saveStatus === 'denied' && (
         <Banner

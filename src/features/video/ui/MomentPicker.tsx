@@ -5,6 +5,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type {ReactElement} from 'react';
 import {Image, Pressable, View} from 'react-native';
 import type {MomentView} from '@/domain/trips/tripView';
+import {MAX_VIDEO_MOMENT_COUNT} from '@/domain/video/videoFormat';
 import {describeMoment} from '@/entities/trip/ui/buildTripMarkers';
 import {MOMENT_ICONS} from '@/entities/trip/ui/TripMarkers';
 import {Icon} from '@/shared/ui/Icon';
@@ -71,10 +72,14 @@ export function MomentPicker({moments, chosenMoments, onToggle}: MomentPickerPro
       </Section>
     );
   }
+  const limitText =
+    moments.length > MAX_VIDEO_MOMENT_COUNT ? ` · Up to ${MAX_VIDEO_MOMENT_COUNT}` : '';
   return (
     <Section
       title="Moments"
-      accessory={<Text variant="caption">{`${chosenMoments.length} of ${moments.length}`}</Text>}>
+      accessory={
+        <Text variant="caption">{`${chosenMoments.length} of ${moments.length}${limitText}`}</Text>
+      }>
       <View className="-mx-4 h-16">
         <FlashList
           horizontal
