@@ -25,6 +25,7 @@ function readCamera(map: LibreMap): Camera {
 
 const SNAPSHOT_PIXEL_RATIO = 2.5;
 const FILL = {position: 'absolute', inset: 0, isolation: 'isolate'} as const;
+const LABEL = 'Preview map';
 const LABEL_STYLE = {
   position: 'absolute',
   left: 8,
@@ -35,6 +36,19 @@ const LABEL_STYLE = {
   color: '#14232B',
   background: '#FFFFFF',
 } as const;
+
+/** Returns `source` as a base64 JPEG, labelled where Google's snapshot has its logo. */
+function encodeWithLabel(source: HTMLCanvasElement): string {
+  const {width, height} = source;
+  const canvas = Object.assign(document.createElement('canvas'), {width, height});
+  const context = canvas.getContext('2d')!;
+  context.drawImage(source, 0, 0);
+  context.setTransform(SNAPSHOT_PIXEL_RATIO, 0, 0, SNAPSHOT_PIXEL_RATIO, 0, height);
+  context.font = '500 13px Roboto';
+  context.fillStyle = '#808A91';
+  context.fillText(LABEL, 14, -15);
+  return canvas.toDataURL('image/jpeg', 0.9).split(',')[1];
+}
 
 /** An offline map with real coasts, lakes, borders and towns, and invented streets. */
 export function PreviewMap(props: PlatformMapProps): ReactElement {
@@ -91,7 +105,7 @@ export function PreviewMap(props: PlatformMapProps): ReactElement {
       map.triggerRepaint();
       await map.once('idle');
       return {
-        uri: map.getCanvas().toDataURL('image/jpeg', 0.9),
+        jpegBase64: encodeWithLabel(map.getCanvas()),
         bounds: computeVisibleBounds(readCamera(map), size),
       };
     },
@@ -100,7 +114,7 @@ export function PreviewMap(props: PlatformMapProps): ReactElement {
   return (
     <>
       <div ref={container} style={FILL} />
-      <span style={LABEL_STYLE}>Preview map</span>
+      <span style={LABEL_STYLE}>{LABEL}</span>
       {loadedMap &&
         markers.map(marker => (
           <PreviewMarker

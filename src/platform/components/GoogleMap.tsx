@@ -1,4 +1,3 @@
-import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
 import {memo, useImperativeHandle, useRef, useState, type ReactElement} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import NativeMap, {
@@ -11,7 +10,6 @@ import NativeMap, {
 } from 'react-native-maps';
 import {computeDistanceM, type LatLon} from '@/domain/geo/coordinates';
 import {computeVisibleBounds, type Camera} from '@/domain/geo/mercator';
-import {createId} from '@/shared/lib/createId';
 import type {MapPolyline, PlatformMapProps} from '@/shared/services/mapTypes';
 import {GOOGLE_MAP_STYLES} from '@/shared/theme/googleMapStyles';
 import {applyOpacity} from '@/shared/theme/palettes';
@@ -20,6 +18,8 @@ import {GoogleMapMarker} from './GoogleMapMarker';
 
 // Lifts Google's logo above a panel's corners. Equal top and bottom keep the centre in position.
 const PANEL_PADDING = {top: PANEL_OVERLAP, bottom: PANEL_OVERLAP, left: 0, right: 0};
+// Keeps the logo inside the rounded corners of a thumbnail.
+const CORNER_PADDING = {top: 6, bottom: 6, left: 6, right: 6};
 // Android reports loaded tiles only once, so later waits end by this timeout.
 const TILE_TIMEOUT_MS = 3_000;
 const DASH_PATTERN_PX = [6, 10];
@@ -81,6 +81,7 @@ export function GoogleMap(props: PlatformMapProps): ReactElement {
   const [nativeMarkers] = useState(() => new Map<string, NativeMarker | null>());
   const isReady = useRef(false);
   const cameraBeforeReady = useRef<Camera>(null);
+  const hasLoadedTiles = useRef(false);
   const onTilesLoaded = useRef(() => {});
 
   async function readCamera(): Promise<Camera | null> {
@@ -108,6 +109,20 @@ export function GoogleMap(props: PlatformMapProps): ReactElement {
     void reportCamera();
   }
 
+  function handleTilesLoaded(): void {
+    hasLoadedTiles.current = true;
+    onTilesLoaded.current();
+  }
+
+  function waitForTiles(): Promise<void> {
+    return new Promise(resolve => {
+      onTilesLoaded.current = resolve;
+      if (hasLoadedTiles.current) {
+        setTimeout(resolve, TILE_TIMEOUT_MS);
+      }
+    });
+  }
+
   useImperativeHandle(ref, () => ({
     moveCamera(camera, durationMs) {
       if (!isReady.current) {
@@ -121,22 +136,15 @@ export function GoogleMap(props: PlatformMapProps): ReactElement {
     moveMarker: (markerId, position) =>
       nativeMarkers.get(markerId)?.setCoordinates(toLatLng(position)),
     async takeSnapshot() {
-      await new Promise<void>(resolve => {
-        onTilesLoaded.current = resolve;
-        setTimeout(resolve, TILE_TIMEOUT_MS);
-      });
+      await waitForTiles();
       const camera = await readCamera();
       if (!camera || !map.current) {
         throw new Error('takeSnapshot requires a mounted map');
       }
-      // On iOS the library's own file would stay in the Documents directory.
-      const path = `${CachesDirectoryPath}/map-${createId()}.jpg`;
-      await writeFile(
-        path,
-        await map.current.takeSnapshot({format: 'jpg', quality: 0.9, result: 'base64'}),
-        'base64',
-      );
-      return {uri: `file://${path}`, bounds: computeVisibleBounds(camera, size)};
+      return {
+        jpegBase64: await map.current.takeSnapshot({format: 'jpg', quality: 0.9, result: 'base64'}),
+        bounds: computeVisibleBounds(camera, size),
+      };
     },
   }));
 
@@ -149,7 +157,7 @@ export function GoogleMap(props: PlatformMapProps): ReactElement {
       mapType={mapStyle === 'satellite' ? 'hybrid' : 'standard'}
       customMapStyle={GOOGLE_MAP_STYLES[mapStyle]}
       userInterfaceStyle="light"
-      mapPadding={isInteractive ? PANEL_PADDING : undefined}
+      mapPadding={isInteractive ? PANEL_PADDING : CORNER_PADDING}
       paddingAdjustmentBehavior="never"
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -158,7 +166,7 @@ export function GoogleMap(props: PlatformMapProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={handleReady}
-      onMapLoaded={() => onTilesLoaded.current()}
+      onMapLoaded={handleTilesLoaded}
       onRegionChangeStart={(_region, {isGesture}) => isGesture && onGesture?.()}
       onRegionChangeComplete={reportCamera}
       onPress={({nativeEvent: {action, coordinate}}) => {

@@ -28,7 +28,7 @@ export function createVideoServices({files}: CoreServices): VideoServices {
       cancel: () => NativeVideoEncoder.cancel(),
     },
     videoLibrary,
-    mapAttribution: 'Map data © Google Maps',
+    mapAttribution: 'Google Maps',
     VideoPreview: SkiaVideoPreview,
   };
 }

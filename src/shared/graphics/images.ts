@@ -7,20 +7,25 @@ import {FORMAT_JPEG} from './skiaEnums';
 
 const JPEG_QUALITY = 90;
 
+/** Throws when `base64` is not an image. The caller disposes of the result. */
+export function decodeImage({skia}: Graphics, base64: string): SkImage {
+  const data = skia.Data.fromBase64(base64);
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) {
+    throw new Error(`base64 is not an image, received ${base64.length} characters`);
+  }
+  return image;
+}
+
 /** Rejects when the file is missing or is not an image. The caller disposes of the result. */
 export async function loadImage(
-  {skia}: Graphics,
+  graphics: Graphics,
   files: Pick<Files, 'read'>,
   uri: string,
 ): Promise<SkImage> {
   // Skia's own Data.fromURI dereferences a null stream on the phone when the file is missing.
-  const data = skia.Data.fromBase64(await files.read(uri, 'base64'));
-  const image = skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) {
-    throw new Error(`The file at uri ${uri.slice(0, 200)} is not an image`);
-  }
-  return image;
+  return decodeImage(graphics, await files.read(uri, 'base64'));
 }
 
 /** Returns a copy of `image` in main memory, of `size`. */

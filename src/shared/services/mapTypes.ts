@@ -36,11 +36,17 @@ export interface MapViewport extends Camera {
   bounds: Bounds;
 }
 
+/** The height, in points, of the strip along a snapshot's bottom that holds the provider's credit. */
+export const MAP_ATTRIBUTION_HEIGHT = 40;
+
 export interface MapSnapshot {
-  /** A temporary file or a data URI. */
-  uri: string;
+  jpegBase64: string;
   /** The area that the image really shows. */
   bounds: Bounds;
+}
+
+export interface StoredMapSnapshot extends Pick<MapSnapshot, 'bounds'> {
+  uri: string;
 }
 
 export interface MapHandle {

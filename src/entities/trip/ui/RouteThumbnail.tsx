@@ -4,13 +4,13 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {computeBounds, type Bounds} from '@/domain/geo/coordinates';
 import {fitCamera, projectToView, type MercatorPoint} from '@/domain/geo/mercator';
 import {decodePreviewRoute} from '@/domain/track/previewRoute';
-import type {MapSnapshot} from '@/shared/services/mapTypes';
+import type {StoredMapSnapshot} from '@/shared/services/mapTypes';
 import {usePalette} from '@/shared/theme/ThemeScope';
 
 interface RouteThumbnailProps {
   previewRoute: string[];
   /** A square map image to draw the route on. Without it the route is drawn on a plain grid. */
-  snapshot?: MapSnapshot;
+  snapshot?: StoredMapSnapshot;
   size?: number;
 }
 

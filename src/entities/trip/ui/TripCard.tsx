@@ -15,7 +15,7 @@ import {
   type Units,
 } from '@/domain/format/measurements';
 import type {Trip, TripSummary} from '@/domain/trips/trip';
-import type {MapSnapshot} from '@/shared/services/mapTypes';
+import type {StoredMapSnapshot} from '@/shared/services/mapTypes';
 import {floatingShadow} from '@/shared/theme/shadows';
 import {ACTIVITY_ICONS} from '@/shared/ui/activityIcons';
 import {Icon} from '@/shared/ui/Icon';
@@ -39,7 +39,7 @@ export interface TripCardProps {
   coverUri?: string | null;
   /** Fills the photo, beneath the badge and the thumbnail. */
   coverOverlay?: ReactNode;
-  snapshot?: MapSnapshot;
+  snapshot?: StoredMapSnapshot;
   /** Marks a journey, such as "Journey · 3 days". */
   journeyLabel?: string;
   /** Replaces the climb on a large card. */

@@ -4,7 +4,7 @@ import type {Trip} from '@/domain/trips/trip';
 import {getTripDirectory} from '@/domain/trips/tripFiles';
 import {defineSingleton} from '@/shared/container/appContainer';
 import type {Unsubscribe} from '@/shared/services/coreServices';
-import type {MapSnapshot} from '@/shared/services/mapTypes';
+import type {MapSnapshot, StoredMapSnapshot} from '@/shared/services/mapTypes';
 import type {ColorScheme} from '@/shared/theme/palettes';
 
 export interface ThumbnailRequest {
@@ -16,7 +16,7 @@ export interface ThumbnailRequest {
 
 interface ThumbnailState {
   /** By path. Null marks a skipped thumbnail. */
-  snapshots: Record<string, MapSnapshot | null>;
+  snapshots: Record<string, StoredMapSnapshot | null>;
   /** Thumbnails that a mounted card needs and that are not stored yet. */
   queue: ThumbnailRequest[];
 }
@@ -76,9 +76,9 @@ export const getThumbnailStore = defineSingleton(({services, repositories}): Thu
         dequeue(request.path);
       };
     },
-    async saveThumbnail({tripId, path}, {uri, bounds}) {
+    async saveThumbnail({tripId, path}, {jpegBase64, bounds}) {
       if (repositories.trips.get(tripId)) {
-        await files.copy(uri, `${path}.jpg`);
+        await files.write(`${path}.jpg`, jpegBase64, 'base64');
         await files.write(`${path}.json`, JSON.stringify(bounds), 'utf8');
         publish(path, bounds);
       }

@@ -3,14 +3,15 @@ import pTimeout from 'p-timeout';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
-import {fitCamera} from '@/domain/geo/mercator';
+import {fitPaddedCamera} from '@/domain/geo/mercator';
 import {useAppContainer, useIsForeground, useIsOnline} from '@/shared/container/useAppContainer';
-import type {MapHandle} from '@/shared/services/mapTypes';
+import {MAP_ATTRIBUTION_HEIGHT, type MapHandle} from '@/shared/services/mapTypes';
 import {MapView} from '@/shared/ui/map/MapView';
 import {getThumbnailStore, type ThumbnailRequest} from '../model/thumbnailStore';
 
 const MAP_SIZE = {width: 168, height: 168};
-const ROUTE_SIZE = {width: 124, height: 124};
+// The route must not cover the map's logo.
+const ROUTE_PADDING = {top: 18, right: 22, bottom: MAP_ATTRIBUTION_HEIGHT + 4, left: 22};
 const SNAPSHOT_TIMEOUT_MS = 20_000;
 
 function ThumbnailMap({request}: {request: ThumbnailRequest}): ReactElement {
@@ -41,7 +42,7 @@ function ThumbnailMap({request}: {request: ThumbnailRequest}): ReactElement {
       style={[MAP_SIZE, {pointerEvents: 'none'}]}>
       <MapView
         mapRef={mapRef}
-        initialCamera={fitCamera(request.bounds, ROUTE_SIZE)}
+        initialCamera={fitPaddedCamera(request.bounds, MAP_SIZE, ROUTE_PADDING)}
         isInteractive={false}
         onViewportChange={() => setIsMapReady(true)}
       />

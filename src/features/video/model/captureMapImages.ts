@@ -4,10 +4,9 @@ import {listSnapshotCameras, projectBounds, type CameraPlan} from '@/domain/vide
 import {isBlankImage} from '@/domain/video/isBlankImage';
 import type {VideoPath} from '@/domain/video/videoPath';
 import type {Graphics} from '@/shared/graphics/graphics';
-import {resizeImage} from '@/shared/graphics/images';
+import {decodeImage, resizeImage} from '@/shared/graphics/images';
 import type {MapHandle} from '@/shared/services/mapTypes';
 import type {MapImage} from '../render/frameContext';
-import type {ImageStore} from './imageStore';
 
 export const MAP_TIMEOUT_MS = 30_000;
 const INSPECTION_SIZE = {width: 72, height: 128};
@@ -15,7 +14,6 @@ const INSPECTION_SIZE = {width: 72, height: 128};
 interface CaptureOptions {
   map: Pick<MapHandle, 'moveCamera' | 'takeSnapshot'>;
   graphics: Graphics;
-  store: ImageStore;
   path: VideoPath;
   camera: CameraPlan;
   signal: AbortSignal;
@@ -28,27 +26,31 @@ function isBlank(graphics: Graphics, image: SkImage): boolean {
   return !pixels || isBlankImage(pixels);
 }
 
+export function disposeMapImages(mapImages: readonly MapImage[]): void {
+  mapImages.forEach(({image}) => image.dispose());
+}
+
 /**
- * Takes one snapshot for the overview and one for each camera section, and loads them into `store`.
- * Resolves with none when one of them fails or is blank, and after an abort.
+ * Takes one snapshot for the overview and one for each camera section. Resolves with none when one
+ * of them fails or is blank, and after an abort. The caller disposes of the result.
  */
 export async function captureMapImages(options: CaptureOptions): Promise<MapImage[]> {
-  const {map, graphics, store, path, camera, signal} = options;
+  const {map, graphics, path, camera, signal} = options;
   const mapImages: MapImage[] = [];
-  for (const snapshotCamera of listSnapshotCameras(path, camera)) {
-    map.moveCamera(snapshotCamera, 0);
-    const snapshot = await pTimeout(map.takeSnapshot(), {milliseconds: MAP_TIMEOUT_MS}).catch(
-      () => null,
-    );
-    if (!snapshot || signal.aborted) {
-      return [];
+  try {
+    for (const snapshotCamera of listSnapshotCameras(path, camera)) {
+      map.moveCamera(snapshotCamera, 0);
+      const snapshot = await pTimeout(map.takeSnapshot(), {milliseconds: MAP_TIMEOUT_MS});
+      const image = decodeImage(graphics, snapshot.jpegBase64);
+      mapImages.push({image, area: projectBounds(path, snapshot.bounds)});
+      if (signal.aborted || isBlank(graphics, image)) {
+        disposeMapImages(mapImages);
+        return [];
+      }
     }
-    mapImages.push({uri: snapshot.uri, area: projectBounds(path, snapshot.bounds)});
-    await store.retain(mapImages.map(({uri}) => uri));
-    const image = store.get(snapshot.uri);
-    if (signal.aborted || !image || isBlank(graphics, image)) {
-      return [];
-    }
+    return mapImages;
+  } catch {
+    disposeMapImages(mapImages);
+    return [];
   }
-  return mapImages;
 }

@@ -37,7 +37,7 @@ export function useComposition(
   const photoUris = useMemo(() => moments.flatMap(({imageUri}) => imageUri ?? []), [moments]);
   const photos = usePhotoImages(graphics, photoUris);
 
-  const {mapImages, store: mapStore} = background;
+  const {mapImages} = background;
   const {unreadableUris, store: photoStore} = photos;
   const composition = useMemo((): Composition | null => {
     if (!view || !framing) {
@@ -51,7 +51,7 @@ export function useComposition(
       mapStyle,
       mapImages,
       mapAttribution,
-      getImage: uri => photoStore.get(uri) ?? mapStore.get(uri),
+      getPhoto: photoStore.get,
     };
   }, [
     view,
@@ -64,7 +64,6 @@ export function useComposition(
     mapImages,
     mapAttribution,
     photoStore,
-    mapStore,
   ]);
 
   const absentPhotos = view?.moments.filter(({kind, imageUri}) => kind === 'photo' && !imageUri);

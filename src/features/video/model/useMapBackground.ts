@@ -7,9 +7,7 @@ import type {Graphics} from '@/shared/graphics/graphics';
 import {createId} from '@/shared/lib/createId';
 import type {MapHandle, MapStyle} from '@/shared/services/mapTypes';
 import type {MapImage} from '../render/frameContext';
-import {captureMapImages, MAP_TIMEOUT_MS} from './captureMapImages';
-import type {ImageStore} from './imageStore';
-import {useImageStore} from './useImageStore';
+import {captureMapImages, disposeMapImages, MAP_TIMEOUT_MS} from './captureMapImages';
 
 export interface Framing {
   path: VideoPath;
@@ -29,7 +27,6 @@ export interface MapBackground {
   status: 'loading' | 'ready' | 'offline' | 'failed';
   /** Empty unless `status` is `ready`. */
   mapImages: readonly MapImage[];
-  store: ImageStore;
   capture: MapCapture | null;
   retry: () => void;
 }
@@ -43,7 +40,6 @@ export function useMapBackground(
 ): MapBackground {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const store = useImageStore(graphics);
   const mapRef = useRef<MapHandle>(null);
   const request = useMemo(
     () => framing && {...framing, mapStyle, id: createId()},
@@ -70,13 +66,15 @@ export function useMapBackground(
     }
     const controller = new AbortController();
     const {signal} = controller;
-    void captureMapImages({...activeRequest, map, graphics, store, signal}).then(images => {
+    void captureMapImages({...activeRequest, map, graphics, signal}).then(images => {
       if (!signal.aborted) {
         setResult({id, mapImages: images});
       }
     });
     return () => controller.abort();
-  }, [activeRequest, isMapReady, graphics, store]);
+  }, [activeRequest, isMapReady, graphics]);
+
+  useEffect(() => () => disposeMapImages(result?.mapImages ?? NO_IMAGES), [result]);
 
   function getStatus(): MapBackground['status'] {
     if (mapImages?.length) {
@@ -91,7 +89,6 @@ export function useMapBackground(
   return {
     status: getStatus(),
     mapImages: mapImages ?? NO_IMAGES,
-    store,
     capture: activeRequest && {
       id: activeRequest.id,
       mapRef,

@@ -1,17 +1,18 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import {useServices} from '@/shared/container/useAppContainer';
 import type {Graphics} from '@/shared/graphics/graphics';
-import {MAX_PHOTO_SIDE, type ImageStore} from './imageStore';
-import {useImageStore} from './useImageStore';
+import {createPhotoStore, type PhotoStore} from './photoStore';
 
 interface PhotoImages {
-  store: ImageStore;
+  store: PhotoStore;
   isLoading: boolean;
   unreadableUris: readonly string[];
 }
 
 /** Keeps exactly the photos at `uris`, a memoised array, in memory. */
 export function usePhotoImages(graphics: Graphics, uris: readonly string[]): PhotoImages {
-  const store = useImageStore(graphics, MAX_PHOTO_SIDE);
+  const {files} = useServices();
+  const store = useMemo(() => createPhotoStore(graphics, files), [graphics, files]);
   const [loaded, setLoaded] = useState<Record<'uris' | 'unreadableUris', readonly string[]>>({
     uris: [],
     unreadableUris: [],
@@ -19,5 +20,6 @@ export function usePhotoImages(graphics: Graphics, uris: readonly string[]): Pho
   useEffect(() => {
     void store.retain(uris).then(unreadableUris => setLoaded({uris, unreadableUris}));
   }, [store, uris]);
+  useEffect(() => () => void store.retain([]), [store]);
   return {store, isLoading: loaded.uris !== uris, unreadableUris: loaded.unreadableUris};
 }

@@ -44,7 +44,7 @@ function drawPlainBackground(context: FrameContext): void {
 }
 
 export function drawBackground(context: FrameContext): void {
-  const {canvas, skia, scene, palette, mapImages, getImage} = context;
+  const {canvas, skia, scene, palette, mapImages} = context;
   if (mapImages.length === 0) {
     drawPlainBackground(context);
     return;
@@ -52,13 +52,10 @@ export function drawBackground(context: FrameContext): void {
   canvas.drawColor(skia.Color(palette.mapLand));
   const scale = FRAME.width / scene.viewport.width;
   for (const {snapshotIndex, opacity} of scene.mapLayers) {
-    const {uri, area} = mapImages[snapshotIndex];
-    const image = getImage(uri);
-    if (image) {
-      const position = projectToFrame(area, scene.viewport);
-      const rect = {...position, width: area.width * scale, height: area.height * scale};
-      drawImage(context, image, rect, {opacity});
-    }
+    const {image, area} = mapImages[snapshotIndex];
+    const position = projectToFrame(area, scene.viewport);
+    const rect = {...position, width: area.width * scale, height: area.height * scale};
+    drawImage(context, image, rect, {opacity});
   }
 }
 

@@ -1,12 +1,13 @@
 import {computeScene} from '@/domain/video/computeScene';
 import type {Painter} from '@/shared/graphics/painter';
 import {darkPalette, lightPalette} from '@/shared/theme/palettes';
+import {drawAttribution} from './drawAttribution';
 import {drawBackground, drawScrims} from './drawBackground';
 import {drawMomentCard} from './drawMomentCard';
 import {drawChargeLabels, drawPins} from './drawPins';
 import {drawMarker, drawRoute} from './drawRoute';
 import {drawProfile, drawRunningStats, drawSummary} from './drawStats';
-import {drawAttribution, drawTitles} from './drawTitles';
+import {drawTitles} from './drawTitles';
 import type {Composition, FrameContext} from './frameContext';
 
 /** Draws the 1080×1920 frame at `timeS`, for the preview and for the export. */

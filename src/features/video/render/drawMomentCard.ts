@@ -88,14 +88,14 @@ function drawNote(context: FrameContext, {kind, caption}: VideoMoment): void {
 
 /** Draws the current moment, which grows out of its position on the route and shrinks back. */
 export function drawMomentCard(context: FrameContext): void {
-  const {canvas, scene, storyboard, getImage} = context;
+  const {canvas, scene, storyboard, getPhoto} = context;
   if (!scene.card || scene.card.scale <= 0) {
     return;
   }
   const {moment, scale, elapsedFraction} = scene.card;
   const origin = moment.position ? projectToFrame(moment.position, scene.viewport) : CARD_CENTER;
   const direction = storyboard.moments.indexOf(moment) % 2 === 0 ? 1 : -1;
-  const image = moment.imageUri && getImage(moment.imageUri);
+  const image = moment.imageUri && getPhoto(moment.imageUri);
 
   canvas.save();
   canvas.translate(

@@ -38,7 +38,7 @@ export function drawBolt(
 }
 
 function drawMomentPin(context: FrameContext, {imageUri}: VideoMoment, center: Point): void {
-  const image = imageUri && context.getImage(imageUri);
+  const image = imageUri && context.getPhoto(imageUri);
   if (!image) {
     drawDot(context, center, context.palette.primaryAction, 20);
     return;

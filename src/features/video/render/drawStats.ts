@@ -88,7 +88,9 @@ export function drawSummary(context: FrameContext): void {
   }
   const layerPaint = skia.Paint();
   layerPaint.setAlphaf(scene.summaryOpacity);
-  canvas.saveLayer(layerPaint, {...FRAME, y: SUMMARY.y - 80, height: SUMMARY.height + 200});
+  // Native Skia reads a plain object that is passed as the layer's bounds after freeing it.
+  const layerBounds = skia.XYWHRect(0, SUMMARY.y - 80, FRAME.width, SUMMARY.height + 200);
+  canvas.saveLayer(layerPaint, layerBounds);
   layerPaint.dispose();
   canvas.translate(0, -SUMMARY_RISE * (1 - scene.summaryOpacity));
 

@@ -68,20 +68,3 @@ export function drawTitles(context: FrameContext): void {
     drawSubtitle(context, SAFE_AREA.y + height + 4, travelOpacity);
   }
 }
-
-/** The moving camera crops the map's own logo, so every frame repeats the credit as text. */
-export function drawAttribution(context: FrameContext): void {
-  const {mapImages, mapAttribution, palette} = context;
-  if (mapImages.length > 0) {
-    drawText(
-      context,
-      {x: SAFE_AREA.x, y: SAFE_AREA.y + SAFE_AREA.height - 32},
-      {
-        spans: [{text: mapAttribution, size: 26, weight: 'medium', color: palette.foreground}],
-        width: SAFE_AREA.width,
-        align: 'right',
-        opacity: 0.75,
-      },
-    );
-  }
-}

@@ -7,7 +7,7 @@ import type {MapStyle} from '@/shared/services/mapTypes';
 import type {Palette} from '@/shared/theme/palettes';
 
 export interface MapImage {
-  uri: string;
+  image: SkImage;
   /** The part of the overview frame that the image covers. */
   area: Rect;
 }
@@ -19,8 +19,8 @@ export interface Composition {
   /** In the order of `listSnapshotCameras`; empty for the plain background. */
   mapImages: readonly MapImage[];
   mapAttribution: string;
-  /** Returns a map image or a photo; undefined when it is not loaded. */
-  getImage(uri: string): SkImage | undefined;
+  /** Returns undefined when the photo is not loaded. */
+  getPhoto(uri: string): SkImage | undefined;
 }
 
 export interface FrameContext extends Composition, Painter {

@@ -4,29 +4,24 @@ import type {Graphics} from '@/shared/graphics/graphics';
 import {loadImage, resizeImage} from '@/shared/graphics/images';
 import type {Files} from '@/shared/services/coreServices';
 
-/** Owns Skia images, whose memory the garbage collector does not see. */
-export interface ImageStore {
+/** Owns the Skia images of photos, whose memory the garbage collector does not see. */
+export interface PhotoStore {
   get(uri: string): SkImage | undefined;
   /** Frees every other image, loads the missing ones, and resolves with the unreadable URIs. */
   retain(uris: readonly string[]): Promise<string[]>;
 }
 
 /** The largest photo card, with its slow zoom. */
-export const MAX_PHOTO_SIDE = 1024;
+const MAX_PHOTO_SIDE = 1024;
 
-/** With `maxSide`, a larger image is reduced to that many pixels on its longer side. */
-export function createImageStore(
-  graphics: Graphics,
-  files: Pick<Files, 'read'>,
-  maxSide: number = Infinity,
-): ImageStore {
+export function createPhotoStore(graphics: Graphics, files: Pick<Files, 'read'>): PhotoStore {
   const images = new Map<string, SkImage>();
   // One task at a time bounds the memory of full-size images, and orders a release after a load.
   const runExclusive = pLimit(1);
 
   async function load(uri: string): Promise<SkImage> {
     const image = await loadImage(graphics, files, uri);
-    const scale = maxSide / Math.max(image.width(), image.height());
+    const scale = MAX_PHOTO_SIDE / Math.max(image.width(), image.height());
     if (scale >= 1) {
       return image;
     }
