@@ -1,7 +1,7 @@
 import type {ChargeStop} from '@/domain/energy/chargeStop';
 import type {Moment} from '@/domain/moments/moment';
 import {getRecordsPath, getTrackChunkPath, type RepositoryName} from '@/domain/sync/firestorePaths';
-import {applyChanges, createEmptyRecord} from '@/domain/sync/storedRecord';
+import {applyChanges, createEmptyRecord, type StoredRecord} from '@/domain/sync/storedRecord';
 import {summarizeTrack} from '@/domain/track/summarizeTrack';
 import type {Track} from '@/domain/track/track';
 import {createTrip, type Trip} from '@/domain/trips/trip';
@@ -18,10 +18,10 @@ export async function storeRecord(
   repositoryName: RepositoryName,
   {id, ...fields}: Trip | Moment | ChargeStop,
 ): Promise<void> {
-  const record = applyChanges(createEmptyRecord(id), fields, clock.getTime(), 'seed');
-  await firestore
-    .doc(`${getRecordsPath(ownerId, repositoryName)}/${id}`)
-    .set({...record, syncedAt: FieldValue.serverTimestamp()});
+  const document = firestore.doc(`${getRecordsPath(ownerId, repositoryName)}/${id}`);
+  const stored = (await document.get()).data() as StoredRecord | undefined;
+  const record = applyChanges(stored ?? createEmptyRecord(id), fields, clock.getTime(), 'seed');
+  await document.set({...record, syncedAt: FieldValue.serverTimestamp()});
 }
 
 /** Stores a finished trip with its track, and waits until the feed and Discover list it. */

@@ -22,7 +22,7 @@ export function createTombstone(id: string): StoredRecord {
   return {...createEmptyRecord(id), isDeleted: true};
 }
 
-function getClockTime(clock: FieldClock | undefined): number {
+export function getClockTime(clock: FieldClock | undefined): number {
   return clock ? Number(clock.slice(0, CLOCK_TIME_LENGTH)) : 0;
 }
 

@@ -3,12 +3,15 @@ import {documentIdSchema} from '@/domain/sharing/requests';
 import type {TripReference} from '@/domain/sharing/sharedTrip';
 import {getRecordsPath} from '@/domain/sync/firestorePaths';
 import {listFinishedTrips} from '@/domain/trips/listFinishedTrips';
+import {loadOrCreateProfile} from '../accounts/profileStore';
 import type {CoreDependencies} from '../coreDependencies';
 import {requireUserId} from '../http/authenticate';
+import {HttpError} from '../http/httpError';
 import type {PhotoUrlSigner} from './photoUrls';
-import {createShareLink, findShareToken, revokeShareLink} from './shareLinks';
-import {parseFinishedTrips} from './storedTrips';
-import {buildSharedTrip, findVisibleTrip, requireFound} from './visibleTrips';
+import {createShareLink, reconcileShareLink, revokeShareLink} from './shareLinks';
+import {loadStoredTrip, parseFinishedTrips} from './storedTrips';
+import {isTakenDown} from './takedowns';
+import {buildSharedTrip, requireFound} from './visibleTrips';
 
 /** The endpoints for the signed-in user's own trips and their share links. */
 export function createOwnTripRouter(
@@ -38,8 +41,9 @@ export function createOwnTripRouter(
 
   router.get('/my/trips/:tripId', async (request, response) => {
     const reference = await requireOwnReference(request);
-    const own = requireFound(await findVisibleTrip(firestore, reference.ownerId, reference));
-    const withEnds = {...own, trip: {...own.trip, hideEnds: false}};
+    const stored = requireFound(await loadStoredTrip(firestore, reference));
+    const owner = await loadOrCreateProfile(dependencies, reference.ownerId);
+    const withEnds = {...stored, owner, trip: {...stored.trip, hideEnds: false}};
     const signer = await loadSigner();
     const shared = await buildSharedTrip(firestore, withEnds, moment =>
       signer.createUrl(reference.ownerId, {...reference, momentId: moment.id}),
@@ -51,10 +55,14 @@ export function createOwnTripRouter(
     .route('/my/trips/:tripId/link')
     .get(async (request, response) => {
       const reference = await requireOwnReference(request);
-      response.json(formatLink(await findShareToken(firestore, reference)));
+      response.json(formatLink(await reconcileShareLink(firestore, reference)));
     })
     .post(async (request, response) => {
       const reference = await requireOwnReference(request);
+      const stored = await loadStoredTrip(firestore, reference);
+      if (stored && (await isTakenDown(firestore, stored))) {
+        throw new HttpError(403, 'trip-taken-down', `Trip ${reference.tripId} has a takedown`);
+      }
       response.json(formatLink(await createShareLink(dependencies, reference)));
     })
     .delete(async (request, response) => {

@@ -13,6 +13,7 @@ import {loadLinkedTrip} from './loadLinkedTrip';
 import {loadPhoto} from './loadPhoto';
 import type {PhotoUrlSigner} from './photoUrls';
 import {findLinkedTrip} from './shareLinks';
+import {getTakedownPath} from './takedowns';
 import {buildSharedTrip, findVisibleTrip, requireFound, type VisibleTrip} from './visibleTrips';
 
 /** The endpoints through which a user or a guest sees other people's trips. */
@@ -67,7 +68,8 @@ export function createSharedTripRouter(
       .collection('reports')
       .doc(`${getCardId({ownerId, tripId})}~${reporterId}`)
       .set({ownerId, tripId, reporterId, reason, reportedAt: clock.getTime()});
-    logger.warn('A trip was reported', {ownerId, tripId, reason});
+    const takedownPath = getTakedownPath({ownerId, tripId});
+    logger.warn('A trip was reported', {ownerId, tripId, reason, takedownPath});
     response.status(204).end();
   });
 

@@ -8,7 +8,7 @@ import {getCardCollection, updateCardIndex} from './cardIndex';
 import {createOwnTripRouter} from './ownTripRouter';
 import {createSignerLoader} from './photoUrls';
 import {createSharedTripRouter} from './sharedTripRouter';
-import {queryOwnLinks, revokeLinkUnlessPublic} from './shareLinks';
+import {queryOwnLinks, reconcileShareLink} from './shareLinks';
 import {getTripPath} from './storedTrips';
 
 export function createSharingRouter(dependencies: Dependencies): Router {
@@ -48,7 +48,7 @@ export async function handleTripWrite(
   if (!documentIdSchema.isValidSync(tripId)) {
     return;
   }
-  await revokeLinkUnlessPublic(firestore, {ownerId, tripId});
+  await reconcileShareLink(firestore, {ownerId, tripId});
   await updateCardIndex(dependencies, {ownerId, tripId});
   const snapshot = await firestore.doc(getTripPath({ownerId, tripId})).get();
   const journeyId = snapshot.get('fields.parentJourneyId');

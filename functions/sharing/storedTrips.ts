@@ -6,6 +6,7 @@ import type {TripContents} from '@/domain/sharing/redactTrip';
 import {documentIdSchema} from '@/domain/sharing/requests';
 import type {TripReference} from '@/domain/sharing/sharedTrip';
 import {getRecordsPath, getTrackChunkPath} from '@/domain/sync/firestorePaths';
+import type {FieldClock} from '@/domain/sync/storedRecord';
 import type {Track} from '@/domain/track/track';
 import {decodeTrack} from '@/domain/track/chunkCodec';
 import {isJourney, resolveJourney, sortByStartTime} from '@/domain/journeys/journey';
@@ -22,6 +23,7 @@ export interface StoredTrip {
   version: string;
   /** When the trip's own document was last written. */
   updateTime: Timestamp | undefined;
+  visibilityClock: FieldClock;
 }
 
 /** Several times what the longest allowed track needs. */
@@ -43,6 +45,10 @@ export function getTripPath({ownerId, tripId}: TripReference): string {
   return `${getRecordsPath(ownerId, 'trips')}/${tripId}`;
 }
 
+export function getVisibilityClock(tripSnapshot: DocumentSnapshot): FieldClock {
+  return tripSnapshot.get('clocks.visibility');
+}
+
 function formatVersion(snapshots: DocumentSnapshot[]): string {
   return snapshots.map(snapshot => snapshot.updateTime?.valueOf()).join();
 }
@@ -56,19 +62,19 @@ export async function loadStoredTrip(
     return null;
   }
   const snapshot = await firestore.doc(getTripPath(reference)).get();
-  const {updateTime} = snapshot;
+  const common = {
+    ownerId,
+    updateTime: snapshot.updateTime,
+    visibilityClock: getVisibilityClock(snapshot),
+  };
   const [trip] = parseFinishedTrips([snapshot]);
   if (!trip || !isJourney(trip)) {
-    return trip
-      ? {ownerId, trip, parts: [trip], version: formatVersion([snapshot]), updateTime}
-      : null;
+    return trip ? {...common, trip, parts: [trip], version: formatVersion([snapshot])} : null;
   }
   const {docs} = await snapshot.ref.parent.where('fields.parentJourneyId', '==', tripId).get();
   const parts = sortByStartTime(parseFinishedTrips(docs));
   const version = formatVersion([snapshot, ...docs]);
-  return parts.length > 0
-    ? {ownerId, trip: resolveJourney(trip, parts), parts, version, updateTime}
-    : null;
+  return parts.length > 0 ? {...common, trip: resolveJourney(trip, parts), parts, version} : null;
 }
 
 async function loadTrack(firestore: Firestore, ownerId: string, part: Trip): Promise<Track> {

@@ -8,14 +8,15 @@ import {loadRelation} from '../friends/friendships';
 import {loadProfiles} from '../friends/profiles';
 import {HttpError} from '../http/httpError';
 import {isUploadedPhoto, loadStoredTrip, loadTripContents, type StoredTrip} from './storedTrips';
+import {isTakenDown} from './takedowns';
 
 export interface VisibleTrip extends StoredTrip {
   owner: Profile;
 }
 
 /**
- * The one access check for trips and photos. It rereads the trip and the friendship, so a change
- * applies to the next request. `viewerId` is null for a guest.
+ * The one access check for trips and photos. It rereads the trip, the friendship and takedowns, so
+ * a change applies to the next request. `viewerId` is null for a guest.
  */
 export async function findVisibleTrip(
   firestore: Firestore,
@@ -26,11 +27,13 @@ export async function findVisibleTrip(
   if (!stored) {
     return null;
   }
-  const [[owner], relation] = await Promise.all([
+  const [[owner], relation, hasTakedown] = await Promise.all([
     loadProfiles(firestore, [stored.ownerId]),
     viewerId === null ? ('none' as const) : loadRelation(firestore, viewerId, stored.ownerId),
+    isTakenDown(firestore, stored),
   ]);
-  const isAllowed = viewerId === stored.ownerId || canViewTrip(stored.trip.visibility, relation);
+  const isAllowed =
+    viewerId === stored.ownerId || (!hasTakedown && canViewTrip(stored.trip.visibility, relation));
   return owner && isAllowed ? {...stored, owner} : null;
 }
 

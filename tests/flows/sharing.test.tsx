@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {saveTrackAsTrip} from '@/entities/trip/model/saveTrackAsTrip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {buildTrack, STRAIGHT_CORNERS} from '../support/hiddenEnds';
@@ -13,10 +13,11 @@ async function openSharingTabOffline({corners = STRAIGHT_CORNERS, isSignedIn = t
       await signInContainer(container, await createLogin());
     }
   }
-  await renderApp({prepare, device: {isOnline: false}});
+  const phone = await renderApp({prepare, device: {isOnline: false}});
   await pressByRole('tab', 'Journal');
   await pressByRole('button', /^Morning walk/);
   await pressByRole('tab', 'Sharing');
+  return phone;
 }
 
 test('a guest is asked to sign in and gets no visibility choice', async () => {
@@ -49,6 +50,25 @@ test('a trip made public offline is pending, and its link cannot be copied yet',
   expect(
     screen.getByText("The previous settings apply until you're back online."),
   ).toBeOnTheScreen();
+});
+
+test('a link is no longer shown once a switch to private and back has synced', async () => {
+  const {device} = await openSharingTabOffline();
+  const waitUntilSynced = () =>
+    waitFor(() => expect(screen.getByRole('button', {name: 'Copy link'})).toBeEnabled());
+  await pressByRole('radio', 'Public');
+  await act(async () => device.setState({isOnline: true}));
+  await waitUntilSynced();
+  await pressByRole('button', 'Copy link');
+  await screen.findByRole('button', {name: 'Revoke link'});
+
+  await act(async () => device.setState({isOnline: false}));
+  await pressByRole('radio', 'Private');
+  await pressByRole('radio', 'Public');
+  await act(async () => device.setState({isOnline: true}));
+  await waitUntilSynced();
+
+  await waitFor(() => expect(screen.queryByRole('button', {name: 'Revoke link'})).toBeNull());
 });
 
 test('showing the ends of a shared trip needs a confirmation', async () => {

@@ -115,3 +115,15 @@ test("the owner's endpoint gives the whole route, and nobody else's trip", async
   expect(own.data.view.route.segments[0][0]).toMatchObject(HOME);
   expect(others.data).toEqual({trips: []});
 });
+
+test("the owner's endpoint opens the trip of a user who has no profile yet", async () => {
+  const user = await backend.createUser();
+  await storeWalk(backend, user, 'first', {visibility: 'private'});
+
+  const response = await user.client.get('/my/trips/first');
+
+  expect(response).toMatchObject({
+    status: 200,
+    data: {view: {title: 'Walk'}, owner: {displayName: 'Traveller'}},
+  });
+});

@@ -1,3 +1,4 @@
+import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
 import {computeDistanceM} from '@/domain/geo/coordinates';
 import {createTombstone} from '@/domain/sync/storedRecord';
 import type {Trip} from '@/domain/trips/trip';
@@ -144,6 +145,97 @@ test('an old link stays revoked when the trip is public again', async () => {
   await writeTrip({visibility: 'public'});
 
   expect(await getStatus(linkUrl)).toBe(404);
+});
+
+describe('a trip that is public again before the trigger has run', () => {
+  beforeEach(async () => {
+    await writeTrip({visibility: 'private'});
+    await writeTrip({visibility: 'public'});
+  });
+
+  test('is open on every path but its old link', async () => {
+    expect(await listAccessPaths()).toEqual(['photo', 'feed', 'discover', 'saved']);
+  });
+
+  test('has no link for its owner', async () => {
+    expect((await owner.client.get(`/my/trips/${trip.id}/link`)).data).toEqual({url: null});
+  });
+
+  test('gets a new link, which the late trigger keeps', async () => {
+    const newUrl = await createLink();
+
+    await runTrigger();
+
+    expect([await getStatus(linkUrl), await getStatus(newUrl)]).toEqual([404, 200]);
+  });
+});
+
+test('a link survives an edit of other fields', async () => {
+  await writeTrip({title: 'Renamed', hideEnds: false});
+  await runTrigger();
+
+  expect(await getStatus(linkUrl)).toBe(200);
+});
+
+describe('a link stored without a visibilityClock', () => {
+  beforeEach(() =>
+    backend.dependencies.firestore
+      .doc(`shareLinks/${linkUrl.slice(-32)}`)
+      .update({visibilityClock: FieldValue.delete()}),
+  );
+
+  test('survives an edit of other fields', async () => {
+    await writeTrip({title: 'Renamed'});
+    await runTrigger();
+
+    expect(await getStatus(linkUrl)).toBe(200);
+  });
+
+  test('ends with a switch to private and back', async () => {
+    await writeTrip({visibility: 'private'});
+    await writeTrip({visibility: 'public'});
+
+    expect(await getStatus(linkUrl)).toBe(404);
+  });
+});
+
+describe('a takedown at the path that a report logs', () => {
+  let takedown: DocumentReference;
+
+  beforeEach(async () => {
+    await friend.client.post(`/trips/${owner.userId}/${trip.id}/reports`, {reason: 'spam'});
+    const {takedownPath} = backend.logs.at(-1)!.details as {takedownPath: string};
+    takedown = backend.dependencies.firestore.doc(takedownPath);
+    await takedown.create({});
+  });
+
+  test('ends every path on the next request', async () => {
+    expect(await listAccessPaths()).toEqual([]);
+  });
+
+  test('leaves the trip to its owner', async () => {
+    expect((await owner.client.get(`/my/trips/${trip.id}`)).status).toBe(200);
+  });
+
+  test('is named to an owner who asks for a link', async () => {
+    const response = await owner.client.post(`/my/trips/${trip.id}/link`);
+
+    expect(response).toMatchObject({status: 403, data: {code: 'trip-taken-down'}});
+  });
+
+  test('covers a journey that the trip joins', async () => {
+    const journey = buildTrip({id: 'journey', source: 'combined', visibility: 'public'});
+    await storeRecord(backend.dependencies, owner.userId, 'trips', journey);
+    await writeTrip({parentJourneyId: 'journey'});
+
+    expect(await getStatus(`/trips/${owner.userId}/journey`)).toBe(404);
+  });
+
+  test('is undone by deleting its document', async () => {
+    await takedown.delete();
+
+    expect(await getStatus(linkUrl)).toBe(200);
+  });
 });
 
 test('a link has a 128-bit token, and stays the same until it is revoked', async () => {

@@ -234,3 +234,24 @@ describe('a change of user on one phone', () => {
     expect(phone.trips.list()).toEqual([]);
   });
 });
+
+test.each([
+  ['a correct time', 0],
+  ['its time a year behind', -YEAR_MS],
+])(
+  'a switch to private and back on an offline phone with %s ends the link',
+  async (_, offsetMs) => {
+    const {login, first} = await createPhonesWithTrip();
+    await first.trips.update('t1', {visibility: 'public'});
+    await first.sync();
+    const owner = backend.createClient(login.idToken);
+    expect((await owner.post('/my/trips/t1/link')).status).toBe(200);
+
+    first.device.setState({clockOffsetMs: offsetMs});
+    await first.trips.update('t1', {visibility: 'private'});
+    await first.trips.update('t1', {visibility: 'public'});
+    await first.sync();
+
+    expect((await owner.get('/my/trips/t1/link')).data).toEqual({url: null});
+  },
+);

@@ -24,6 +24,7 @@ const OWNER_READABLE_COLLECTIONS = ['users/alice/alerts', 'users/alice/areaSubsc
 const SERVER_COLLECTIONS = [
   'users',
   'users/alice/photoQuotas',
+  'users/alice/takedowns',
   'profiles',
   'handles',
   'passkeys',

@@ -51,7 +51,7 @@ export function encodeJpegWithExif(): Buffer {
 /** Stores a 2 km walk with the photo `<id>-photo`. */
 export async function storeWalk(
   {dependencies}: TestBackend,
-  owner: Member,
+  owner: {userId: string},
   id: string,
   fields: Partial<Trip>,
 ) {

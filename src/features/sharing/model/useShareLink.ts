@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {keepPreviousData, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {Trip} from '@/domain/trips/trip';
 import {describeApiError} from '@/shared/api/apiClient';
 import {useAppContainer} from '@/shared/container/useAppContainer';
@@ -16,19 +16,24 @@ interface ShareLinkState {
 
 type LinkResponse = {url: string | null};
 
-const ERROR_MESSAGES = {'trip-not-public': "This trip hasn't synced yet. Try again in a moment."};
+const ERROR_MESSAGES = {
+  'trip-not-public': "This trip hasn't synced yet. Try again in a moment.",
+  'trip-taken-down': 'We took this trip down after a report. Only you can see it.',
+};
 
-export function useShareLink({id, title}: Trip): ShareLinkState {
+export function useShareLink({id, title}: Trip, isSyncPending: boolean): ShareLinkState {
   const {api, services} = useAppContainer();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const confirm = useConfirm();
   const path = `/my/trips/${encodeURIComponent(id)}/link`;
-  const queryKey = ['share-link', id];
+  // A change of visibility ends the link when it syncs, so the link is fetched again then.
+  const queryKey = ['share-link', id, isSyncPending];
 
   const {data} = useQuery({
     queryKey,
     queryFn: async () => (await api.get<LinkResponse>(path)).data,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
   const {mutate, isPending} = useMutation({

@@ -10,7 +10,7 @@ import {Text} from '@/shared/ui/Text';
 import {useShareLink} from '../model/useShareLink';
 
 export function ShareLinkCard({trip, isPending}: {trip: Trip; isPending: boolean}): ReactElement {
-  const {url, isBusy, copyLink, shareLink, revokeLink} = useShareLink(trip);
+  const {url, isBusy, copyLink, shareLink, revokeLink} = useShareLink(trip, isPending);
   const isOnline = useIsOnline();
   // A link handed out before the server has the settings would show the earlier ones.
   const buttonProps = {size: 'small', isDisabled: isBusy || isPending || !isOnline} as const;
