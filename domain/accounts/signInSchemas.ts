@@ -1,5 +1,5 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
-import {array, lazy, object, string} from 'yup';
+import {array, lazy, object, string, type InferType} from 'yup';
 import {displayNameSchema} from './profile';
 
 export const CODE_LENGTH = 6;
@@ -82,3 +82,12 @@ export const passkeyVerificationSchema = object({
 export const passkeyRegistrationSchema = passkeyVerificationSchema.shape({
   deviceName: string().max(100).required(),
 });
+
+/** A fresh Sign in with Apple code. Apple redeems it only with the client and URI that asked for it. */
+export const appleAuthorizationSchema = object({
+  code: string().max(1_000).required(),
+  clientId: string().max(255).required(),
+  redirectUri: string().max(2_000),
+});
+
+export type AppleAuthorization = InferType<typeof appleAuthorizationSchema>;

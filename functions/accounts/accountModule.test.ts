@@ -36,3 +36,9 @@ test.each([
 ])('an invalid %s is named in the error', (name, value) => {
   expect(() => loadAccountDependencies({...ENVIRONMENT, [name]: value})).toThrow(name);
 });
+
+test('a Sign in with Apple key needs its key id', () => {
+  const environment = {...ENVIRONMENT, APPLE_TEAM_ID: 'TEAM123456', APPLE_SIGN_IN_KEY: 'key'};
+
+  expect(() => loadAccountDependencies(environment)).toThrow('APPLE_SIGN_IN_KEY_ID');
+});

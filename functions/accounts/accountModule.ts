@@ -5,6 +5,7 @@ import type {Dependencies} from '../dependencies';
 import {createMediaBucket, type MediaBucket} from '../media/mediaBucket';
 import {createMediaRouter} from '../media/mediaRouter';
 import {createS3ObjectStore} from '../media/s3ObjectStore';
+import {APPLE_ORIGIN, createAppleClient, type AppleClient} from './appleClient';
 import {createCodeRouter} from './codeRouter';
 import type {UserDataDeleter} from './deleteAccount';
 import {createPasskeyRouter} from './passkeyRouter';
@@ -24,6 +25,8 @@ export interface AccountDependencies {
   /** How many proxies append to `X-Forwarded-For` before a request reaches the function. */
   trustedProxyCount: number;
   passkeyRelyingParty: {id: string; origins: string[]};
+  /** Null without a Sign in with Apple key. */
+  appleClient: AppleClient | null;
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
@@ -41,6 +44,24 @@ const environmentSchema = object({
   S3_ACCESS_KEY_ID: string().required(),
   S3_SECRET_ACCESS_KEY: string().required(),
 });
+
+const appleSettingsSchema = object({
+  APPLE_TEAM_ID: string().required(),
+  APPLE_SIGN_IN_KEY_ID: string().required(),
+  APPLE_SIGN_IN_KEY: string().required(),
+});
+
+function loadAppleClient(environment: NodeJS.ProcessEnv): AppleClient | null {
+  if (!environment.APPLE_SIGN_IN_KEY) {
+    return null;
+  }
+  const settings = appleSettingsSchema.validateSync({...environment});
+  return createAppleClient(APPLE_ORIGIN, {
+    teamId: settings.APPLE_TEAM_ID,
+    keyId: settings.APPLE_SIGN_IN_KEY_ID,
+    privateKey: settings.APPLE_SIGN_IN_KEY,
+  });
+}
 
 export function createSmtpMailer(url: string, from: string): Mailer {
   return createTransport(
@@ -75,6 +96,7 @@ export function loadAccountDependencies(environment: NodeJS.ProcessEnv): Account
     signInSecret: settings.SIGN_IN_CODE_SECRET,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     passkeyRelyingParty: {id: hostname, origins: [origin, ...fingerprints.map(toAndroidOrigin)]},
+    appleClient: loadAppleClient(environment),
   };
 }
 

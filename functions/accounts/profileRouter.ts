@@ -1,11 +1,13 @@
 import {Router} from 'express';
 import type {Session} from '@/domain/accounts/account';
 import {profileFieldsSchema} from '@/domain/accounts/profile';
+import {appleAuthorizationSchema} from '@/domain/accounts/signInSchemas';
 import type {Dependencies} from '../dependencies';
 import {requireUserId} from '../http/authenticate';
 import {deleteAccount, type UserDataDeleter} from './deleteAccount';
 import {loadAccount} from './loadAccount';
 import {loadOrCreateProfile, saveProfile} from './profileStore';
+import {revokeAppleGrant} from './revokeAppleGrant';
 
 export function createProfileRouter(
   dependencies: Dependencies,
@@ -34,6 +36,13 @@ export function createProfileRouter(
     const profile = {userId, displayName, handle};
     await saveProfile(firestore, profile);
     response.json(profile);
+  });
+
+  router.post('/account/apple-revocations', async (request, response) => {
+    const userId = await requireUserId(auth, request);
+    const authorization = await appleAuthorizationSchema.validate(request.body);
+    await revokeAppleGrant(dependencies, userId, authorization);
+    response.status(204).end();
   });
 
   router.delete('/account', async (request, response) => {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {signOut} from 'firebase/auth';
 import {buildVehicle} from '../support/builders';
@@ -93,4 +94,51 @@ test('a launch without a Firebase session keeps the user and pauses sync', async
   await openDrawerItem('Account');
 
   expect(await screen.findByText('Sync is paused')).toBeOnTheScreen();
+});
+
+describe('deleting an Apple account', () => {
+  async function openDeletionSheet() {
+    const {services} = await renderApp();
+    services.accountOutcomes.setState({oauthEmail: `${randomUUID()}@privaterelay.appleid.com`});
+    await openDrawerItem('Sign in');
+    await pressByRole('button', 'Continue with Apple');
+    await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+    await openDrawerItem('Account');
+    await pressByRole('button', 'Delete account');
+    await pressByRole('switch', "I know this can't be undone");
+    return services;
+  }
+
+  test('needs no further question once Apple has confirmed', async () => {
+    await openDeletionSheet();
+
+    await pressByRole('button', 'Delete for good');
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  });
+
+  test("is possible on a phone without Apple's sign-in, and says how to disconnect", async () => {
+    const services = await openDeletionSheet();
+    services.oauth.providerIds = ['google.com'];
+
+    await pressByRole('button', 'Delete for good');
+    expect(await screen.findByText(/remove Wayvolt under Sign in with Apple/)).toBeOnTheScreen();
+    await pressByRole('button', 'Delete anyway');
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a cancelled Apple sign-in', {oauth: 'cancelled'}],
+    ['a sign-in with another Apple account', {oauthEmail: 'other@example.com'}],
+  ] as const)('can be abandoned after %s', async (_description, outcome) => {
+    const services = await openDeletionSheet();
+    services.accountOutcomes.setState(outcome);
+
+    await pressByRole('button', 'Delete for good');
+    await pressByRole('button', 'Cancel');
+
+    await screen.findByRole('button', {name: 'Keep my account', disabled: false});
+    await expect(services.auth.currentUser!.reload()).resolves.toBeUndefined();
+  });
 });

@@ -78,6 +78,22 @@ test('sign-in steps and the account', async ({page}) => {
   await captureScreen(page, 'account-drawer');
 });
 
+test('deleting an Apple account', async ({page}) => {
+  const oauthEmail = `${randomUUID().slice(0, 10)}@privaterelay.appleid.com`;
+  await openApp(page);
+  await page.evaluate(state => window.services.accountOutcomes.setState(state), {oauthEmail});
+  await openDrawerItem(page, 'Sign in');
+  await getButton(page, 'Continue with Apple').click();
+  await openDrawerItem(page, 'Account');
+  await getButton(page, 'Delete account').click();
+  await page.getByRole('switch', {name: "I know this can't be undone"}).click();
+  await captureScreen(page, 'account-delete-apple');
+  await page.evaluate(() => window.services.accountOutcomes.setState({oauth: 'cancelled'}));
+  await getButton(page, 'Delete for good').click();
+  await expect(getButton(page, 'Delete anyway')).toBeVisible();
+  await captureScreen(page, 'account-delete-apple-unconfirmed');
+});
+
 test('an unverified, offline and expired account', async ({page}) => {
   await openApp(page);
   await signIn(page);

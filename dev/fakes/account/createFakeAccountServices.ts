@@ -24,7 +24,11 @@ function createFakeOAuth(outcomes: AccountOutcomeStore): OAuth {
       }
       // The Auth emulator accepts a token's claims as plain JSON.
       const idToken = JSON.stringify({sub: email, email, email_verified: true});
-      return oauth === 'cancelled' ? null : {idToken, displayName: 'Dana Rossi'};
+      const appleAuthorization =
+        providerId === 'apple.com' ? {code: email, clientId: 'com.wayvolt.app'} : undefined;
+      return oauth === 'cancelled'
+        ? null
+        : {idToken, displayName: 'Dana Rossi', appleAuthorization};
     },
   };
 }

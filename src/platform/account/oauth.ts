@@ -2,6 +2,7 @@ import {appleAuth, appleAuthAndroid} from '@invertase/react-native-apple-authent
 import {Platform} from 'react-native';
 import {authorize} from 'react-native-app-auth';
 import Config from 'react-native-config';
+import {getBundleId} from 'react-native-device-info';
 import {createId} from '@/shared/lib/createId';
 import type {OAuth, OAuthIdentity, OAuthProviderId} from '@/shared/services/accountServices';
 
@@ -30,7 +31,7 @@ async function authorizeWithGoogle(): Promise<OAuthIdentity> {
 }
 
 async function authorizeWithAppleOnIos(): Promise<OAuthIdentity> {
-  const {identityToken, nonce, fullName} = await appleAuth.performRequest({
+  const {identityToken, nonce, fullName, authorizationCode} = await appleAuth.performRequest({
     requestedOperation: appleAuth.Operation.LOGIN,
     requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
   });
@@ -38,6 +39,7 @@ async function authorizeWithAppleOnIos(): Promise<OAuthIdentity> {
     idToken: identityToken!,
     rawNonce: nonce,
     displayName: joinNames(fullName?.givenName, fullName?.familyName),
+    appleAuthorization: {code: authorizationCode!, clientId: getBundleId()},
   };
 }
 
@@ -51,11 +53,12 @@ async function authorizeWithAppleOnAndroid(): Promise<OAuthIdentity> {
     nonce: rawNonce,
     state: createId(),
   });
-  const {id_token: idToken, user} = await appleAuthAndroid.signIn();
+  const {id_token: idToken, user, code} = await appleAuthAndroid.signIn();
   return {
     idToken: idToken!,
     rawNonce,
     displayName: joinNames(user?.name?.firstName, user?.name?.lastName),
+    appleAuthorization: {code, clientId: APPLE_SERVICE_ID!, redirectUri: APPLE_REDIRECT_URL},
   };
 }
 

@@ -4,6 +4,7 @@ import type {
   PublicKeyCredentialRequestOptionsJSON,
   RegistrationResponseJSON,
 } from '@simplewebauthn/browser';
+import type {AppleAuthorization} from '@/domain/accounts/signInSchemas';
 
 /** The signed-in user's photos. A `localUri` is a moment's `mediaUri`, a path in app storage. */
 export interface MediaStore {
@@ -22,6 +23,7 @@ export interface OAuthIdentity {
   rawNonce?: string;
   /** Apple gives the name once, and outside the token. */
   displayName?: string;
+  appleAuthorization?: AppleAuthorization;
 }
 
 export interface OAuth {

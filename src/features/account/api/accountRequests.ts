@@ -25,3 +25,15 @@ export async function addPasskey({api, services}: AppContainer): Promise<void> {
 export async function removePasskey({api}: AppContainer, passkeyId: string): Promise<void> {
   await api.delete(`/account/passkeys/${passkeyId}`);
 }
+
+/** Asks Apple for a new code. Returns false when the user cancels or this phone cannot ask. */
+export async function revokeAppleGrant({api, services: {oauth}}: AppContainer): Promise<boolean> {
+  const identity = oauth.providerIds.includes('apple.com')
+    ? await oauth.authorize('apple.com')
+    : null;
+  if (!identity) {
+    return false;
+  }
+  await api.post('/account/apple-revocations', identity.appleAuthorization);
+  return true;
+}

@@ -62,10 +62,10 @@ export async function signInWithOAuth(
   if (!identity) {
     return null;
   }
-  const {displayName, ...tokens} = identity;
+  const {idToken, rawNonce, displayName} = identity;
   const credential = await signInWithCredential(
     services.auth,
-    new OAuthProvider(providerId).credential(tokens),
+    new OAuthProvider(providerId).credential({idToken, rawNonce}),
   );
   if (displayName && !credential.user.displayName) {
     await updateProfile(credential.user, {displayName});

@@ -1,28 +1,20 @@
-import {useMutation} from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {describeApiError} from '@/shared/api/apiClient';
-import {useAppContainer} from '@/shared/container/useAppContainer';
 import {Button} from '@/shared/ui/Button';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Sheet} from '@/shared/ui/sheet/Sheet';
 import {SwitchRow} from '@/shared/ui/SwitchRow';
 import {Text} from '@/shared/ui/Text';
-import {useToast} from '@/shared/ui/Toast';
-import {deleteAccount} from '../model/session';
+import {useDeleteAccount} from '../model/useDeleteAccount';
 import {ErrorBanner} from './ErrorBanner';
 
 export function DeleteAccountRow(): ReactElement {
-  const container = useAppContainer();
-  const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
-  const {mutate, reset, isPending, error} = useMutation({
-    mutationFn: () => deleteAccount(container),
-    onSuccess: () => showToast({message: 'Your account has been deleted.'}),
-    gcTime: 0,
-  });
+  const {usesApple, deletion} = useDeleteAccount();
+  const {mutate, reset, isPending, error} = deletion;
 
   function openSheet(): void {
     reset();
@@ -60,6 +52,11 @@ export function DeleteAccountRow(): ReactElement {
             Your trips, photos, vehicles, alerts, friends and share links are removed from Wayvolt
             and from this phone. To keep a trip, export it as GPX first.
           </Text>
+          {usesApple && (
+            <Text color="foregroundMuted">
+              Apple may ask you to sign in once more, so that we can disconnect your Apple Account.
+            </Text>
+          )}
           <SwitchRow
             title="I know this can't be undone"
             isOn={isAcknowledged}
