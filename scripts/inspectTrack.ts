@@ -22,7 +22,7 @@ function inspectTrack(): object {
   }
   const [path] = positionals;
   assertGpxByteCount(statSync(path).size);
-  const track = extractUsableTrack(parseGpx(readFileSync(path, 'utf8')));
+  const track = extractUsableTrack(parseGpx(readFileSync(path)));
   const {summary, chunks, route} = summarizeTrack(track, activity, 'inspected');
   const {distanceM, movingTimeS, maxSpeedMps, ascentM, descentM, stopCount} = summary;
   const visibleRoute = values['hide-ends']

@@ -1,10 +1,27 @@
-/** A long computation that yields wherever its caller may interrupt it. Short input never yields. */
-export type Steps<Result> = Generator<void, Result, void>;
+/**
+ * A long computation that yields the fraction done, from 0 to 1, wherever its caller may interrupt
+ * it. Short input never yields.
+ */
+export type Steps<Result> = Generator<number, Result, void>;
 
 /** Runs `steps` to the end without interruption. */
 export function runSteps<Result>(steps: Steps<Result>): Result {
   let step = steps.next();
   while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** Runs `steps` as the part of a larger computation from `startFraction` to `endFraction`. */
+export function* scaleSteps<Result>(
+  steps: Steps<Result>,
+  startFraction: number,
+  endFraction: number,
+): Steps<Result> {
+  let step = steps.next();
+  while (!step.done) {
+    yield startFraction + step.value * (endFraction - startFraction);
     step = steps.next();
   }
   return step.value;
@@ -19,7 +36,7 @@ export function* mapBatches<Item, Result>(
   const results: Result[] = [];
   for (let start = 0; start < items.length; start += batchSize) {
     if (start > 0) {
-      yield;
+      yield start / items.length;
     }
     results.push(convertBatch(items.slice(start, start + batchSize)));
   }

@@ -1,7 +1,10 @@
+import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {getEncoding} from 'encoding-sniffer/sniffer';
 import {SaxesParser, type SaxesTagPlain} from 'saxes';
+import {runSteps, type Steps} from '../collections/steps';
 import {MAX_TITLE_LENGTH} from '../limits';
 import {sortSegments, type Track, type TrackPoint} from '../track/track';
-import {assertGpxPointCount, GpxError} from './gpxError';
+import {assertGpxByteCount, assertGpxPointCount, GpxError} from './gpxError';
 import {parseGpxDecimal, parseGpxTime} from './parseValues';
 
 export interface GpxDocument {
@@ -12,14 +15,15 @@ export interface GpxDocument {
   track: Track;
 }
 
-/** Takes a document in pieces, so that a large file does not block the UI. Throws `GpxError`. */
-export interface GpxParser {
+/** Takes the text of a document in pieces. */
+interface GpxParser {
   write(text: string): void;
   close(): GpxDocument;
 }
 
 const NOT_GPX_MESSAGE = "This isn't a GPX file. Export the trip as GPX and choose that file.";
 const MAX_QUOTED_LENGTH = 40;
+const STEP_BYTE_COUNT = 200_000;
 
 /** The numeric children of a point, at any depth, by local name. */
 const POINT_FIELDS = new Map<string, 'altM' | 'speedMps' | 'accuracyM'>([
@@ -69,7 +73,7 @@ function selectTrack(lines: Record<'trkpt' | 'rtept', Track>): Track {
   return track;
 }
 
-export function createGpxParser(): GpxParser {
+function createGpxParser(): GpxParser {
   const parser = new SaxesParser();
   const lines: Record<'trkpt' | 'rtept', Track> = {trkpt: [[]], rtept: [[]]};
   const labels = new Map<string, string>();
@@ -130,9 +134,6 @@ export function createGpxParser(): GpxParser {
     write(piece) {
       // XML allows nothing before its declaration, but blank lines there are harmless.
       const content = hasInput ? piece : piece.trimStart();
-      if (!hasInput && content.slice(0, 8).includes('\0')) {
-        throw new GpxError("This file isn't UTF-8 text. Save it as UTF-8 GPX and try again.");
-      }
       hasInput ||= content !== '';
       parser.write(content);
     },
@@ -154,8 +155,20 @@ export function createGpxParser(): GpxParser {
   };
 }
 
-export function parseGpx(text: string): GpxDocument {
+/** Parses a file in the encoding of its byte-order mark or XML declaration. Throws `GpxError`. */
+export function* parseGpxInSteps(bytes: Uint8Array): Steps<GpxDocument> {
+  assertGpxByteCount(bytes.length);
+  const decoder = new TextDecoder(getEncoding(bytes, {defaultEncoding: 'utf-8'}));
   const parser = createGpxParser();
-  parser.write(text);
+  for (let start = 0; start < bytes.length; start += STEP_BYTE_COUNT) {
+    if (start > 0) {
+      yield start / bytes.length;
+    }
+    parser.write(decoder.decode(bytes.subarray(start, start + STEP_BYTE_COUNT), {stream: true}));
+  }
   return parser.close();
+}
+
+export function parseGpx(bytes: Uint8Array): GpxDocument {
+  return runSteps(parseGpxInSteps(bytes));
 }

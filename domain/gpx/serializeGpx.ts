@@ -1,5 +1,6 @@
 import {XMLBuilder} from 'fast-xml-parser';
 import {mapBatches, type Steps} from '../collections/steps';
+import {groupEntries, listEntries, type ChunkEntry} from '../track/chunkCodec';
 import {STEP_POINT_COUNT, type Track, type TrackPoint} from '../track/track';
 import type {Trip} from '../trips/trip';
 
@@ -9,7 +10,8 @@ const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Wayvolt" xmlns="http://www.topografix.com/GPX/1/1" xmlns:wayvolt="urn:wayvolt:gpx:1">
 <trk>
 `;
-const DOCUMENT_END = '</trk>\n</gpx>\n';
+const SEGMENT_BREAK = '</trkseg>\n<trkseg>\n';
+const DOCUMENT_END = '</trkseg>\n</trk>\n</gpx>\n';
 
 /** XML 1.0 cannot represent these, even escaped. */
 const INVALID_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -28,8 +30,12 @@ function toElement({t, lat, lon, altM, speedMps, accuracyM}: TrackPoint): object
   };
 }
 
-function serializePoints(points: TrackPoint[]): string {
-  return builder.build({trkpt: points.map(toElement)});
+/** Returns the points of `entries`, with a segment break before each that starts a segment. */
+function serializeEntries(entries: ChunkEntry[]): string {
+  const segments = groupEntries(entries).map(points =>
+    builder.build({trkpt: points.map(toElement)}),
+  );
+  return (entries[0].startsSegment ? SEGMENT_BREAK : '') + segments.join(SEGMENT_BREAK);
 }
 
 /** Returns a GPX 1.1 document with one `trkseg` per segment of `track`. */
@@ -38,12 +44,11 @@ export function* serializeGpxInSteps(
   track: Track,
 ): Steps<string> {
   const name = trip.title.replace(INVALID_XML_CHARACTERS, '');
-  const pieces = [DOCUMENT_START, builder.build({name, type: trip.activity})];
-  for (const segment of track) {
-    const batches = yield* mapBatches(segment, STEP_POINT_COUNT, serializePoints);
-    pieces.push('<trkseg>\n', ...batches, '</trkseg>\n');
-  }
-  return [...pieces, DOCUMENT_END].join('');
+  const labels = builder.build({name, type: trip.activity});
+  const batches = yield* mapBatches(listEntries(track), STEP_POINT_COUNT, serializeEntries);
+  // The first point starts a segment, but has none to close.
+  const segments = batches.join('').replace(SEGMENT_BREAK, '');
+  return `${DOCUMENT_START}${labels}<trkseg>\n${segments}${DOCUMENT_END}`;
 }
 
 /** Returns a file name that is safe in a path and a URI, whatever `title` holds. */

@@ -1,6 +1,7 @@
+import {runSteps} from '../collections/steps';
 import type {ChunkEntry} from '../track/chunkCodec';
 import {createPointFilter} from '../track/pointFilter';
-import {reduceSamples} from '../track/reduceSamples';
+import {reduceSamplesInSteps} from '../track/reduceSamples';
 import type {Route, RouteSample, TrackPoint} from '../track/track';
 import {createTrackAnalyzer} from '../track/trackAnalyzer';
 import type {Activity, TripStats} from '../trips/trip';
@@ -34,7 +35,7 @@ export function createLiveTrack(activity: Activity): LiveTrack {
     }
     segments[segments.length - 1].push(sample);
     if (++sampleCount % REDUCTION_INTERVAL === 0) {
-      segments = reduceSamples(segments, analyzer.stops, REDUCED_SAMPLE_COUNT);
+      segments = runSteps(reduceSamplesInSteps(segments, analyzer.stops, REDUCED_SAMPLE_COUNT));
     }
   });
   const filter = createPointFilter({

@@ -1,7 +1,7 @@
-import {runSteps, type Steps} from '../collections/steps';
+import {runSteps, scaleSteps, type Steps} from '../collections/steps';
 import type {Activity, TripStats} from '../trips/trip';
 import {findSlopes} from './elevation';
-import {reduceSamples} from './reduceSamples';
+import {reduceSamplesInSteps} from './reduceSamples';
 import {writeTrack, type Route, type RouteSample, type Track} from './track';
 import {createTrackAnalyzer} from './trackAnalyzer';
 
@@ -21,11 +21,12 @@ export function* analyzeTrackInSteps(track: Track, activity: Activity): Steps<Tr
     }
     segments[segments.length - 1].push(sample);
   });
-  yield* writeTrack(track, analyzer);
+  yield* scaleSteps(writeTrack(track, analyzer), 0, 0.7);
+  const reduction = reduceSamplesInSteps(segments, analyzer.stops, ROUTE_SAMPLE_COUNT);
   return {
     stats: analyzer.getStats(),
     route: {
-      segments: reduceSamples(segments, analyzer.stops, ROUTE_SAMPLE_COUNT),
+      segments: yield* scaleSteps(reduction, 0.7, 1),
       stops: analyzer.stops,
       slopes: segments.flatMap(findSlopes),
     },

@@ -97,10 +97,14 @@ export function decodeChunk(chunk: string): ChunkEntry[] {
   }));
 }
 
-export function encodeTrackInSteps(track: Track): Steps<string[]> {
-  return encodeEntriesInSteps(
-    track.flatMap(segment => segment.map((point, index) => ({point, startsSegment: index === 0}))),
+export function listEntries(track: Track): ChunkEntry[] {
+  return track.flatMap(segment =>
+    segment.map((point, index) => ({point, startsSegment: index === 0})),
   );
+}
+
+export function encodeTrackInSteps(track: Track): Steps<string[]> {
+  return encodeEntriesInSteps(listEntries(track));
 }
 
 export function groupEntries(entries: readonly ChunkEntry[]): Track {

@@ -1,5 +1,6 @@
-import {simplifyLines} from './simplifyLines';
-import type {RouteSample, Stop} from './track';
+import type {Steps} from '../collections/steps';
+import {simplifyLinesInSteps} from './simplifyLines';
+import {countPoints, type RouteSample, type Stop} from './track';
 
 /** Cuts `segment` into spans that share their end samples. */
 function splitIntoSpans(
@@ -25,18 +26,19 @@ function splitIntoSpans(
  * Reduces non-empty `segments` to about `sampleCount` samples. A third are evenly spaced, for
  * charts; the rest preserve the shape. The ends of segments, stops and gaps always remain.
  */
-export function reduceSamples(
+export function* reduceSamplesInSteps(
   segments: RouteSample[][],
   stops: readonly Stop[],
   sampleCount: number,
-): RouteSample[][] {
-  const totalCount = segments.reduce((sum, segment) => sum + segment.length, 0);
+): Steps<RouteSample[][]> {
+  const totalCount = countPoints(segments);
   if (totalCount <= sampleCount) {
     return segments;
   }
   const stride = Math.ceil((3 * totalCount) / sampleCount);
   const stopTimes = new Set(stops.flatMap(stop => [stop.startAt, stop.endAt]));
   const spans = segments.flatMap(segment => splitIntoSpans(segment, stride, stopTimes));
-  const kept = new Set(simplifyLines(spans, (2 * sampleCount) / 3).flat());
+  const simplified = yield* simplifyLinesInSteps(spans, (2 * sampleCount) / 3);
+  const kept = new Set(simplified.flat());
   return segments.map(segment => segment.filter(sample => kept.has(sample)));
 }

@@ -1,5 +1,7 @@
 import simplify from 'simplify-js';
+import {scaleSteps, type Steps} from '../collections/steps';
 import {EARTH_RADIUS_M, RADIANS_PER_DEGREE, unwrapLongitude, type LatLon} from '../geo/coordinates';
+import {mapLines} from './mapLines';
 
 const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 const INITIAL_TOLERANCE_M = 1;
@@ -24,17 +26,22 @@ function projectLine<T extends LatLon>(line: readonly T[]): Vertex<T>[] {
  * Simplifies non-empty `lines` with one tolerance, raised until at most `maxInteriorCount` points
  * remain besides their ends.
  */
-export function simplifyLines<T extends LatLon>(
+export function* simplifyLinesInSteps<T extends LatLon>(
   lines: readonly (readonly T[])[],
   maxInteriorCount: number,
-): T[][] {
-  let projected = lines.map(projectLine);
+): Steps<T[][]> {
+  let doneFraction = 0.25;
+  let projected = yield* scaleSteps(mapLines(lines, projectLine), 0, doneFraction);
   let toleranceM = INITIAL_TOLERANCE_M;
   while (
     projected.reduce((sum, line) => sum + Math.max(0, line.length - 2), 0) > maxInteriorCount
   ) {
     // simplify-js returns the vertex objects that it was given.
-    projected = projected.map(line => simplify(line, toleranceM) as Vertex<T>[]);
+    const pass = mapLines(projected, line => simplify(line, toleranceM) as Vertex<T>[]);
+    // The number of passes is unknown, so each counts as half of what remains.
+    const passEndFraction = (doneFraction + 1) / 2;
+    projected = yield* scaleSteps(pass, doneFraction, passEndFraction);
+    doneFraction = passEndFraction;
     toleranceM *= TOLERANCE_GROWTH;
   }
   return projected.map(line => line.map(vertex => vertex.source));

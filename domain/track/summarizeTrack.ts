@@ -1,4 +1,4 @@
-import {runSteps, type Steps} from '../collections/steps';
+import {runSteps, scaleSteps, type Steps} from '../collections/steps';
 import {computeBounds} from '../geo/coordinates';
 import type {Activity, TripSummary} from '../trips/trip';
 import {analyzeTrackInSteps} from './analyzeTrack';
@@ -27,13 +27,13 @@ export function* summarizeTrackInSteps(
   activity: Activity,
   trackRevision: string,
 ): Steps<SummarizedTrack> {
-  const filtered = yield* filterTrackInSteps(track);
+  const filtered = yield* scaleSteps(filterTrackInSteps(track), 0, 0.25);
   const points = filtered.flat();
   if (points.length < 2) {
     throw new EmptyTrackError(points.length);
   }
-  const {stats, route} = yield* analyzeTrackInSteps(filtered, activity);
-  const chunks = yield* encodeTrackInSteps(filtered);
+  const {stats, route} = yield* scaleSteps(analyzeTrackInSteps(filtered, activity), 0.25, 0.75);
+  const chunks = yield* scaleSteps(encodeTrackInSteps(filtered), 0.75, 1);
   const summary: TripSummary = {
     ...stats,
     ...findTimeZone(points[0], points[0].t),

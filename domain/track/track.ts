@@ -53,14 +53,20 @@ export interface PointSink {
 
 export const STEP_POINT_COUNT = 2_500;
 
+export function countPoints(lines: readonly (readonly unknown[])[]): number {
+  return lines.reduce((sum, line) => sum + line.length, 0);
+}
+
 export function* writeTrack(track: Track, sink: PointSink): Steps<void> {
-  let pointCount = 0;
+  const totalCount = countPoints(track);
+  let doneCount = 0;
   for (const segment of track) {
     for (const point of segment) {
-      sink.addPoint(point);
-      if (++pointCount % STEP_POINT_COUNT === 0) {
-        yield;
+      if (doneCount > 0 && doneCount % STEP_POINT_COUNT === 0) {
+        yield doneCount / totalCount;
       }
+      sink.addPoint(point);
+      doneCount++;
     }
     sink.endSegment();
   }

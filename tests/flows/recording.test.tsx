@@ -142,11 +142,12 @@ test('after a kill while paused, the next launch offers to finish the trip', asy
 
 test('Apple Health and a GPX file import from Settings', async () => {
   const {services} = await renderApp({device: {isOnline: false}});
-  const text = serializeGpx({title: 'Old town', activity: 'walking'}, WALK);
+  const text = serializeGpx({title: 'Genève', activity: 'walking'}, WALK);
+  const bytes = Buffer.from(text.replace('UTF-8', 'ISO-8859-1'), 'latin1');
   services.documentPicker.document = {
     name: 'a.gpx',
-    byteCount: text.length,
-    readText: async () => text,
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
   };
   await openDrawerItem('Settings');
 
@@ -161,6 +162,6 @@ test('Apple Health and a GPX file import from Settings', async () => {
   expect(await readTrips(services)).toMatchObject([
     {source: 'health'},
     {source: 'health'},
-    {source: 'gpx', title: 'Old town', activity: 'hiking'},
+    {source: 'gpx', title: 'Genève', activity: 'hiking'},
   ]);
 });

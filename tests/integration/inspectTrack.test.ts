@@ -9,9 +9,9 @@ import {buildPoint, buildPoints, TRACK_ORIGIN} from '../support/trackBuilders';
 const directory = mkdtempSync(join(tmpdir(), 'wayvolt-'));
 afterAll(() => rmSync(directory, {recursive: true}));
 
-function runInspectTrack(text: string, ...options: string[]) {
+function runInspectTrack(contents: string | Buffer, ...options: string[]) {
   const path = join(directory, 'track.gpx');
-  writeFileSync(path, text);
+  writeFileSync(path, contents);
   const command = ['--import', 'tsx', 'scripts/inspectTrack.ts', path, ...options];
   return spawnSync(process.execPath, command, {encoding: 'utf8'});
 }
@@ -25,6 +25,19 @@ test('--hide-ends prints the full figures and a route that starts 400 m in', () 
   const [lat, lon] = result.segments[0][0];
   expect(result).toMatchObject({distanceM: expect.closeTo(2_000, 0), pointCount: 201});
   expect(Math.abs(computeDistanceM(TRACK_ORIGIN, {lat, lon}) - 405)).toBeLessThan(6);
+});
+
+test('reads a UTF-16 file', () => {
+  const track = [buildPoints(3, index => buildPoint(5 * index, 10 * index))];
+  const text = serializeGpx({title: 'Run', activity: 'running'}, track);
+
+  const {stdout} = runInspectTrack(
+    Buffer.from(`\uFEFF${text}`, 'utf16le'),
+    '--activity',
+    'running',
+  );
+
+  expect(JSON.parse(stdout)).toMatchObject({pointCount: 3});
 });
 
 test('exits with 1 and one line for a broken file', () => {

@@ -6,6 +6,7 @@ import {deleteTrip} from '@/entities/trip/model/deleteTrip';
 import {saveTrackAsTrip} from '@/entities/trip/model/saveTrackAsTrip';
 import {getTrackStore} from '@/entities/trip/model/trackStore';
 import {getSyncEngine} from '@/features/sync/model/syncEngine';
+import {trimTrip} from '@/features/trip-track/model/editTrack';
 import {generateTrack} from '../../dev/routes/generateTrack';
 import {START_TIME} from '../support/builders';
 import {addPhoto, startSyncBackend, type SyncBackend} from '../support/syncBackend';
@@ -91,6 +92,21 @@ test("a new track revision replaces the previous one's chunks", async () => {
   await phone.sync();
 
   expect(await listChunkIds()).toEqual(['trimmed_0']);
+});
+
+test("a second phone drops a trimmed trip's old chunks when it syncs", async () => {
+  const {login, phone, trip} = await createPhoneWithTrip();
+  await phone.sync();
+  const second = await backend.createPhone(login);
+  await second.sync();
+  await getTrackStore(second.container).loadTrack(trip);
+  expect(await getTrackStore(second.container).readChunks(trip)).toHaveLength(1);
+  await trimTrip(phone.container, trip, {...trip.summary, startAt: START_TIME + 10_000});
+  await phone.sync();
+
+  await second.sync();
+
+  expect(await getTrackStore(second.container).readChunks(trip)).toBeNull();
 });
 
 test('deleting a trip removes its track and photos from the server and from other phones', async () => {

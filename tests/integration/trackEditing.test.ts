@@ -4,6 +4,8 @@ import {getTrackStore} from '@/entities/trip/model/trackStore';
 import {importWorkouts} from '@/features/trip-import/model/importWorkouts';
 import {readGpxDraft} from '@/features/trip-import/model/readGpxDraft';
 import {changeTripActivity, exportTrip, trimTrip} from '@/features/trip-track/model/editTrack';
+import type {TaskControl} from '@/shared/lib/taskControl';
+import {yieldToEventLoop} from '@/shared/lib/yieldToEventLoop';
 import {START_TIME} from '../support/builders';
 import {createRecordingPhone} from '../support/recordingPhone';
 import {buildPoint, buildPoints} from '../support/trackBuilders';
@@ -19,8 +21,10 @@ async function launchWithWalk(pointCount = 1_001) {
   const app = await launchApp();
   const track = [buildPoints(pointCount, index => buildPoint(index, index, {speedMps: 1}))];
   const trip = await saveTrackAsTrip(app.container, track, {activity: 'walking', source: 'gpx'});
-  return {...app, trip};
+  return {...app, trip, track};
 }
+
+type AppWithWalk = Awaited<ReturnType<typeof launchWithWalk>>;
 
 const MIDDLE_RANGE = {startAt: START_TIME + 100_000, endAt: START_TIME + 700_000};
 
@@ -47,6 +51,55 @@ test('trimming a long track lets timers run before it ends', async () => {
   expect(onTimeout).toHaveBeenCalled();
 });
 
+test('trimming reports a progress that only rises, up to 1', async () => {
+  const {container, trip} = await launchWithWalk(30_000);
+  const fractions: number[] = [];
+  const range = {startAt: START_TIME + 1_000, endAt: trip.summary.endAt};
+
+  await trimTrip(container, trip, range, {onProgress: fraction => fractions.push(fraction)});
+
+  expect(fractions).toEqual([...new Set(fractions)].sort((first, second) => first - second));
+  expect(fractions.length).toBeGreaterThan(40);
+  expect(fractions.at(-1)).toBe(1);
+});
+
+describe.each([0, 0.3, 0.6, 0.85])('an abort at a progress of %d', abortFraction => {
+  function createAbortingControl(): TaskControl {
+    const controller = new AbortController();
+    return {
+      signal: controller.signal,
+      onProgress: fraction => fraction >= abortFraction && controller.abort(),
+    };
+  }
+
+  test.each<[string, (app: AppWithWalk, control: TaskControl) => Promise<unknown>]>([
+    [
+      'a trim',
+      ({container, trip}, control) =>
+        trimTrip(container, trip, {...trip.summary, startAt: START_TIME + 1}, control),
+    ],
+    [
+      'a change of activity',
+      ({container, trip}, control) => changeTripActivity(container, trip, 'hiking', control),
+    ],
+    ['an export', ({container, trip}, control) => exportTrip(container, trip, [trip], control)],
+    [
+      'an import',
+      ({container, track}, control) =>
+        saveTrackAsTrip(container, track, {activity: 'hiking', source: 'gpx'}, control),
+    ],
+  ])('ends %s without storing or sharing anything', async (_, runTask) => {
+    const app = await launchWithWalk(15_100);
+    const keys = await app.services.storage.getAllKeys();
+
+    await expect(runTask(app, createAbortingControl())).rejects.toThrow('aborted');
+
+    expect(app.trips.list()).toEqual([app.trip]);
+    expect(await app.services.storage.getAllKeys()).toEqual(keys);
+    expect(app.device.getState().sharedContents).toEqual([]);
+  });
+});
+
 test('two concurrent edits leave the trip with its track', async () => {
   const {container, trips, trip} = await launchWithWalk();
 
@@ -56,6 +109,23 @@ test('two concurrent edits leave the trip with its track', async () => {
   ]);
 
   expect(await getTrackStore(container).readChunks(trips.get(trip.id)!)).toHaveLength(1);
+});
+
+test('removing old revisions during a trim keeps the new one', async () => {
+  const {services, container, trips, trip} = await launchWithWalk();
+  const trackStore = getTrackStore(container);
+  const {setMany} = services.storage;
+  const removals: Promise<void>[] = [];
+  jest.spyOn(services.storage, 'setMany').mockImplementationOnce(async entries => {
+    await setMany(entries);
+    removals.push(trackStore.removeOldRevisions());
+    await yieldToEventLoop();
+  });
+
+  await trimTrip(container, trip, MIDDLE_RANGE);
+  await Promise.all(removals);
+
+  expect(await trackStore.readChunks(trips.get(trip.id)!)).toHaveLength(1);
 });
 
 test('a trim that cannot be stored leaves the trip as it was', async () => {
@@ -95,18 +165,18 @@ test('exporting shares a GPX file with every point', async () => {
 
   const uri = services.files.getUri('gpx-export/Morning-walk.gpx');
   expect(device.getState().sharedContents).toMatchObject([{uris: [uri]}]);
-  expect(parseGpx(await services.files.read(uri, 'utf8')).track[0]).toHaveLength(1_001);
+  expect(parseGpx(Buffer.from(await services.files.read(uri, 'utf8'))).track[0]).toHaveLength(
+    1_001,
+  );
 });
 
 test('refuses an oversized GPX file without reading it', async () => {
   const {container} = await launchApp();
-  const readText = jest.fn();
-  const document = {name: 'big.gpx', byteCount: 60e6, readText};
+  const readBytes = jest.fn();
+  const document = {name: 'big.gpx', byteCount: 60e6, readBytes};
 
-  await expect(
-    readGpxDraft(container, document, new AbortController().signal, () => {}),
-  ).rejects.toThrow('50 MB');
-  expect(readText).not.toHaveBeenCalled();
+  await expect(readGpxDraft(container, document, {})).rejects.toThrow('50 MB');
+  expect(readBytes).not.toHaveBeenCalled();
 });
 
 describe('importWorkouts', () => {

@@ -15,9 +15,7 @@ const BIG_SUR_POSITION = {lat: 36.35753, lon: -121.90277};
 const BIG_SUR_PHOTOS = ['gps_offset', 'derived_no_gps_offset', 'derived_no_gps_no_offset'];
 
 async function openRealTrip(page: Page, name: string, activity: Activity) {
-  const track = extractUsableTrack(
-    parseGpx(readFileSync(getRealDataPath(`tracks/${name}.gpx`), 'utf8')),
-  );
+  const track = extractUsableTrack(parseGpx(readFileSync(getRealDataPath(`tracks/${name}.gpx`))));
   await openApp(page, {device: {isOnline: false}});
   await seedApp(page, container =>
     saveTrackAsTrip(container, track, {title: name, activity, source: 'gpx'}),

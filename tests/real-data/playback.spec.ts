@@ -40,7 +40,7 @@ async function openRealTrip(
   {fileName, title, activity}: typeof WALK | typeof RIDE | typeof DRIVE,
 ) {
   const track = extractUsableTrack(
-    parseGpx(readFileSync(getRealDataPath(`tracks/${fileName}.gpx`), 'utf8')),
+    parseGpx(readFileSync(getRealDataPath(`tracks/${fileName}.gpx`))),
   );
   const photos = readdirSync(getRealDataPath('photos'))
     .filter(name => !/^(big_sur|rome)/.test(name))

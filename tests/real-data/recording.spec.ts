@@ -13,7 +13,7 @@ import {
 test('the Big Sur ride, replayed through the Record screen, is 123 km in the Journal', async ({
   page,
 }) => {
-  const {track} = parseGpx(readFileSync(getRealDataPath('tracks/cycle_us_big_sur.gpx'), 'utf8'));
+  const {track} = parseGpx(readFileSync(getRealDataPath('tracks/cycle_us_big_sur.gpx')));
   await openApp(page);
   await openRecordTab(page);
   await startRecording(page, 'Cycling');

@@ -27,9 +27,7 @@ afterAll(() => backend.stop());
 test.each(trackNames)(
   'a guest gets a route of %s, with no coordinate in a hidden zone',
   async name => {
-    const track = extractUsableTrack(
-      parseGpx(readFileSync(getRealDataPath(`tracks/${name}`), 'utf8')),
-    );
+    const track = extractUsableTrack(parseGpx(readFileSync(getRealDataPath(`tracks/${name}`))));
     const activity = expectations[name]?.activity ?? 'cycling';
     const fields = {id: name, title: name, activity, visibility: 'public'} as const;
     await storeTrip(backend.dependencies, owner.userId, track, fields);

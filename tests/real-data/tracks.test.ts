@@ -9,11 +9,11 @@ type Expectation = {activity: Activity; countries?: string[]} & Partial<
   Record<keyof TripStats, [number, number]>
 >;
 
-const readText = (fileName: string) => readFileSync(getRealDataPath(`tracks/${fileName}`), 'utf8');
-const expectations: Record<string, Expectation> = JSON.parse(readText('expected.json'));
+const readBytes = (fileName: string) => readFileSync(getRealDataPath(`tracks/${fileName}`));
+const expectations: Record<string, Expectation> = JSON.parse(readBytes('expected.json').toString());
 
 function summarizeFile(fileName: string, activity: Activity) {
-  return summarizeTrack(extractUsableTrack(parseGpx(readText(fileName))), activity, 'r1');
+  return summarizeTrack(extractUsableTrack(parseGpx(readBytes(fileName))), activity, 'r1');
 }
 
 describe.each(Object.entries(expectations))('%s', (fileName, {activity, countries, ...ranges}) => {

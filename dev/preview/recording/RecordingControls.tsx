@@ -49,7 +49,9 @@ export function RecordingControls({services}: {services: FakeServices}): ReactEl
   async function loadGpx({target}: ChangeEvent<HTMLInputElement>): Promise<void> {
     const file = target.files?.[0];
     try {
-      setGpxTrack(file ? filterTrack(parseGpx(await file.text()).track) : null);
+      setGpxTrack(
+        file ? filterTrack(parseGpx(new Uint8Array(await file.arrayBuffer())).track) : null,
+      );
       setOutput(file ? `Loaded ${file.name}` : '');
     } catch (error) {
       setOutput(String(error));

@@ -59,7 +59,7 @@ export interface PickedDocument {
   name: string;
   /** Null when the file's provider does not know it. */
   byteCount: number | null;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface DocumentPicker {

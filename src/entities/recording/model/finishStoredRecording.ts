@@ -42,9 +42,11 @@ export async function finishStoredRecording(
 ): Promise<boolean> {
   const {entries} = await openRecordingLog(container, trip);
   try {
-    await replaceTrack(container, trip, groupEntries(entries), async summary => {
-      await clampAttachmentTimes(container, trip, summary);
-      return {state: 'finished', title: suggestTitle(trip.activity, summary), batteryEndPct};
+    await replaceTrack(container, trip, groupEntries(entries), {
+      async prepareChanges(summary) {
+        await clampAttachmentTimes(container, trip, summary);
+        return {state: 'finished', title: suggestTitle(trip.activity, summary), batteryEndPct};
+      },
     });
     return true;
   } catch (error) {

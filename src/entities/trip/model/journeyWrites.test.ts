@@ -28,7 +28,7 @@ async function createPhoneWithJourney() {
       files: services.files.listPaths().map(path => path.split('/')[1]),
     };
   }
-  return {container, trips, moments, parts, listStoredIds};
+  return {container, services, trips, moments, parts, listStoredIds};
 }
 
 test("combining changes no part's visibility", async () => {
@@ -43,6 +43,15 @@ test('splitting restores the parts exactly', async () => {
   await splitJourney(container, trips.get('journey')!);
 
   expect(trips.list()).toEqual(parts);
+});
+
+test("splitting removes the journey's thumbnails and keeps its parts' files", async () => {
+  const {container, services, trips} = await createPhoneWithJourney();
+  await services.files.write('trips/journey/thumbnails/light.jpg', '', 'utf8');
+
+  await splitJourney(container, trips.get('journey')!);
+
+  expect(services.files.listPaths()).toEqual(['trips/a/photo.jpg', 'trips/b/photo.jpg']);
 });
 
 test("splitting keeps the journey's notes on its least visible part", async () => {

@@ -5,6 +5,7 @@ import {createTrip, type Trip} from '@/domain/trips/trip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {createId} from '@/shared/lib/createId';
 import {runStepsAsync} from '@/shared/lib/runStepsAsync';
+import {reachCheckpoint, type TaskControl} from '@/shared/lib/taskControl';
 import {getTrackStore} from './trackStore';
 
 /** Filters and stores `track` as a new finished trip. Throws `EmptyTrackError`. */
@@ -12,11 +13,14 @@ export async function saveTrackAsTrip(
   container: AppContainer,
   track: Track,
   fields: Pick<Trip, 'activity' | 'source'> & Partial<Trip>,
+  control: TaskControl = {},
 ): Promise<Trip> {
   const {summary, chunks, route} = await runStepsAsync(
     container,
     summarizeTrackInSteps(track, fields.activity, createId()),
+    control,
   );
+  reachCheckpoint(control, 1);
   const trip = createTrip({
     ...fields,
     id: fields.id ?? createId(),

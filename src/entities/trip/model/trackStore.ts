@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {analyzeTrackInSteps} from '@/domain/track/analyzeTrack';
 import {decodeTrackInSteps} from '@/domain/track/chunkCodec';
 import {decodeRoute, encodeRoute} from '@/domain/track/routeCodec';
@@ -5,6 +6,7 @@ import type {Route, Track} from '@/domain/track/track';
 import type {Trip} from '@/domain/trips/trip';
 import {defineSingleton} from '@/shared/container/appContainer';
 import {runStepsAsync} from '@/shared/lib/runStepsAsync';
+import {scaleControl, type TaskControl} from '@/shared/lib/taskControl';
 import {downloadTrackChunks} from '../api/downloadTrackChunks';
 
 /** A shorter track is analysed quickly, and a stored route would outweigh it. */
@@ -15,11 +17,19 @@ export interface TrackStore {
   /** Returns null unless every chunk is on this phone. */
   readChunks(trip: Trip): Promise<string[] | null>;
   /** Downloads and stores a track that is not on this phone. */
-  loadTrack(trip: Trip): Promise<Track>;
+  loadTrack(trip: Trip, control?: TaskControl): Promise<Track>;
   loadRoute(trip: Trip): Promise<Route>;
   writeTrack(trip: Trip, chunks: string[], route: Route): Promise<void>;
-  /** Removes every revision of the track, except `keptRevision`. */
-  removeTrack(tripId: string, keptRevision?: string): Promise<void>;
+  /** Writes a new revision, lets `updateTrip` switch to it, and then removes the old one. */
+  commitRevision(
+    trip: Trip,
+    chunks: string[],
+    route: Route,
+    updateTrip: () => Promise<void>,
+  ): Promise<void>;
+  /** Removes the revisions that the current user's trips no longer refer to. */
+  removeOldRevisions(): Promise<void>;
+  removeTrack(tripId: string): Promise<void>;
 }
 
 export function getRevisionPrefix(tripId: string, trackRevision: string): string {
@@ -46,6 +56,8 @@ function hasStoredRoute(trip: Trip): boolean {
 
 export const getTrackStore = defineSingleton((container): TrackStore => {
   const {storage} = container.services;
+  // A revision that is written but not yet in use must not be removed as an old one.
+  const revisionLock = pLimit(1);
 
   /** A failed write only costs a repeated download or analysis, so the trip still opens. */
   function writeCache(entries: Record<string, string>): Promise<void> {
@@ -59,15 +71,39 @@ export const getTrackStore = defineSingleton((container): TrackStore => {
     return chunks.length === keys.length ? chunks : null;
   }
 
-  async function loadTrack(trip: Trip): Promise<Track> {
+  async function loadTrack(trip: Trip, control: TaskControl = {}): Promise<Track> {
     const localChunks = await readChunks(trip);
     if (localChunks) {
-      return runStepsAsync(container, decodeTrackInSteps(localChunks));
+      return runStepsAsync(container, decodeTrackInSteps(localChunks), control);
     }
-    const chunks = await downloadTrackChunks(container, trip);
-    const track = await runStepsAsync(container, decodeTrackInSteps(chunks));
+    const chunks = await downloadTrackChunks(container, trip, scaleControl(control, 0, 0.8));
+    const track = await runStepsAsync(
+      container,
+      decodeTrackInSteps(chunks),
+      scaleControl(control, 0.8, 1),
+    );
     await writeCache(toChunkEntries(trip, chunks));
     return track;
+  }
+
+  function writeTrack(trip: Trip, chunks: string[], route: Route): Promise<void> {
+    return storage.setMany({
+      ...toChunkEntries(trip, chunks),
+      ...(hasStoredRoute(trip) && {[getRouteKey(trip)]: encodeRoute(route)}),
+    });
+  }
+
+  function isOldRevisionKey(key: string): boolean {
+    const [root, tripId, trackRevision] = key.split('/');
+    const trip = root === 'track' ? container.repositories.trips.get(tripId) : undefined;
+    return trip !== undefined && trip.summary.trackRevision !== trackRevision;
+  }
+
+  async function removeKeys(isRemoved: (key: string) => boolean): Promise<void> {
+    const keys = (await storage.getAllKeys()).filter(isRemoved);
+    if (keys.length > 0) {
+      await storage.removeMany(keys);
+    }
   }
 
   return {
@@ -85,18 +121,14 @@ export const getTrackStore = defineSingleton((container): TrackStore => {
       }
       return route;
     },
-    writeTrack: (trip, chunks, route) =>
-      storage.setMany({
-        ...toChunkEntries(trip, chunks),
-        ...(hasStoredRoute(trip) && {[getRouteKey(trip)]: encodeRoute(route)}),
+    writeTrack,
+    commitRevision: (trip, chunks, route, updateTrip) =>
+      revisionLock(async () => {
+        await writeTrack(trip, chunks, route);
+        await updateTrip();
+        await removeKeys(isOldRevisionKey);
       }),
-    async removeTrack(tripId, keptRevision) {
-      const isKept = (key: string): boolean =>
-        keptRevision !== undefined && key.startsWith(getRevisionPrefix(tripId, keptRevision));
-      const keys = await storage.getAllKeys();
-      await storage.removeMany(
-        keys.filter(key => key.startsWith(`track/${tripId}/`) && !isKept(key)),
-      );
-    },
+    removeOldRevisions: () => revisionLock(() => removeKeys(isOldRevisionKey)),
+    removeTrack: tripId => removeKeys(key => key.startsWith(`track/${tripId}/`)),
   };
 });

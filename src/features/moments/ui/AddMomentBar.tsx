@@ -7,10 +7,9 @@ import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import type {PhotoSource} from '@/entities/moment/model/addPhotos';
 import type {PhotoProgress} from '@/entities/moment/model/useAddPhotos';
-import {Button} from '@/shared/ui/Button';
-import {Card, CARD_CLASSES} from '@/shared/ui/Card';
+import {CARD_CLASSES} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
-import {ProgressBar} from '@/shared/ui/ProgressBar';
+import {TaskProgress} from '@/shared/ui/TaskProgress';
 import {Text} from '@/shared/ui/Text';
 
 interface AddMomentBarProps {
@@ -20,24 +19,12 @@ interface AddMomentBarProps {
   onAddPlace: () => void;
 }
 
-function ProgressCard({doneCount, totalCount, cancel}: PhotoProgress): ReactElement {
-  return (
-    <Card className="flex-row items-center gap-2">
-      <View className="flex-1 gap-2">
-        <Text variant="captionBold">
-          Adding photo {Math.min(doneCount + 1, totalCount)} of {totalCount}
-        </Text>
-        <ProgressBar label="Adding photos" fraction={doneCount / totalCount} />
-      </View>
-      <Button label="Cancel" variant="plain" size="small" onPress={cancel} />
-    </Card>
-  );
-}
-
 export function AddMomentBar(props: AddMomentBarProps): ReactElement {
   const {progress, onAddPhotos, onAddNote, onAddPlace} = props;
   if (progress) {
-    return <ProgressCard {...progress} />;
+    const {doneCount, totalCount, cancel} = progress;
+    const label = `Adding photo ${Math.min(doneCount + 1, totalCount)} of ${totalCount}`;
+    return <TaskProgress label={label} fraction={doneCount / totalCount} onCancel={cancel} />;
   }
   const buttons = [
     {icon: Images, text: 'Photos', label: 'Add photos', onPress: () => onAddPhotos('library')},

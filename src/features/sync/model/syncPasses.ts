@@ -24,8 +24,11 @@ export async function runRecordPass(
   }
   const serverTime = context.container.database.getTime();
   await Promise.all(
-    sources.map(({repository}) =>
-      attempt(`pull/${repository.name}`, () => pullRecords(context, repository, serverTime)),
+    sources.map(source =>
+      attempt(`pull/${source.repository.name}`, async () => {
+        await pullRecords(context, source.repository, serverTime);
+        await source.removeUnusedAttachments?.();
+      }),
     ),
   );
   for (const source of sources) {

@@ -19,6 +19,8 @@ export interface SyncSource<T extends Identified = Identified> {
   uploadAttachments?(context: SyncContext, record: T): Promise<void>;
   /** Runs after the server has the tombstone, with the record's last version. */
   removeAttachments?(context: SyncContext, deletedRecord: T): Promise<void>;
+  /** Runs after a pull, to free the local data that the merged records no longer refer to. */
+  removeUnusedAttachments?(): Promise<void>;
 }
 
 export function assertActive({isActive, userId}: SyncContext): void {

@@ -34,6 +34,7 @@ function createTripSource(container: AppContainer): SyncSource<Trip> {
       await container.services.files.remove(getTripDirectory(id));
       await removeTrackChunks(context, id);
     },
+    removeUnusedAttachments: trackStore.removeOldRevisions,
   };
 }
 

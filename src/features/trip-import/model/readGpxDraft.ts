@@ -1,6 +1,6 @@
 import {extractUsableTrackInSteps} from '@/domain/gpx/extractUsableTrack';
 import {assertGpxByteCount} from '@/domain/gpx/gpxError';
-import {createGpxParser} from '@/domain/gpx/gpxParser';
+import {parseGpxInSteps} from '@/domain/gpx/gpxParser';
 import {guessActivity} from '@/domain/gpx/guessActivity';
 import {findTimeZone} from '@/domain/track/findTimeZone';
 import {encodePreviewRoute} from '@/domain/track/previewRoute';
@@ -8,10 +8,9 @@ import type {Track} from '@/domain/track/track';
 import type {Activity, TripSummary} from '@/domain/trips/trip';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {runStepsAsync} from '@/shared/lib/runStepsAsync';
-import {yieldToEventLoop} from '@/shared/lib/yieldToEventLoop';
+import {scaleControl, type TaskControl} from '@/shared/lib/taskControl';
 import type {PickedDocument} from '@/shared/services/recordingServices';
 
-const SLICE_LENGTH = 200_000;
 const PREVIEW_POINT_COUNT = 2_000;
 
 /** A parsed file, which the user reviews before it becomes a trip. */
@@ -24,28 +23,20 @@ export interface GpxDraft extends Pick<
   track: Track;
 }
 
-/** Parses in slices, so that progress shows. Returns null once aborted. Throws `GpxError`. */
+/** Throws `GpxError`. */
 export async function readGpxDraft(
   container: AppContainer,
   document: PickedDocument,
-  signal: AbortSignal,
-  onProgress: (fraction: number) => void,
-): Promise<GpxDraft | null> {
+  control: TaskControl,
+): Promise<GpxDraft> {
   assertGpxByteCount(document.byteCount ?? 0);
-  const text = await document.readText();
-  assertGpxByteCount(text.length);
-  const parser = createGpxParser();
-  for (let offset = 0; offset < text.length && !signal.aborted; offset += SLICE_LENGTH) {
-    onProgress(offset / text.length);
-    parser.write(text.slice(offset, offset + SLICE_LENGTH));
-    await yieldToEventLoop();
-  }
-  if (signal.aborted) {
-    return null;
-  }
-
-  const gpx = parser.close();
-  const track = await runStepsAsync(container, extractUsableTrackInSteps(gpx));
+  const bytes = await document.readBytes();
+  const gpx = await runStepsAsync(container, parseGpxInSteps(bytes), scaleControl(control, 0, 0.9));
+  const track = await runStepsAsync(
+    container,
+    extractUsableTrackInSteps(gpx),
+    scaleControl(control, 0.9, 1),
+  );
   const points = track.flat();
   const stride = Math.ceil(points.length / PREVIEW_POINT_COUNT);
   return {

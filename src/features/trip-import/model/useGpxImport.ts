@@ -4,9 +4,10 @@ import {findDuplicateTrip} from '@/domain/recording/findDuplicateTrip';
 import type {Activity, Trip} from '@/domain/trips/trip';
 import {saveTrackAsTrip} from '@/entities/trip/model/saveTrackAsTrip';
 import {useAppContainer} from '@/shared/container/useAppContainer';
-import {useSaveAction} from '@/shared/lib/useSaveAction';
+import {SAVE_FAILURE_MESSAGE} from '@/shared/lib/useSaveAction';
 import {yieldToEventLoop} from '@/shared/lib/yieldToEventLoop';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
+import {useToast} from '@/shared/ui/Toast';
 import {readGpxDraft, type GpxDraft} from './readGpxDraft';
 
 const UNREADABLE_MESSAGE = "We couldn't open this file. Download it to your phone and try again.";
@@ -14,7 +15,8 @@ const UNREADABLE_MESSAGE = "We couldn't open this file. Download it to your phon
 type ImportStep =
   | {kind: 'idle'}
   | {kind: 'reading'; fileName: string; fraction: number}
-  | {kind: 'review' | 'saving'; draft: GpxDraft}
+  | {kind: 'review'; draft: GpxDraft}
+  | {kind: 'saving'; fraction: number}
   | {kind: 'failed'; message: string};
 
 export interface GpxImporter {
@@ -30,7 +32,7 @@ export interface GpxImporter {
 export function useGpxImport(): GpxImporter {
   const container = useAppContainer();
   const navigation = useAppNavigation();
-  const runSave = useSaveAction();
+  const showToast = useToast();
   const [step, setStep] = useState<ImportStep>({kind: 'idle'});
   const controller = useRef<AbortController>(null);
   const reviewed = step.kind === 'review' ? step.draft : null;
@@ -43,8 +45,8 @@ export function useGpxImport(): GpxImporter {
     const showProgress = (fraction: number): void =>
       setStep({kind: 'reading', fileName: document.name, fraction});
     showProgress(0);
-    const draft = await readGpxDraft(container, document, signal, showProgress);
-    return draft ? {kind: 'review', draft} : {kind: 'idle'};
+    const draft = await readGpxDraft(container, document, {signal, onProgress: showProgress});
+    return {kind: 'review', draft};
   }
 
   async function pickFile(): Promise<void> {
@@ -60,19 +62,27 @@ export function useGpxImport(): GpxImporter {
   }
 
   async function saveDraft(draft: GpxDraft): Promise<void> {
-    setStep({kind: 'saving', draft});
+    controller.current = new AbortController();
+    const {signal} = controller.current;
+    const showProgress = (fraction: number): void => setStep({kind: 'saving', fraction});
+    showProgress(0);
     await yieldToEventLoop();
     const fields = {
       activity: draft.activity,
       source: 'gpx',
       title: draft.name ?? undefined,
     } as const;
-    const isSaved = await runSave(
-      saveTrackAsTrip(container, draft.track, fields).then(trip =>
-        navigation.navigate('TripDetail', {tripId: trip.id}),
-      ),
-    );
-    setStep(isSaved ? {kind: 'idle'} : {kind: 'review', draft});
+    try {
+      const control = {signal, onProgress: showProgress};
+      const trip = await saveTrackAsTrip(container, draft.track, fields, control);
+      navigation.navigate('TripDetail', {tripId: trip.id});
+      setStep({kind: 'idle'});
+    } catch {
+      if (!signal.aborted) {
+        showToast({message: SAVE_FAILURE_MESSAGE});
+        setStep({kind: 'review', draft});
+      }
+    }
   }
 
   return {

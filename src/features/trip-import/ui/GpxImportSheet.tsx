@@ -9,13 +9,15 @@ import type {GpxImporter} from '../model/useGpxImport';
 import {GpxReview} from './GpxReview';
 
 function ImportAction({step, close, pickFile, save}: GpxImporter): ReactElement {
-  if (step.kind === 'reading') {
-    return <Button label="Cancel" variant="secondary" onPress={close} />;
+  if (step.kind === 'reading' || step.kind === 'saving') {
+    return (
+      <Button label="Cancel" variant="secondary" isDisabled={step.fraction === 1} onPress={close} />
+    );
   }
   if (step.kind === 'failed') {
     return <Button label="Choose another file" onPress={pickFile} />;
   }
-  return <Button label="Add to journal" isBusy={step.kind === 'saving'} onPress={save} />;
+  return <Button label="Add to journal" onPress={save} />;
 }
 
 export function GpxImportSheet({importer}: {importer: GpxImporter}): ReactElement {
@@ -32,6 +34,12 @@ export function GpxImportSheet({importer}: {importer: GpxImporter}): ReactElemen
           <ProgressBar label="Reading the file" fraction={step.fraction} />
         </>
       )}
+      {step.kind === 'saving' && (
+        <>
+          <Text color="foregroundMuted">Adding the trip to your journal</Text>
+          <ProgressBar label="Adding the trip" fraction={step.fraction} />
+        </>
+      )}
       {step.kind === 'failed' && (
         <Banner
           icon={FileX}
@@ -40,7 +48,7 @@ export function GpxImportSheet({importer}: {importer: GpxImporter}): ReactElemen
           message={step.message}
         />
       )}
-      {'draft' in step && (
+      {step.kind === 'review' && (
         <GpxReview
           draft={step.draft}
           duplicate={importer.duplicate}

@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import {isDrive} from '@/domain/energy/isDrive';
 import {interpolateLinearly, locateAtTime} from '@/domain/route/locateOnRoute';
 import type {Route} from '@/domain/track/track';
 import {trimSegments, type TimeRange} from '@/domain/track/trimSegments';
@@ -6,6 +7,7 @@ import type {Trip} from '@/domain/trips/trip';
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {useConfirm, type Confirmation} from '@/shared/ui/sheet/useConfirm';
+import type {TaskProgressProps} from '@/shared/ui/TaskProgress';
 import {useToast} from '@/shared/ui/Toast';
 import {trimTrip} from './editTrack';
 import {useTrackTask} from './useTrackTask';
@@ -32,7 +34,8 @@ interface TripTrimmer {
   keptLine: Pick<Route, 'segments'>;
   keptDistanceM: number;
   isChanged: boolean;
-  isSaving: boolean;
+  /** Null unless the trip is being trimmed. */
+  progress: TaskProgressProps | null;
   moveStart(step: number): void;
   moveEnd(step: number): void;
   save(): Promise<void>;
@@ -43,7 +46,7 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const {isBusy, runTask} = useTrackTask();
+  const {progress, runTask} = useTrackTask();
   const [startStep, setStartStep] = useState(0);
   const [endStep, setEndStep] = useState(TRIM_STEP_COUNT);
 
@@ -56,10 +59,10 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
   const getDistanceM = (time: number): number => locateAtTime(route, time)?.distanceM ?? 0;
 
   async function save(): Promise<void> {
-    const hasReadings = trip.batteryStartPct !== null || trip.batteryEndPct !== null;
+    const hasReadings = isDrive(trip) && (trip.batteryStartPct ?? trip.batteryEndPct) !== null;
     if (
       (await confirm(hasReadings ? EV_TRIM_CONFIRMATION : TRIM_CONFIRMATION)) &&
-      (await runTask(() => trimTrip(container, trip, range)))
+      (await runTask('Trimming the trip', control => trimTrip(container, trip, range, control)))
     ) {
       showToast({message: 'Trip trimmed.'});
       if (navigation.isFocused()) {
@@ -75,7 +78,7 @@ export function useTrimTrip(trip: Trip, route: Route): TripTrimmer {
     keptLine,
     keptDistanceM: getDistanceM(range.endAt) - getDistanceM(range.startAt),
     isChanged: startStep > 0 || endStep < TRIM_STEP_COUNT,
-    isSaving: isBusy,
+    progress,
     moveStart: step => setStartStep(Math.min(step, endStep - 1)),
     moveEnd: step => setEndStep(Math.max(step, startStep + 1)),
     save,

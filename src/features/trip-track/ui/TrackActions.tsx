@@ -1,17 +1,16 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import Scissors from 'lucide-react-native/icons/scissors';
 import {useState, type ReactElement} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {ACTIVITY_LABELS} from '@/domain/format/labels';
 import {isJourney} from '@/domain/journeys/journey';
 import type {Activity} from '@/domain/trips/trip';
 import {useTrip} from '@/entities/trip/model/useTrips';
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
-import {usePalette} from '@/shared/theme/ThemeScope';
 import {ACTIVITY_CHOICES, ACTIVITY_ICONS} from '@/shared/ui/activityIcons';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
 import {ListRow} from '@/shared/ui/ListRow';
+import {TaskProgress} from '@/shared/ui/TaskProgress';
 import {useToast} from '@/shared/ui/Toast';
 import {changeTripActivity, exportTrip} from '../model/editTrack';
 import {useTrackTask} from '../model/useTrackTask';
@@ -28,12 +27,13 @@ export function TrackActions({tripId, onDone}: TrackActionsProps): ReactElement 
   const navigation = useAppNavigation();
   const showToast = useToast();
   const {trip, parts} = useTrip(tripId);
-  const activityTask = useTrackTask();
-  const exportTask = useTrackTask();
+  const {progress, runTask} = useTrackTask();
   const [isChoosingActivity, setIsChoosingActivity] = useState(false);
-  const spinner = <ActivityIndicator aria-label="Working" color={usePalette().primaryAction} />;
   if (!trip) {
     return null;
+  }
+  if (progress) {
+    return <TaskProgress {...progress} />;
   }
 
   const openTrim = (): void => {
@@ -44,14 +44,22 @@ export function TrackActions({tripId, onDone}: TrackActionsProps): ReactElement 
   const changeActivity = async (activity: Activity): Promise<void> => {
     if (activity === trip.activity) {
       setIsChoosingActivity(false);
-    } else if (await activityTask.runTask(() => changeTripActivity(container, trip, activity))) {
+    } else if (
+      await runTask('Changing the activity', control =>
+        changeTripActivity(container, trip, activity, control),
+      )
+    ) {
       showToast({message: `Changed to ${activity}. The figures are up to date.`});
       onDone();
     }
   };
 
   const exportGpx = async (): Promise<void> => {
-    if (await exportTask.runTask(() => exportTrip(container, trip, parts))) {
+    if (
+      await runTask('Preparing the GPX file', control =>
+        exportTrip(container, trip, parts, control),
+      )
+    ) {
       onDone();
     }
   };
@@ -65,7 +73,6 @@ export function TrackActions({tripId, onDone}: TrackActionsProps): ReactElement 
             icon={ACTIVITY_ICONS[trip.activity]}
             title="Change activity"
             subtitle={ACTIVITY_LABELS[trip.activity]}
-            accessory={activityTask.isBusy && spinner}
             onPress={() => setIsChoosingActivity(!isChoosingActivity)}
           />
         </>
@@ -82,7 +89,6 @@ export function TrackActions({tripId, onDone}: TrackActionsProps): ReactElement 
         icon={FileUp}
         title="Export GPX"
         subtitle="The whole route, with its start and end"
-        accessory={exportTask.isBusy && spinner}
         onPress={exportGpx}
       />
     </>

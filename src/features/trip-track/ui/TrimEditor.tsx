@@ -14,6 +14,7 @@ import {MapView} from '@/shared/ui/map/MapView';
 import {Screen} from '@/shared/ui/Screen';
 import {Slider} from '@/shared/ui/Slider';
 import {StatGrid} from '@/shared/ui/Stat';
+import {TaskProgress} from '@/shared/ui/TaskProgress';
 import {Text} from '@/shared/ui/Text';
 import {TRIM_STEP_COUNT, useTrimTrip} from '../model/useTrimTrip';
 import {TrimChart} from './TrimChart';
@@ -64,12 +65,11 @@ export function TrimEditor({trip, route}: {trip: Trip; route: Route}): ReactElem
     <Screen
       title="Trim trip"
       footer={
-        <Button
-          label="Save"
-          isDisabled={!trimmer.isChanged}
-          isBusy={trimmer.isSaving}
-          onPress={trimmer.save}
-        />
+        trimmer.progress ? (
+          <TaskProgress {...trimmer.progress} />
+        ) : (
+          <Button label="Save" isDisabled={!trimmer.isChanged} onPress={trimmer.save} />
+        )
       }>
       <View className="min-h-40 grow overflow-hidden rounded-card border border-divider">
         <MapView fittedBounds={trip.summary.bounds} polylines={polylines} markers={markers} />
