@@ -36,6 +36,7 @@ test.each([
   ['no changes', CLEAN_GPX],
   ['a byte-order mark', `\uFEFF${CLEAN_GPX}`],
   ['blank lines before the declaration', `\n\n${CLEAN_GPX}`],
+  ['zero bytes after the end', CLEAN_GPX + '\0'.repeat(500)],
   ['CRLF line ends', CLEAN_GPX.replaceAll('\n', '\r\n')],
   ['namespace prefixes', CLEAN_GPX.replace(/<(\/?)(\w)/g, '<$1g:$2').replace('xmlns', 'xmlns:g')],
   [
@@ -87,6 +88,9 @@ test.each([
   '2026-09-12 08:00:00 UTC',
   '2026-09-12t08:00:00',
   '20260912T080000Z',
+  '2026-09-12T10:00:00+02:00[Europe/Zurich]',
+  '2026-09-12T08:00:00Z[UTC]',
+  '2026-09-12T08:00:00+00:00Z',
 ])('reads the time %s', text => {
   expect(parseGpxTime(text)).toBe(1789200000000);
 });
@@ -96,6 +100,13 @@ test.each([
   ['is not XML', 'lat,lon\n1,2', "This isn't a GPX file"],
   ['is KML', '<kml><Document/></kml>', "This isn't a GPX file"],
   ['is truncated', CLEAN_GPX.slice(0, -40), 'cut off at line 7'],
+  ['has a bare ampersand', CLEAN_GPX.replace('&amp;', '&'), 'near line 5. Look for an "&"'],
+  [
+    'has zero bytes between its points',
+    CLEAN_GPX.replace('</trkpt>', '</trkpt>\0'),
+    'damaged on line 6',
+  ],
+  ['holds two documents', CLEAN_GPX + CLEAN_GPX, 'damaged on line 8'],
   ['has a mismatched tag', CLEAN_GPX.replace('</ele>', '</alt>'), 'damaged on line 6'],
   ['has only waypoints', CLEAN_GPX.replace(/<trk>.*<\/trk>/s, ''), 'no track points'],
   ['has no times', CLEAN_GPX.replace(/<time>.*?<\/time>/g, ''), 'no timestamps'],
@@ -156,6 +167,8 @@ test('markup in a title stays text, and control characters are removed', () => {
 
 test.each([
   ['../Zürich: day 1?', 'Zürich-day-1.gpx'],
+  ['Zu\u0308rich ❤️', 'Zu\u0308rich.gpx'],
+  ['दिल्ली', 'दिल्ली.gpx'],
   ['???', 'trip.gpx'],
 ])('the title %s exports as %s', (title, expected) => {
   expect(getGpxFileName(title)).toBe(expected);

@@ -24,6 +24,10 @@ interface GpxParser {
 const NOT_GPX_MESSAGE = "This isn't a GPX file. Export the trip as GPX and choose that file.";
 const MAX_QUOTED_LENGTH = 40;
 const STEP_BYTE_COUNT = 200_000;
+const ENDING_LENGTH = 100;
+const COMPLETE_ENDING_PATTERN = /<\/(\w+:)?gpx>\s*$/;
+/** The parser's errors for the zero bytes that some devices pad a file with. */
+const PADDING_ERROR_PATTERN = /disallowed character|text data outside of root node/;
 
 /** The numeric children of a point, at any depth, by local name. */
 const POINT_FIELDS = new Map<string, 'altM' | 'speedMps' | 'accuracyM'>([
@@ -83,6 +87,8 @@ function createGpxParser(): GpxParser {
   let text = '';
   let hasInput = false;
   let hasRoot = false;
+  let lastOpenTagLine = 1;
+  let ending = '';
 
   function openElement(tag: SaxesTagPlain): void {
     const name = getLocalName(tag);
@@ -90,6 +96,7 @@ function createGpxParser(): GpxParser {
       throw new GpxError(NOT_GPX_MESSAGE);
     }
     hasRoot = true;
+    lastOpenTagLine = parser.line;
     path.push(name);
     text = '';
     if (name === 'trkseg' || name === 'trk') {
@@ -124,6 +131,9 @@ function createGpxParser(): GpxParser {
   parser.on('text', value => (text += value));
   parser.on('cdata', value => (text += value));
   parser.on('error', ({message}) => {
+    if (hasRoot && path.length === 0 && PADDING_ERROR_PATTERN.test(message)) {
+      return;
+    }
     const cause = message.replace(/^\d+:\d+: |\.$/g, '');
     throw new GpxError(
       hasRoot ? `This file is damaged on line ${parser.line}: ${cause}.` : NOT_GPX_MESSAGE,
@@ -135,11 +145,18 @@ function createGpxParser(): GpxParser {
       // XML allows nothing before its declaration, but blank lines there are harmless.
       const content = hasInput ? piece : piece.trimStart();
       hasInput ||= content !== '';
+      ending = (ending + content.slice(-ENDING_LENGTH)).slice(-ENDING_LENGTH);
       parser.write(content);
     },
     close() {
       if (!hasInput) {
         throw new GpxError('This file is empty.');
+      }
+      // After a bare ampersand, the parser takes the rest of the file for an entity's name.
+      if (path.length > 0 && COMPLETE_ENDING_PATTERN.test(ending)) {
+        throw new GpxError(
+          `This file is damaged near line ${lastOpenTagLine}. Look for an "&" there, which must be written as "&amp;".`,
+        );
       }
       if (path.length > 0) {
         throw new GpxError(`This file is cut off at line ${parser.line}. Export it again.`);

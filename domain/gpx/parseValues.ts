@@ -2,11 +2,13 @@ import dayjs from 'dayjs';
 
 const TIME_PATTERN =
   /^(\d{4})[-/]?(\d{2})[-/]?(\d{2})(?:T|\s+)(\d{1,2}):?(\d{2})(?::?(\d{2})(?:[.,](\d+))?)?\s*(?:Z|UTC|GMT)?(?:([+-])(\d{2}):?(\d{2})?)?$/i;
+/** Java appends the zone's name, and Python scripts a Z, to a time that has its offset already. */
+const REDUNDANT_ZONE_PATTERN = /(Z|[+-]\d\d:\d\d)\[[\w/+-]+\]$|(\+00:00)Z$/;
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 
 /** Returns epoch milliseconds for an ISO 8601 time, else NaN. GPX times without a zone are UTC. */
 export function parseGpxTime(text: string): number {
-  const match = TIME_PATTERN.exec(text.trim());
+  const match = TIME_PATTERN.exec(text.trim().replace(REDUNDANT_ZONE_PATTERN, '$1$2'));
   if (!match) {
     return NaN;
   }

@@ -53,6 +53,6 @@ export function* serializeGpxInSteps(
 
 /** Returns a file name that is safe in a path and a URI, whatever `title` holds. */
 export function getGpxFileName(title: string): string {
-  const words = title.match(/[\p{L}\p{N}]+/gu) ?? ['trip'];
+  const words = title.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['trip'];
   return `${[...words.join('-')].slice(0, 50).join('')}.gpx`;
 }

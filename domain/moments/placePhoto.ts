@@ -14,8 +14,8 @@ function computeTimeOutsideMs(time: number, {summary}: Trip): number {
   return Math.max(0, summary.startAt - time, time - summary.endAt);
 }
 
-/** `parts` must not be empty. */
-export function findPartAtTime(parts: readonly Trip[], time: number): Trip {
+/** Returns the part nearest to `time`. `parts` must not be empty. */
+export function findNearestPart(parts: readonly Trip[], time: number): Trip {
   return findMinimum(parts, part => computeTimeOutsideMs(time, part));
 }
 

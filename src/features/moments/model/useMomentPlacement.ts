@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import type {LatLon} from '@/domain/geo/coordinates';
 import {MAX_PHOTOS_PER_TRIP} from '@/domain/limits';
-import {findPartAtTime} from '@/domain/moments/placePhoto';
+import {findNearestPart} from '@/domain/moments/placePhoto';
 import {getRouteEnds, locateAtDistance, locateNearest} from '@/domain/route/locateOnRoute';
 import type {MomentView, RouteLocation, TripView} from '@/domain/trips/tripView';
 import {
@@ -56,7 +56,7 @@ export function useMomentPlacement(view: TripView, momentId?: string): MomentPla
     if (!record || !location) {
       return false;
     }
-    const part = findPartAtTime(parts, location.t);
+    const part = findNearestPart(parts, location.t);
     const isNewPhotoOfPart = record.kind === 'photo' && part.id !== record.tripId;
     if (isNewPhotoOfPart && isPhotoLimitReached(container, part.id)) {
       showToast({message: `“${part.title}” already holds ${MAX_PHOTOS_PER_TRIP} photos.`});
@@ -69,7 +69,7 @@ export function useMomentPlacement(view: TripView, momentId?: string): MomentPla
     if (!location) {
       return false;
     }
-    const tripId = findPartAtTime(parts, location.t).id;
+    const tripId = findNearestPart(parts, location.t).id;
     return runSave(
       addTextMoment(container, {
         tripId,
