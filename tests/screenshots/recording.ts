@@ -83,4 +83,16 @@ test('import and trim', async ({page}) => {
 
     .click({position: {x: 60, y: 20}});
   await captureScreen(page, 'trip-trim');
+
+  // A track read that never ends keeps each task at its start.
+  await page.evaluate(() => void (window.services.storage.getMany = () => new Promise(() => {})));
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Trim trip');
+  await expect(page.getByRole('progressbar', {name: 'Trimming the trip'})).toBeVisible();
+  await captureScreen(page, 'trip-trim-progress');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'More actions');
+  await clickButton(page, /^Export GPX/);
+  await captureScreen(page, 'trip-export-progress');
 });

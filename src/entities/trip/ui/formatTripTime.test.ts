@@ -23,3 +23,9 @@ test('a time on a journey of several days has its date', () => {
 
   expect(formatTripTime(Date.parse('2026-09-12T12:00Z'), period)).toBe('12 Sep, 13:00');
 });
+
+test('a time on the day after a one-day trip has its date', () => {
+  expect(formatTripTime(Date.parse('2026-09-12T23:00Z'), SPAIN_TO_PORTUGAL_AND_BACK)).toBe(
+    '13 Sep, 01:00',
+  );
+});

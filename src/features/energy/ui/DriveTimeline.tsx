@@ -45,7 +45,7 @@ export function DriveTimeline(props: DriveTimelineProps): ReactElement | null {
           <ChargeRow
             key={entry.chargeStop.id}
             entry={entry}
-            utcOffsetMinutes={drive.summary.utcOffsetMinutes}
+            period={drive.summary}
             onPress={() => onEditCharge(entry.chargeStop)}
           />
         ),

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {formatReading} from '@/domain/energy/energyLabels';
 import type {ChargeEntry, Stretch} from '@/domain/energy/energyTimeline';
-import {formatTime} from '@/domain/format/dates';
+import type {LocalPeriod} from '@/domain/format/dates';
 import {
   formatMoney,
   joinMeasurement,
@@ -13,6 +13,7 @@ import {
   measureEnergy,
 } from '@/domain/format/measurements';
 import {useUnits} from '@/entities/settings/model/settingsStore';
+import {formatTripTime} from '@/entities/trip/ui/formatTripTime';
 import {Button} from '@/shared/ui/Button';
 import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
@@ -81,16 +82,16 @@ export function StretchRow({stretch, onAddReading}: StretchRowProps): ReactEleme
 
 interface ChargeRowProps {
   entry: ChargeEntry;
-  utcOffsetMinutes: number;
+  period: LocalPeriod;
   onPress: () => void;
 }
 
-export function ChargeRow({entry, utcOffsetMinutes, onPress}: ChargeRowProps): ReactElement {
+export function ChargeRow({entry, period, onPress}: ChargeRowProps): ReactElement {
   const {stationName, at, addedKwh, cost, currency} = entry.chargeStop;
   const details = [
     `+${joinMeasurement(measureEnergy(addedKwh))}`,
     ...(cost > 0 ? [formatMoney(cost, currency)] : []),
-    formatTime(at, utcOffsetMinutes),
+    formatTripTime(at, period),
   ];
   return (
     <Pressable
