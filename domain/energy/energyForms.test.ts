@@ -14,7 +14,7 @@ const charge = {
 
 test.each(['101', '-1', '−1', 'full', '1e1'])('a battery level of "%s" gets a message', text => {
   expect(() => readingsFormSchema.validateSync({...readings, batteryStartPct: text})).toThrow(
-    'Enter a number from 0 to 100',
+    'Enter a number from 0 to 100.',
   );
 });
 
@@ -38,12 +38,14 @@ test.each([
 });
 
 test.each([
-  [{addedKwh: ''}, 'Enter the energy added'],
-  [{addedKwh: '0'}, 'Enter kWh above 0 and up to 1,000'],
-  [{cost: '-5'}, "A cost can't be negative"],
-  [{currency: '$'}, 'Use a code like EUR'],
-  [{batteryBeforePct: '60', batteryAfterPct: '50'}, "It can't be lower than before"],
-  [{stationName: 'x'.repeat(121)}, 'Use at most 120 characters'],
+  [{addedKwh: ''}, 'Enter the energy added.'],
+  [{addedKwh: '0'}, 'Enter kWh above 0 and up to 1,000.'],
+  [{cost: '-5'}, "A cost can't be negative."],
+  [{cost: '1,250'}, 'Use no thousands separator, and at most two decimals.'],
+  [{cost: '12.500'}, 'Use no thousands separator, and at most two decimals.'],
+  [{currency: '$'}, 'Use a code like EUR.'],
+  [{batteryBeforePct: '60', batteryAfterPct: '50'}, "It can't be lower than before."],
+  [{stationName: 'x'.repeat(121)}, 'Use at most 120 characters.'],
 ])('a charge with %j gets a message', (overrides, expectedMessage) => {
   expect(() => chargeStopFormSchema.validateSync({...charge, ...overrides})).toThrow(
     expectedMessage,
@@ -51,8 +53,8 @@ test.each([
 });
 
 test.each([
-  [{name: '  '}, 'Give your vehicle a name'],
-  [{batteryKwh: '60000'}, 'Enter kWh above 0 and up to 1,000'],
+  [{name: '  '}, 'Give your vehicle a name.'],
+  [{batteryKwh: '60000'}, 'Enter kWh above 0 and up to 1,000.'],
 ])('a vehicle with %j gets a message', (overrides, expectedMessage) => {
   const vehicle = {name: 'Ioniq', batteryKwh: '60', connectorType: 'CCS2', ...overrides};
 

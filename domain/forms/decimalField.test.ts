@@ -12,5 +12,5 @@ test.each([
 });
 
 test.each(['full', '1,234.5', '1e3', '1 2'])('rejects %j', text => {
-  expect(() => createDecimalField().validateSync(text)).toThrow('Enter a number, like 12.5');
+  expect(() => createDecimalField().validateSync(text)).toThrow('Enter a number, like 12.5.');
 });

@@ -15,7 +15,7 @@ export function parseDecimal(text: string): number | null {
 export function createDecimalField(): NumberSchema<number | null> {
   return number()
     .transform((value, input) => (typeof input === 'string' ? parseDecimal(input) : value))
-    .typeError('Enter a number, like 12.5')
+    .typeError('Enter a number, like 12.5.')
     .nullable()
     .defined();
 }

@@ -35,7 +35,7 @@ test('a bad battery level gets a field message and keeps the rest of the form', 
   for (const text of ['101', '-1', 'full']) {
     await typeText('At the start', text);
     await pressByRole('button', 'Save readings');
-    expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a number from 0 to 100.')).toBeOnTheScreen();
   }
   await typeText('At the start', ' 80,0 ');
   await pressByRole('button', 'Save readings');

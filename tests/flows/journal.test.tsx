@@ -105,7 +105,7 @@ test('a title over the limit gets a field message and keeps the notes', async ()
   await typeText('Notes', 'Headwind all the way');
   await typeText('Title', 'a'.repeat(121));
   await pressByRole('button', 'Save');
-  expect(await screen.findByText('Use at most 120 characters')).toBeOnTheScreen();
+  expect(await screen.findByText('Use at most 120 characters.')).toBeOnTheScreen();
 
   await typeText('Title', 'Windy ride');
   await pressByRole('button', 'Save');
