@@ -4,6 +4,7 @@ import {expect, openApp, openTab, test} from '../support/browser';
 import {START_TIME} from '../support/builders';
 import {
   addLibraryPhotos,
+  dragPanel,
   getButton,
   getMarkerPosition,
   openTrip,
@@ -127,4 +128,15 @@ test('a named place is added, renamed and deleted', async ({page}) => {
   await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('heading', {name: 'No moments yet'})).toBeVisible();
+});
+
+test('dragging the panel up gives its content the rest of the screen', async ({page}) => {
+  await openJournal(page);
+  await openTrip(page, 'Short ride');
+
+  await dragPanel(page, 0);
+
+  await expect
+    .poll(() => page.getByTestId('map-panel').boundingBox())
+    .toEqual({x: 0, y: 135, width: 390, height: 709});
 });

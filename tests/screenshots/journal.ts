@@ -1,7 +1,7 @@
 import {generateLandscape} from '../../dev/sample/generateLandscape';
 import {captureScreen, expect, openApp, openTab, test} from '../support/browser';
 import {buildTrip} from '../support/builders';
-import {addLibraryPhotos, getButton, openTrip, selectTrips} from '../support/journal';
+import {addLibraryPhotos, dragPanel, getButton, openTrip, selectTrips} from '../support/journal';
 import {seedApp} from '../support/seedApp';
 
 test('empty journal, and a trip whose route is not downloaded', async ({page}) => {
@@ -42,6 +42,7 @@ test('journal, trip detail and moments', async ({page}) => {
 
   await test.step('journey', async () => {
     await openTrip(page, 'Over the Alps to Cortina');
+    await expect(page.getByRole('heading', {name: 'Along the route'})).toBeAttached();
     await captureScreen(page, 'trip-map');
     await getButton(page, 'Add a trip').click();
     await captureScreen(page, 'trip-add-part');
@@ -49,6 +50,8 @@ test('journal, trip detail and moments', async ({page}) => {
     await captureScreen(page, 'trip-parts');
     await openTab(page, 'Stats');
     await captureScreen(page, 'trip-stats');
+    await dragPanel(page, 0);
+    await captureScreen(page, 'trip-stats-expanded');
     await page.getByRole('heading', {name: 'Stops'}).scrollIntoViewIfNeeded();
     await captureScreen(page, 'trip-stats-lists');
     await openTab(page, 'Moments');

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {waitUntilSettled} from './browser';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
@@ -31,4 +32,14 @@ export async function getMarkerPosition(page: Page, label: string) {
   const marker = page.locator(`[data-position][aria-label="${label}"]`);
   const [lat, lon] = (await marker.getAttribute('data-position'))!.split(',').map(Number);
   return {lat, lon};
+}
+
+/** Drags the handle of a detail screen's panel to `targetY`. */
+export async function dragPanel(page: Page, targetY: number) {
+  await waitUntilSettled(page);
+  const {x, y, width} = (await page.getByTestId('map-panel').boundingBox())!;
+  await page.mouse.move(x + width / 2, y - 12);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, targetY, {steps: 10});
+  await page.mouse.up();
 }

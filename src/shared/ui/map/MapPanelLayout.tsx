@@ -1,17 +1,18 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FocusedStatusBar} from '../FocusedStatusBar';
 import {BackButton} from '../Header';
-import {PanelBackground, SheetHandle} from '../sheet/SheetChrome';
+import {PanelBackground, SHEET_HANDLE_HEIGHT, SheetHandle} from '../sheet/SheetChrome';
 
 interface MapPanelLayoutProps {
   /** A `MapView`. It fills the space above the panel. */
   map: ReactNode;
   /** Floating `IconButton`s, opposite the back button. */
   actions?: ReactNode;
-  /** The share of the screen's height that the open panel takes. */
+  /** The share of the screen's height that the panel takes at first. */
   panelFraction: number;
   /** The panel's content, which does its own scrolling. */
   children: ReactNode;
@@ -20,8 +21,10 @@ interface MapPanelLayoutProps {
 /** The map runs this far under a panel, behind its rounded corners. */
 export const PANEL_OVERLAP = 28;
 const COLLAPSED_HEIGHT = 132;
+const BUTTON_ROW_HEIGHT = 64;
+const INITIAL_SNAP_INDEX = 1;
 
-/** A detail screen: a map above a panel, which the user can drag down to see more of the map. */
+/** A detail screen: a map above a panel, which the user can drag to see more of either. */
 export function MapPanelLayout({
   map,
   actions,
@@ -30,16 +33,28 @@ export function MapPanelLayout({
 }: MapPanelLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const {height} = useSafeAreaFrame();
-  const [snapIndex, setSnapIndex] = useState(1);
+  const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
+  const initialHeight = Math.round(height * panelFraction);
   const snapPoints = useMemo(
-    () => [COLLAPSED_HEIGHT + insets.bottom, Math.round(height * panelFraction)],
-    [height, insets.bottom, panelFraction],
+    () => [
+      COLLAPSED_HEIGHT + insets.bottom,
+      initialHeight,
+      height - insets.top - BUTTON_ROW_HEIGHT,
+    ],
+    [height, initialHeight, insets.bottom, insets.top],
   );
+  // The expanded panel covers the map instead of shrinking it.
+  const mapMargin = Math.min(snapPoints[snapIndex], initialHeight) - PANEL_OVERLAP;
+  // The sheet sizes its content for the highest snap point, which would hide the end of a list.
+  const panelTop = useSharedValue(height - initialHeight);
+  const contentStyle = useAnimatedStyle(() => ({
+    height: Math.max(height - panelTop.get(), initialHeight) - SHEET_HANDLE_HEIGHT,
+  }));
 
   return (
     <View className="flex-1 overflow-hidden bg-mapLand">
       <FocusedStatusBar />
-      <View className="flex-1" style={{marginBottom: snapPoints[snapIndex] - PANEL_OVERLAP}}>
+      <View className="flex-1" style={{marginBottom: mapMargin}}>
         {map}
       </View>
       <View className="absolute left-4" style={{top: insets.top + 10}}>
@@ -49,8 +64,9 @@ export function MapPanelLayout({
         {actions}
       </View>
       <BottomSheet
-        index={1}
+        index={INITIAL_SNAP_INDEX}
         snapPoints={snapPoints}
+        animatedPosition={panelTop}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -60,9 +76,9 @@ export function MapPanelLayout({
         handleComponent={SheetHandle}
         backgroundComponent={PanelBackground}
         onChange={index => setSnapIndex(Math.max(0, index))}>
-        <View testID="map-panel" className="flex-1">
+        <Animated.View testID="map-panel" style={contentStyle}>
           {children}
-        </View>
+        </Animated.View>
       </BottomSheet>
     </View>
   );

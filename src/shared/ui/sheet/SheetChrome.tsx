@@ -3,9 +3,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {floatingShadow} from '@/shared/theme/shadows';
 
+export const SHEET_HANDLE_HEIGHT = 24;
+
 export function SheetHandle(): ReactElement {
   return (
-    <View className="h-6 items-center justify-center">
+    <View className="items-center justify-center" style={{height: SHEET_HANDLE_HEIGHT}}>
       <View className="h-[5px] w-11 rounded-full bg-divider" />
     </View>
   );
