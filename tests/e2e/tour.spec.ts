@@ -15,3 +15,15 @@ test('acceptance 12: a skipped tour stays closed and reopens from Settings', asy
   await page.getByRole('button', {name: 'Show the tour again'}).click();
   await expect(firstCard).toBeVisible();
 });
+
+test('a swipe to the left shows the next card', async ({page}) => {
+  await openApp(page, {settings: {tourDone: false}});
+  await page.getByRole('heading', {name: 'Find a free charger'}).waitFor();
+
+  await page.mouse.move(320, 200);
+  await page.mouse.down();
+  await page.mouse.move(80, 200, {steps: 10});
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', {name: 'Record the whole way'})).toBeVisible();
+});

@@ -7,6 +7,8 @@ interface Tour {
   cardIndex: number;
   isLastCard: boolean;
   advance: () => void;
+  /** Shows the next card for 1 and the previous one for -1, if there is one. */
+  moveBy: (offset: 1 | -1) => void;
   finish: () => void;
 }
 
@@ -15,7 +17,11 @@ export function useTour(cardCount: number): Tour {
   const saveSettings = useSaveSettings();
   const navigation = useAppNavigation();
   const isLastCard = cardIndex === cardCount - 1;
-  useBackButton(cardIndex > 0, () => setCardIndex(cardIndex - 1));
+  useBackButton(cardIndex > 0, () => moveBy(-1));
+
+  function moveBy(offset: 1 | -1): void {
+    setCardIndex(index => Math.min(Math.max(index + offset, 0), cardCount - 1));
+  }
 
   function finish(): void {
     void saveSettings({tourDone: true});
@@ -29,7 +35,8 @@ export function useTour(cardCount: number): Tour {
   return {
     cardIndex,
     isLastCard,
+    moveBy,
     finish,
-    advance: isLastCard ? finish : () => setCardIndex(cardIndex + 1),
+    advance: isLastCard ? finish : () => moveBy(1),
   };
 }

@@ -1,13 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {measureConsumption, measureDistance, measureDuration} from '@/domain/format/measurements';
+import {
+  joinMeasurement,
+  measureConsumption,
+  measureDistance,
+  measureDuration,
+} from '@/domain/format/measurements';
 import {useUnits} from '@/entities/settings/model/settingsStore';
 import {usePalette} from '@/shared/theme/ThemeScope';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {MapBackdrop} from '@/shared/ui/MapBackdrop';
-import {StatGrid} from '@/shared/ui/Stat';
+import {Stat} from '@/shared/ui/Stat';
 import {Text} from '@/shared/ui/Text';
 import {BoltShape, LandscapeShape, PhotoShape, PinShape, RouteShape} from './TourShapes';
 
@@ -46,7 +51,7 @@ export function ChargingPicture(): ReactElement {
             Riverside Hub
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            CCS2 · €0.49/kWh
+            €0.49/kWh
           </Text>
         </View>
         <Badge label="4 of 6 free" color="statusAvailable" />
@@ -66,14 +71,10 @@ export function RecordingPicture(): ReactElement {
         <BoltShape x={184} y={118} />
         <PhotoShape x={236} y={88} />
       </Canvas>
-      <Card>
-        <StatGrid
-          stats={[
-            {label: 'Distance', measurement: measureDistance(128_000, units)},
-            {label: 'Moving', measurement: measureDuration(6_120)},
-            {label: 'Photos', measurement: {value: '2', unit: ''}},
-          ]}
-        />
+      <Card className="flex-row justify-between py-3">
+        <Stat label="Distance" measurement={measureDistance(128_000, units)} />
+        <Stat label="Moving" measurement={measureDuration(6_120)} />
+        <Stat label="Photos" measurement={{value: '2', unit: ''}} />
       </Card>
     </>
   );
@@ -81,20 +82,19 @@ export function RecordingPicture(): ReactElement {
 
 export function JournalPicture(): ReactElement {
   const units = useUnits();
+  const figures = [measureDistance(486_000, units), measureConsumption(17.8, units)];
   return (
     <>
       <Canvas>
         <LandscapeShape />
       </Canvas>
-      <Card className="gap-2">
-        <Text variant="subheader">Over the Alps to Cortina</Text>
-        <StatGrid
-          columnCount={2}
-          stats={[
-            {label: 'Distance', size: 'subheader', measurement: measureDistance(486_000, units)},
-            {label: 'Energy', size: 'subheader', measurement: measureConsumption(17.8, units)},
-          ]}
-        />
+      <Card className="py-3">
+        <Text variant="rowTitle" numberOfLines={1}>
+          Over the Alps to Cortina
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {figures.map(joinMeasurement).join(' · ')}
+        </Text>
       </Card>
     </>
   );

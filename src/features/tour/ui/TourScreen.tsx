@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/shared/ui/Button';
 import {FocusedStatusBar} from '@/shared/ui/FocusedStatusBar';
@@ -26,10 +27,17 @@ const CARDS = [
   },
 ];
 
+const SWIPE_DISTANCE = 24;
+
 export function TourScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const {cardIndex, isLastCard, advance, finish} = useTour(CARDS.length);
+  const {cardIndex, isLastCard, advance, moveBy, finish} = useTour(CARDS.length);
   const {Picture, title, text} = CARDS[cardIndex];
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    onDeactivate: ({translationX}) => moveBy(translationX < 0 ? 1 : -1),
+  });
 
   return (
     <View
@@ -37,18 +45,22 @@ export function TourScreen(): ReactElement {
       style={{paddingTop: insets.top, paddingBottom: insets.bottom + 16}}>
       <FocusedStatusBar />
       <Button label="Skip" variant="plain" onPress={finish} className="m-2 self-end" />
-      <ScrollView tabIndex={0} contentContainerClassName="grow gap-3 px-5 pb-4">
-        <View
-          aria-hidden
-          className="mb-4 max-h-[420px] min-h-[220px] flex-1 justify-end overflow-hidden rounded-sheet border border-divider p-3.5">
-          <Picture />
-        </View>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text variant="control" color="foregroundMuted" className="min-h-[66px]">
-          {text}
-        </Text>
+      <ScrollView tabIndex={0} contentContainerClassName="grow">
+        <GestureDetector gesture={swipe}>
+          <View collapsable={false} className="grow gap-3 px-5 pb-4">
+            <View
+              aria-hidden
+              className="mb-4 max-h-[420px] min-h-[220px] flex-1 justify-end overflow-hidden rounded-sheet border border-divider p-3.5">
+              <Picture />
+            </View>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            <Text variant="control" color="foregroundMuted" className="min-h-[66px]">
+              {text}
+            </Text>
+          </View>
+        </GestureDetector>
       </ScrollView>
       <View className="flex-row items-center justify-between px-5">
         <View
