@@ -1,4 +1,5 @@
-import {captureScreen, openApp, openDrawerItem, test} from '../support/browser';
+import {test as testWithErrors} from '@playwright/test';
+import {captureScreen, expect, openApp, openDrawerItem, test} from '../support/browser';
 
 test('tour, drawer and settings', async ({page}) => {
   await openApp(page, {settings: {tourDone: false}});
@@ -28,4 +29,18 @@ test('licences and diagnostics', async ({page}) => {
   await captureScreen(page, 'licences');
   await page.getByRole('button', {name: /^@gorhom\/bottom-sheet/}).click();
   await captureScreen(page, 'licence-text');
+});
+
+// React logs the error that the boundary catches.
+testWithErrors('a render error', async ({page}) => {
+  await openApp(page);
+  await page.getByRole('tab', {name: 'Record'}).waitFor();
+  await page.evaluate(() => {
+    window.services.components.MapView = () => {
+      throw new Error('MapView failed to render');
+    };
+    document.querySelector<HTMLElement>('[role=tab][aria-label=Record]')!.click();
+  });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'crash');
 });

@@ -54,11 +54,16 @@ export async function openApp(page: Page, options: PreviewOptions = {}) {
     ...options,
     settings: {tourDone: true, ...options.settings},
   });
+  await page.addInitScript(
+    fontSize =>
+      addEventListener(
+        'DOMContentLoaded',
+        () => (document.documentElement.style.fontSize = fontSize),
+      ),
+    `${test.info().project.metadata.textScalePct ?? 100}%`,
+  );
   await page.goto(addresses.previewUrl);
   await page.waitForFunction(() => window.services);
-  await page.addStyleTag({
-    content: `html {font-size: ${test.info().project.metadata.textScalePct ?? 100}%}`,
-  });
 }
 
 export async function setDevice(page: Page, changes: Partial<DeviceState>) {
