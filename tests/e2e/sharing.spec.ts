@@ -98,7 +98,7 @@ test('a request is sent from a search, and an accepted friend can be removed', a
 
   await page.getByLabel('Search by name or handle').fill('bianchi');
   await getButton('Add: Dario Bianchi').click();
-  await getButton('Cancel: Dario Bianchi').click();
+  await getButton('Cancel request: Dario Bianchi').click();
   await expect(getButton('Add: Dario Bianchi')).toBeVisible();
 
   await getButton('Clear search').click();

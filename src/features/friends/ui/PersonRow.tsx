@@ -55,7 +55,6 @@ export function PersonRow({person}: {person: Person}): ReactElement {
         {relation === 'none' && (
           <Button {...getButtonProps('Add', 'request')} className="min-w-16" />
         )}
-        {relation === 'outgoing' && <Button {...getButtonProps('Cancel', 'remove')} />}
         {relation === 'blocked' ? (
           <Button {...getButtonProps('Unblock', 'unblock')} />
         ) : (
@@ -69,6 +68,7 @@ export function PersonRow({person}: {person: Person}): ReactElement {
           </View>
         )}
       </View>
+      {relation === 'outgoing' && <Button {...getButtonProps('Cancel request', 'remove')} />}
       {relation === 'incoming' && (
         <View className="flex-row gap-2">
           <Button {...getButtonProps('Accept', 'accept')} className="flex-1" />
