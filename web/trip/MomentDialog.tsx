@@ -26,6 +26,7 @@ export function MomentDialog({view, moment, onChange}: MomentDialogProps): React
   const dialog = useRef<HTMLDialogElement>(null);
   const {moments} = view;
   const index = moments.findIndex(({id}) => id === moment.id);
+  const hasOthers = moments.length > 1;
   useEffect(() => dialog.current?.showModal(), []);
 
   function moveBy(step: number): void {
@@ -62,14 +63,16 @@ export function MomentDialog({view, moment, onChange}: MomentDialogProps): React
           </div>
         )}
         <View className="flex-row items-center gap-2 p-2 pb-4">
-          <IconButton icon={ChevronLeft} label="Previous" onPress={() => moveBy(-1)} />
+          {hasOthers && (
+            <IconButton icon={ChevronLeft} label="Previous" onPress={() => moveBy(-1)} />
+          )}
           <View className="flex-1">
             {moment.imageUri && <Text className="text-center">{moment.caption}</Text>}
             <Text variant="caption" className="text-center">
               {describeMomentLocation(moment, view, units)}
             </Text>
           </View>
-          <IconButton icon={ChevronRight} label="Next" onPress={() => moveBy(1)} />
+          {hasOthers && <IconButton icon={ChevronRight} label="Next" onPress={() => moveBy(1)} />}
         </View>
       </ThemeScope>
     </dialog>
