@@ -1,6 +1,7 @@
+import {clsx} from 'clsx';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {usePalette} from '@/shared/theme/ThemeScope';
 import type {Action} from './Banner';
@@ -16,12 +17,19 @@ interface EmptyStateProps {
   action?: Action;
 }
 
+/** Below this window height, the full-size picture would push the action off the screen. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
 function Illustration({icon}: {icon: LucideIcon}): ReactElement {
   const palette = usePalette();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View
       aria-hidden
-      className="h-32 w-48 items-center justify-center overflow-hidden rounded-sheet border border-divider">
+      className={clsx(
+        'items-center justify-center overflow-hidden rounded-sheet border border-divider',
+        isCompact ? 'h-20 w-40' : 'h-32 w-48',
+      )}>
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 60 360 240" preserveAspectRatio="xMidYMid slice">
           <MapBackdrop />

@@ -25,7 +25,7 @@ export function Screen({footer, children, ...headerProps}: ScreenProps): ReactEl
           </View>
         </ScrollView>
         {footer ? (
-          <View className="gap-2 px-4 pt-2" style={bottomPadding}>
+          <View className="gap-2 border-t border-divider px-4 pt-3" style={bottomPadding}>
             {footer}
           </View>
         ) : null}

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useState, type ReactElement} from 'react';
+import {View, type LayoutRectangle} from 'react-native';
 import {joinMeasurement, type Measurement} from '@/domain/format/measurements';
 import type {ColorToken} from '@/shared/theme/palettes';
 import {Text} from './Text';
@@ -32,6 +32,7 @@ export function Stat({label, measurement, size = 'figure', color}: StatProps): R
   );
 }
 
+/** Drops a column when large text or a long value makes a row wrap early. */
 export function StatGrid({
   stats,
   columnCount = 3,
@@ -39,13 +40,24 @@ export function StatGrid({
   stats: StatProps[];
   columnCount?: number;
 }): ReactElement {
+  const [hasWrappedEarly, setHasWrappedEarly] = useState(false);
+  const fittingColumnCount = hasWrappedEarly ? columnCount - 1 : columnCount;
+
+  function detectEarlyWrap(index: number, {x, y}: LayoutRectangle): void {
+    const isFirstInRow = x === 0 && y > 0;
+    if (isFirstInRow && index % columnCount !== 0) {
+      setHasWrappedEarly(true);
+    }
+  }
+
   return (
     <View className="flex-row flex-wrap gap-y-3">
-      {stats.map(stat => (
+      {stats.map((stat, index) => (
         <View
           key={stat.label}
+          onLayout={({nativeEvent}) => detectEarlyWrap(index, nativeEvent.layout)}
           className="max-w-full justify-end pr-1.5"
-          style={{minWidth: `${Math.floor(100 / columnCount)}%`}}>
+          style={{minWidth: `${Math.floor(100 / fittingColumnCount)}%`}}>
           <Stat {...stat} />
         </View>
       ))}

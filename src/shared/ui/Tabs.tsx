@@ -26,10 +26,10 @@ export function Tabs<T>({tabs, value, onChange}: TabsProps<T>): ReactElement {
                 role="tab"
                 aria-selected={isSelected}
                 onPress={() => onChange(tab.value)}
-                className="min-w-11 grow items-center px-1.5 active:opacity-70">
+                className="min-w-11 grow items-center px-1 active:opacity-70">
                 <View
                   className={clsx(
-                    'min-h-11 justify-center border-b-[3px] px-1',
+                    'min-h-11 justify-center border-b-[3px]',
                     isSelected ? 'border-primaryAction' : 'border-transparent',
                   )}>
                   <Text variant="control" color={isSelected ? 'primaryAction' : 'foregroundMuted'}>

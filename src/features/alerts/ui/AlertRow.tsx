@@ -27,7 +27,7 @@ export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
       <Pressable
         role="button"
         onPress={() => navigation.push('StationDetail', {stationId: alert.stationId})}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-70">
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70">
         <PlugIcon type={alert.connectorType} size={40} />
         <View className="flex-1 gap-1">
           <Text variant="rowTitle" numberOfLines={2}>

@@ -12,7 +12,7 @@ export function RecordedSoFar(): ReactElement | null {
       stats={[
         {label: 'Distance', measurement: measureDistance(figures.distanceM, units)},
         {label: 'Moving', measurement: {value: formatStopwatch(figures.movingTimeS), unit: ''}},
-        {label: 'Ascent', measurement: measureElevation(figures.ascentM, units)},
+        {label: 'Climb', measurement: measureElevation(figures.ascentM, units)},
       ]}
     />
   ) : null;

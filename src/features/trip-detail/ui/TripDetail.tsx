@@ -124,8 +124,10 @@ function TripContent(props: TripDetailProps & {trip: Trip; parts: Trip[]}): Reac
             />
           </>
         }>
-        <View className="gap-1 px-5">
+        <View className="px-5 pb-1">
           <TripHeading trip={trip} />
+        </View>
+        <View className="px-3">
           <Tabs tabs={TABS} value={tab} onChange={setTab} />
         </View>
         <ScrollView key={tab} tabIndex={0} keyboardShouldPersistTaps="handled">

@@ -104,7 +104,7 @@ export function VideoEditor({
           )}
         </ScrollView>
         {composition && (
-          <View className="gap-2 px-4 pb-3 pt-2">
+          <View className="gap-2 border-t border-divider px-4 py-3">
             <ExportPanel maker={maker} composition={composition} />
           </View>
         )}

@@ -44,7 +44,7 @@ export function AreaEditorScreen({route}: ScreenProps<'AreaEditor'>): ReactEleme
           />
           <View
             style={floatingShadow}
-            className="pointer-events-none mx-4 mt-3 self-center rounded-full bg-card px-4 py-2">
+            className="pointer-events-none mx-4 mt-3 self-center rounded-full border border-divider bg-card px-4 py-2">
             <Text variant="captionMedium">
               Tap the map to {editor.circle ? 'move' : 'place'} the circle
             </Text>
