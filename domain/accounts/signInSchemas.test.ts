@@ -2,16 +2,30 @@ import fc from 'fast-check';
 import {profileFieldsSchema} from './profile';
 import {codeRequestSchema, codeSchema, recipientSchemas} from './signInSchemas';
 
-test.each(['+41791234567', ' +41 79 123 45 67 ', '0041 79 123-45-67', '+41 (0)79 123 45 67'])(
-  'the phone number "%s" becomes E.164',
-  recipient => {
-    expect(recipientSchemas.phone.validateSync({recipient})).toEqual({recipient: '+41791234567'});
-  },
-);
+test.each([
+  '+41791234567',
+  ' +41 79 123 45 67 ',
+  '0041 79 123-45-67',
+  '+41 (0)79 123 45 67',
+  '(0041) 79 123 45 67',
+  '\u202a0041 79 123 45 67\u202c',
+  '００４１７９１２３４５６７',
+])('the phone number "%s" becomes E.164', recipient => {
+  expect(recipientSchemas.phone.validateSync({recipient})).toEqual({recipient: '+41791234567'});
+});
 
 test.each(['079 123 45 67', '+41 79', ''])('the phone number "%s" is refused', recipient => {
   expect(() => recipientSchemas.phone.validateSync({recipient})).toThrow('country code');
 });
+
+test.each([' Anna@Example.COM\u00a0', '\u202aanna@example.com\u202c', 'ａｎｎａ＠example.com'])(
+  'the e-mail address %j is read in its clean form',
+  recipient => {
+    expect(recipientSchemas.email.validateSync({recipient})).toEqual({
+      recipient: 'anna@example.com',
+    });
+  },
+);
 
 test.each(['anna', 'anna@localhost', 'a@example.com, b@example.com', 'a@example.com\nBcc: b@x.ch'])(
   'the e-mail address %j is refused',
@@ -20,8 +34,20 @@ test.each(['anna', 'anna@localhost', 'a@example.com, b@example.com', 'a@example.
   },
 );
 
-test.each(['012345', '012 345', ' 012-345 '])('the code "%s" is read as its digits', code => {
+test.each([
+  '012345',
+  '012 345',
+  ' 012-345 ',
+  '012–345.',
+  '\u202a012345\u202c',
+  '０１２３４５',
+  '٠١٢٣٤٥',
+])('the code "%s" is read as its digits', code => {
   expect(codeSchema.validateSync({code})).toEqual({code: '012345'});
+});
+
+test.each(['01234', '0123456', 'O12345'])('the code "%s" is refused', code => {
+  expect(() => codeSchema.validateSync({code})).toThrow('Enter the 6 digits');
 });
 
 test.each(['ab', 'a/b/c', '__id__', 'zürich', 'a'.repeat(25)])(

@@ -1,4 +1,8 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
+import {
+  parseDigits,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
 import {array, lazy, object, string, type InferType} from 'yup';
 import {displayNameSchema} from './profile';
 
@@ -11,8 +15,17 @@ export type CodeChannel = (typeof CODE_CHANNELS)[number];
 
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com.';
 
+/** Keyboards give full-width forms, and text copied from a contact has invisible direction marks. */
+function normalizeEmail(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
+
 const emailSchema = string()
-  .transform(value => (typeof value === 'string' ? value.trim().toLowerCase() : value))
+  .transform(value => (typeof value === 'string' ? normalizeEmail(value) : value))
   .max(254, INVALID_EMAIL_MESSAGE)
   .email(INVALID_EMAIL_MESSAGE)
   .matches(/@.+\..+$/, INVALID_EMAIL_MESSAGE)
@@ -20,7 +33,9 @@ const emailSchema = string()
 
 /** Returns `text` in E.164 format, or an empty string when it is no international number. */
 function normalizePhoneNumber(text: string): string {
-  const phoneNumber = parsePhoneNumberFromString(text.trim().replace(/^00/, '+'));
+  const phoneNumber = parsePhoneNumberFromString(
+    parseIncompletePhoneNumber(text).replace(/^00/, '+'),
+  );
   return phoneNumber?.isValid() ? phoneNumber.number : '';
 }
 
@@ -41,7 +56,7 @@ export const codeRequestSchema = lazy(body =>
 
 export const codeSchema = object({
   code: string()
-    .transform(value => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+    .transform(value => (typeof value === 'string' ? parseDigits(value) : value))
     .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of the code.`)
     .defined(),
 });

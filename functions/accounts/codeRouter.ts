@@ -6,7 +6,7 @@ import {
 } from '@/domain/accounts/signInSchemas';
 import type {Dependencies} from '../dependencies';
 import {HttpError} from '../http/httpError';
-import {consumeRateLimit, getCallerAddress, HOUR_MS} from './rateLimit';
+import {consumeRateLimit, getCallerNetwork, HOUR_MS} from './rateLimit';
 import {resolveProvenUser} from './resolveProvenUser';
 import {createSignInCode, redeemSignInCode, type CodeRecipient} from './signInCodes';
 
@@ -52,7 +52,7 @@ export function createCodeRouter(dependencies: Dependencies): Router {
   router.post('/sign-in/codes', async (request, response) => {
     const recipient = await codeRequestSchema.validate(request.body);
     const mailAddress = getMailAddress(dependencies, recipient);
-    await consumeRateLimit(dependencies, CALLER_LIMIT, getCallerAddress(dependencies, request));
+    await consumeRateLimit(dependencies, CALLER_LIMIT, getCallerNetwork(dependencies, request));
     await consumeRateLimit(dependencies, RECIPIENT_LIMIT, recipient.recipient);
     const {challengeId, code} = await createSignInCode(dependencies, recipient);
     await sendCode(dependencies, mailAddress, code);
@@ -62,7 +62,7 @@ export function createCodeRouter(dependencies: Dependencies): Router {
   router.post('/sign-in/codes/verify', async (request, response) => {
     const {challengeId, code} = await codeVerificationSchema.validate(request.body);
     const recipient = await redeemSignInCode(dependencies, challengeId, code);
-    const userId = await resolveProvenUser(auth, recipient);
+    const userId = await resolveProvenUser(dependencies, recipient);
     response.json({customToken: await auth.createCustomToken(userId)});
   });
 

@@ -17,7 +17,7 @@ import {requireUserId} from '../http/authenticate';
 import {HttpError} from '../http/httpError';
 import {loadAccount} from './loadAccount';
 import {consumeChallenge, PASSKEYS_PATH, saveChallenge, type StoredPasskey} from './passkeyStore';
-import {consumeRateLimit, getCallerAddress, HOUR_MS} from './rateLimit';
+import {consumeRateLimit, getCallerNetwork, HOUR_MS} from './rateLimit';
 
 const CHALLENGE_LIMIT = {name: 'passkeyChallenges', maxRequestCount: 120, windowMs: HOUR_MS};
 
@@ -97,7 +97,7 @@ export function createPasskeyRouter(dependencies: Dependencies): Router {
   });
 
   router.post('/sign-in/passkeys/options', async (request, response) => {
-    await consumeRateLimit(dependencies, CHALLENGE_LIMIT, getCallerAddress(dependencies, request));
+    await consumeRateLimit(dependencies, CHALLENGE_LIMIT, getCallerNetwork(dependencies, request));
     const options = await generateAuthenticationOptions({rpID, userVerification: 'required'});
     const challengeId = await saveChallenge(dependencies, options.challenge, null);
     response.json({challengeId, options});

@@ -1,5 +1,6 @@
 import type {Request} from 'express';
 import {Timestamp} from 'firebase-admin/firestore';
+import ipaddr from 'ipaddr.js';
 import type {Dependencies} from '../dependencies';
 import {HttpError} from '../http/httpError';
 import {computeKeyedHash} from './computeKeyedHash';
@@ -13,9 +14,21 @@ export interface RateLimit {
 export const HOUR_MS = 3_600_000;
 
 /** Reads from the end of `X-Forwarded-For`, because the caller chooses its first entries. */
-export function getCallerAddress({trustedProxyCount}: Dependencies, request: Request): string {
+function getCallerAddress({trustedProxyCount}: Dependencies, request: Request): string {
   const forwardedAddresses = request.get('X-Forwarded-For')?.split(',');
   return forwardedAddresses?.at(-trustedProxyCount)?.trim() ?? request.socket.remoteAddress ?? '';
+}
+
+/** Returns the caller's IPv4 address, or its IPv6 /64 network: one connection has all of that. */
+export function getCallerNetwork(dependencies: Dependencies, request: Request): string {
+  const text = getCallerAddress(dependencies, request);
+  if (!ipaddr.IPv6.isValid(text)) {
+    return text;
+  }
+  const address = ipaddr.IPv6.parse(text);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${text}/64`).toString();
 }
 
 /** Counts one request of `subject` in a fixed window, or throws a 429. */

@@ -7,10 +7,12 @@ import {addPhoto, startSyncBackend, type SyncBackend} from '../support/syncBacke
 import {createLogin} from '../support/testUsers';
 
 let backend: SyncBackend;
+let clockOffsetMs = 0;
 beforeAll(async () => {
-  backend = await startSyncBackend();
+  backend = await startSyncBackend({clock: {getTime: () => Date.now() + clockOffsetMs}});
 });
 afterAll(() => backend.stop());
+afterEach(() => void (clockOffsetMs = 0));
 
 describe('profile', () => {
   test("a new profile has the account's name and a handle unrelated to its address", async () => {
@@ -81,6 +83,16 @@ describe('passkeys', () => {
     const {client} = await backend.createUser();
 
     expect((await client.delete('/account/passkeys/key-1')).status).toBe(404);
+  });
+
+  test('a challenge expires after 5 minutes', async () => {
+    const {challengeId} = (await backend.guest.post('/sign-in/passkeys/options')).data;
+    const credential = {id: 'unknown', response: {clientDataJSON: 'e30'}};
+    clockOffsetMs = 300_000;
+
+    const {data} = await backend.guest.post('/sign-in/passkeys/verify', {challengeId, credential});
+
+    expect(data.message).toBe(`Challenge ${challengeId} is expired or used`);
   });
 
   test('an unregistered credential is rejected, and uses up its challenge', async () => {

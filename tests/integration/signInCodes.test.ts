@@ -160,6 +160,25 @@ test('a caller gets 30 codes an hour, whatever it puts before the address from t
   expect(statuses.indexOf(429)).toBe(30);
 });
 
+test('the addresses of one IPv6 network share the caller limit', async () => {
+  const getStatus = async (address: string) =>
+    (await postCodeRequest(createEmail(), 'email', {'X-Forwarded-For': address})).status;
+  for (let index = 1; index <= 30; index++) {
+    await getStatus(`2001:db8:0:1::${index}`);
+  }
+
+  expect(await getStatus('2001:db8:0:1:a:b:c:d')).toBe(429);
+  expect(await getStatus('2001:db8:0:2::1')).toBe(200);
+});
+
+test('a code pasted with spaces signs in', async () => {
+  const {challengeId, code} = await requestCode(createEmail());
+
+  const result = await verifyCode({challengeId, code: ` ${code.slice(0, 3)} ${code.slice(3)}\n`});
+
+  expect(result).toEqual({customToken: expect.any(String)});
+});
+
 test('the answer is the same with and without an account', async () => {
   const {email} = await backend.createUser();
 
@@ -181,6 +200,23 @@ test("proving an unverified account's address revokes its password and tokens", 
   expect((await earlier.client.get('/account')).status).toBe(401);
   expect((await backend.createClient(await owner.getIdToken()).get('/account')).status).toBe(200);
 });
+
+test.each([
+  [false, false],
+  [true, true],
+])(
+  'with emailVerified %s, a passkey outlasts a code sign-in: %s',
+  async (emailVerified, expected) => {
+    const {email, userId} = await backend.createUser();
+    await backend.dependencies.auth.updateUser(userId, {emailVerified});
+    const passkey = backend.dependencies.firestore.doc(`passkeys/key-${userId}`);
+    await passkey.set({userId});
+
+    await signInWithCode(email);
+
+    expect((await passkey.get()).exists).toBe(expected);
+  },
+);
 
 test('a verified account keeps its password after a code sign-in', async () => {
   const {email, userId} = await backend.createUser();
