@@ -1,7 +1,10 @@
 import {GoogleMap} from './map/GoogleMap';
 import {startViewer} from './startViewer';
 
-void startViewer(({googleMapsApiKey, googleMapId, firebaseApiKey}) => ({
-  MapView: props => <GoogleMap {...props} apiKey={googleMapsApiKey} mapId={googleMapId} />,
-  loadAuth: async () => (await import('./account/createAuth')).createAuth(firebaseApiKey),
+void startViewer(keys => ({
+  MapView: props => (
+    <GoogleMap {...props} apiKey={keys.googleMapsApiKey} mapId={keys.googleMapId} />
+  ),
+  loadAuthServices: async () =>
+    (await import('./account/createAuthServices')).createAuthServices(keys),
 }));

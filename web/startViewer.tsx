@@ -21,12 +21,12 @@ async function loadContent({content}: ViewerPage, services: ViewerServices): Pro
     case 'linked-trip':
       return <LinkedTripPage trip={content.trip} shareToken={content.shareToken} />;
     case 'own-trips': {
-      const [{AccountPage}, auth] = await Promise.all([
+      const [{AccountPage}, authServices] = await Promise.all([
         import('./account/AccountPage'),
-        services.loadAuth(),
+        services.loadAuthServices(),
       ]);
-      await auth.authStateReady();
-      return <AccountPage auth={auth} />;
+      await authServices.auth.authStateReady();
+      return <AccountPage {...authServices} />;
     }
     case 'not-found':
       return <NotFoundPage />;

@@ -7,7 +7,12 @@ export function createDevViewerDependencies({host}: DevAddresses): ViewerDepende
     viewer: {
       // This file and its bundle in build/functions are both two levels below the root.
       bundleDirectory: resolve(__dirname, '../../build/functions/viewer'),
-      keys: {googleMapsApiKey: '', googleMapId: '', firebaseApiKey: 'demo-api-key'},
+      keys: {
+        googleMapsApiKey: '',
+        googleMapId: '',
+        firebaseApiKey: 'demo-api-key',
+        firebaseAuthDomain: 'auth.wayvolt.test',
+      },
       authOrigins: [`http://${host}:${AUTH_EMULATOR_PORT}`],
       appIdentity: {appleTeamId: 'DEMOTEAM01', androidCertFingerprints: []},
     },

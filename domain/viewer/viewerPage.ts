@@ -5,6 +5,8 @@ export interface ViewerKeys {
   googleMapsApiKey: string;
   googleMapId: string;
   firebaseApiKey: string;
+  /** The host of Firebase's sign-in popup. */
+  firebaseAuthDomain: string;
 }
 
 export type ViewerContent =

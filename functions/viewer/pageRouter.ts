@@ -34,7 +34,10 @@ export function createPageRouter(dependencies: Dependencies): Router {
     response.status(STATUS_CODES[content.kind]).type('html').send(html);
   }
 
-  router.use(['/t', '/me'], createSecurityHeaders(viewer.authOrigins));
+  router.use(
+    ['/t', '/me'],
+    createSecurityHeaders(viewer.authOrigins, viewer.keys.firebaseAuthDomain),
+  );
   router.get('/t/:shareToken', async (request, response) => {
     sendPage(response, await loadLinkContent(dependencies, request.params.shareToken));
   });

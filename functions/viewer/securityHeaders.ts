@@ -12,12 +12,14 @@ const setNonceAndCaching: RequestHandler = (_request, response, next) => {
 };
 
 /** Returns the middleware of every page. It leaves the nonce in `response.locals.scriptNonce`. */
-export function createSecurityHeaders(authOrigins: string[]): RequestHandler[] {
+export function createSecurityHeaders(authOrigins: string[], authDomain: string): RequestHandler[] {
   return [
     setNonceAndCaching,
     helmet({
       // The origin satisfies the map key's restriction; the path holds the share token.
       referrerPolicy: {policy: 'strict-origin'},
+      // The sign-in popup reports back to the page that opened it.
+      crossOriginOpenerPolicy: {policy: 'same-origin-allow-popups'},
       contentSecurityPolicy: {
         useDefaults: false,
         directives: {
@@ -34,7 +36,7 @@ export function createSecurityHeaders(authOrigins: string[]): RequestHandler[] {
           imgSrc: ["'self'", 'data:', ...MAP_HOSTS, 'https://*.googleusercontent.com'],
           connectSrc: ["'self'", 'data:', 'blob:', ...MAP_HOSTS, ...authOrigins],
           workerSrc: ["'self'", 'blob:'],
-          frameSrc: ['https://*.google.com'],
+          frameSrc: ['https://*.google.com', `https://${authDomain}`],
           baseUri: ["'none'"],
           formAction: ["'none'"],
           frameAncestors: ["'none'"],

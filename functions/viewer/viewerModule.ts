@@ -23,6 +23,8 @@ const environmentSchema = object({
   GOOGLE_MAPS_WEB_MAP_ID: string().required(),
   // Cloud Functions reserves the FIREBASE_ prefix.
   WEB_FIREBASE_API_KEY: string().required(),
+  // The Firebase CLI sets it on deployment.
+  GCLOUD_PROJECT: string().required(),
   APPLE_TEAM_ID: string().default(''),
   ANDROID_CERT_FINGERPRINTS: string().default(''),
 });
@@ -36,6 +38,7 @@ export function loadViewerDependencies(environment: NodeJS.ProcessEnv): ViewerDe
         googleMapsApiKey: settings.GOOGLE_MAPS_WEB_API_KEY,
         googleMapId: settings.GOOGLE_MAPS_WEB_MAP_ID,
         firebaseApiKey: settings.WEB_FIREBASE_API_KEY,
+        firebaseAuthDomain: `${settings.GCLOUD_PROJECT}.firebaseapp.com`,
       },
       authOrigins: ['https://identitytoolkit.googleapis.com', 'https://securetoken.googleapis.com'],
       appIdentity: {

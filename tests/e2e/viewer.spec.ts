@@ -1,6 +1,13 @@
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
 import {computeDistanceM} from '../../domain/geo/coordinates';
+import {AUTH_EMULATOR_PORT} from '../../dev/addresses';
 import {createDevDependencies} from '../../dev/functions/createDevDependencies';
-import {addresses, expect, test} from '../support/browser';
+import {createApi} from '../../functions/createApi';
+import {addVirtualAuthenticator, getButton} from '../support/accountPages';
+import {addresses, expect, openApp, openDrawerItem, test} from '../support/browser';
 import {createLogin} from '../support/testUsers';
 import {
   HOSTILE_TITLE,
@@ -25,6 +32,31 @@ async function createWalkOwner() {
   await storeOwnerProfile(dependencies, login.userId);
   await storeWalk(dependencies, login.userId, {title: 'Private walk'});
   return login;
+}
+
+/** Serves the viewer on `localhost` until `page` closes: an IP address cannot have passkeys. */
+async function serveViewerOnLocalhost(page: Page) {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const publicBaseUrl = `http://localhost:${(server.address() as AddressInfo).port}`;
+  const passkeyRelyingParty = {id: 'localhost', origins: [publicBaseUrl]};
+  const viewer = {...dependencies.viewer, authOrigins: [`http://localhost:${AUTH_EMULATOR_PORT}`]};
+  server.on('request', createApi({...dependencies, viewer, publicBaseUrl, passkeyRelyingParty}));
+  page.on('close', () => server.close().closeAllConnections());
+  return publicBaseUrl;
+}
+
+/** Creates an account in the app, with Apple's hidden address, and stores a walk in it. */
+async function signUpWithApple(page: Page) {
+  const oauthEmail = `${randomUUID()}@privaterelay.appleid.com`;
+  await openApp(page);
+  await page.evaluate(state => window.services.accountOutcomes.setState(state), {oauthEmail});
+  await openDrawerItem(page, 'Sign in');
+  await getButton(page, 'Continue with Apple').click();
+  await openDrawerItem(page, 'Account');
+  const {uid} = await dependencies.auth.getUserByEmail(oauthEmail);
+  await storeWalk(dependencies, uid, {title: 'Private walk'});
+  return oauthEmail;
 }
 
 test('acceptance 9: a link with hidden ends starts about 400 m from the real start', async ({
@@ -92,6 +124,28 @@ test('an e-mailed code signs in after a wrong password', async ({page, request})
   const {text} = (await inbox.json()).find(message => message.to.includes(email));
   await page.getByLabel('Code', {exact: true}).fill(/\d{6}/.exec(text)![0]);
   await page.getByRole('button', {name: 'Sign in'}).click();
+
+  await expect(page.getByRole('button', {name: /^Private walk/})).toBeVisible();
+});
+
+test('an account with a hidden Apple address signs in', async ({page}) => {
+  const email = await signUpWithApple(page);
+  await page.goto(`${addresses.apiUrl}/me`);
+
+  page.once('dialog', dialog => dialog.accept(email));
+  await getButton(page, 'Continue with Apple').click();
+
+  await expect(page.getByRole('button', {name: /^Private walk/})).toBeVisible();
+});
+
+test('a passkey that was added in the app signs in', async ({page}) => {
+  await addVirtualAuthenticator(page);
+  await signUpWithApple(page);
+  await page.getByRole('button', {name: /^Add a passkey/}).click();
+  await expect(page.getByText('Passkey added just now')).toBeVisible();
+
+  await page.goto(`${await serveViewerOnLocalhost(page)}/me`);
+  await getButton(page, 'Use a passkey').click();
 
   await expect(page.getByRole('button', {name: /^Private walk/})).toBeVisible();
 });

@@ -38,6 +38,15 @@ function readMetaTag(html: string, property: string) {
   return new RegExp(`<meta property="${property}" content="([^"]*)">`).exec(html)?.[1];
 }
 
+test("the signed-in route allows Firebase's sign-in popup and its frame", async () => {
+  const {headers} = await backend.guest.get('/me');
+
+  expect(headers['cross-origin-opener-policy']).toBe('same-origin-allow-popups');
+  expect(headers['content-security-policy']).toContain(
+    'frame-src https://*.google.com https://auth.wayvolt.test;',
+  );
+});
+
 describe('a link page', () => {
   test('embeds the same trip that the app gets for the link', async () => {
     const {shareToken} = await shareWalk(backend.dependencies);

@@ -1,15 +1,18 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import type {AxiosInstance} from 'axios';
-import {signInWithCustomToken, type Auth} from 'firebase/auth';
 import {useState, type ReactElement} from 'react';
 import {codeSchema, recipientSchemas, type CodeChannel} from '@/domain/accounts/signInSchemas';
+import {
+  requestCode,
+  signInWithCode,
+  type CodeChallenge,
+  type SignInContext,
+} from '@/entities/account/api/customTokenSignIn';
 import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';
 import {SignInForm} from './SignInForm';
 
 interface CodeSignInProps {
-  auth: Auth;
-  publicApi: AxiosInstance;
+  context: SignInContext;
   channel: CodeChannel;
 }
 
@@ -18,18 +21,8 @@ const RECIPIENT_FIELDS = {
   phone: {name: 'recipient', label: 'Phone number', type: 'tel', autoComplete: 'tel'},
 } as const;
 
-export function CodeSignIn({auth, publicApi, channel}: CodeSignInProps): ReactElement {
-  const [challenge, setChallenge] = useState<{id: string; recipient: string} | null>(null);
-
-  async function requestCode({recipient}: {recipient: string}): Promise<void> {
-    const {data} = await publicApi.post('/sign-in/codes', {channel, recipient});
-    setChallenge({id: data.challengeId, recipient});
-  }
-
-  async function verifyCode(challengeId: string, code: string): Promise<void> {
-    const {data} = await publicApi.post('/sign-in/codes/verify', {challengeId, code});
-    await signInWithCustomToken(auth, data.customToken);
-  }
+export function CodeSignIn({context, channel}: CodeSignInProps): ReactElement {
+  const [challenge, setChallenge] = useState<CodeChallenge | null>(null);
 
   if (!challenge) {
     return (
@@ -37,7 +30,7 @@ export function CodeSignIn({auth, publicApi, channel}: CodeSignInProps): ReactEl
         resolver={yupResolver(recipientSchemas[channel])}
         fields={[RECIPIENT_FIELDS[channel]]}
         submitLabel="Send a code"
-        onSubmit={requestCode}
+        onSubmit={({recipient}) => requestCode(context, channel, recipient).then(setChallenge)}
       />
     );
   }
@@ -50,7 +43,7 @@ export function CodeSignIn({auth, publicApi, channel}: CodeSignInProps): ReactEl
           {name: 'code', label: 'Code', inputMode: 'numeric', autoComplete: 'one-time-code'},
         ]}
         submitLabel="Sign in"
-        onSubmit={({code}) => verifyCode(challenge.id, code)}
+        onSubmit={({code}) => signInWithCode(context, challenge.challengeId, code)}
       />
       <Button label="Ask for a new code" variant="plain" onPress={() => setChallenge(null)} />
     </div>

@@ -1,14 +1,15 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useQuery} from '@tanstack/react-query';
-import type {AxiosInstance} from 'axios';
-import {signInWithEmailAndPassword, type Auth} from 'firebase/auth';
+import {signInWithEmailAndPassword} from 'firebase/auth';
 import {useState, type ReactElement} from 'react';
 import {passwordSignInSchema, type CodeChannel} from '@/domain/accounts/signInSchemas';
+import {fetchHasPhoneCodes} from '@/entities/account/api/customTokenSignIn';
 import {Card} from '@/shared/ui/Card';
 import type {Choice} from '@/shared/ui/ChoiceChips';
 import {Tabs} from '@/shared/ui/Tabs';
 import {Text} from '@/shared/ui/Text';
 import {CodeSignIn} from './CodeSignIn';
+import {OtherSignInMethods, type SignInProps} from './OtherSignInMethods';
 import {SignInForm} from './SignInForm';
 
 type SignInMethod = 'password' | CodeChannel;
@@ -24,14 +25,14 @@ const PASSWORD_FIELDS = [
   {name: 'password', label: 'Password', type: 'password', autoComplete: 'current-password'},
 ] as const;
 
-export function SignInCard(props: {auth: Auth; publicApi: AxiosInstance}): ReactElement {
-  const {auth, publicApi} = props;
+export function SignInCard(props: SignInProps): ReactElement {
+  const {context} = props;
   const [method, setMethod] = useState<SignInMethod>('password');
-  const {data: methods} = useQuery({
-    queryKey: ['sign-in-methods'],
-    queryFn: async () => (await publicApi.get<{hasPhoneCodes: boolean}>('/sign-in/methods')).data,
+  const {data: hasPhoneCodes} = useQuery({
+    queryKey: ['hasPhoneCodes'],
+    queryFn: () => fetchHasPhoneCodes(context),
   });
-  const choices = METHOD_CHOICES.filter(({value}) => value !== 'phone' || methods?.hasPhoneCodes);
+  const choices = METHOD_CHOICES.filter(({value}) => value !== 'phone' || hasPhoneCodes);
 
   return (
     <div className="mx-auto flex w-full max-w-md flex-col gap-2 p-4 lg:py-16">
@@ -46,15 +47,18 @@ export function SignInCard(props: {auth: Auth; publicApi: AxiosInstance}): React
             resolver={yupResolver(passwordSignInSchema)}
             fields={PASSWORD_FIELDS}
             submitLabel="Sign in"
-            onSubmit={({email, password}) => signInWithEmailAndPassword(auth, email, password)}
+            onSubmit={({email, password}) =>
+              signInWithEmailAndPassword(context.services.auth, email, password)
+            }
           />
         ) : (
-          <CodeSignIn key={method} {...props} channel={method} />
+          <CodeSignIn key={method} context={context} channel={method} />
+        )}
+        {method === 'password' && (
+          <Text variant="caption">Forgot your password? Choose E-mail code.</Text>
         )}
       </Card>
-      <Text variant="caption">
-        Forgot your password, or use Google, Apple or a passkey in the app? Choose E-mail code.
-      </Text>
+      <OtherSignInMethods {...props} />
     </div>
   );
 }

@@ -1,9 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {InputHTMLAttributes, ReactElement} from 'react';
 import {useForm, type Path, type Resolver} from 'react-hook-form';
 import {describeSignInError} from '@/entities/account/model/describeSignInError';
-import {Banner} from '@/shared/ui/Banner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 import {Text} from '@/shared/ui/Text';
 
 type Values<Name extends string> = Record<Name, string>;
@@ -54,9 +53,7 @@ export function SignInForm<Name extends string>(props: SignInFormProps<Name>): R
           </div>
         );
       })}
-      {error && (
-        <Banner icon={CircleAlert} color="destructive" title={describeSignInError(error)} />
-      )}
+      <ErrorBanner message={error && describeSignInError(error)} />
       <button
         type="submit"
         disabled={isPending}

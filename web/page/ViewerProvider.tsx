@@ -1,4 +1,4 @@
-import type {Auth} from 'firebase/auth';
+import type {Auth, UserCredential} from 'firebase/auth';
 import {
   createContext,
   use,
@@ -9,13 +9,20 @@ import {
 } from 'react';
 import {useColorScheme} from 'react-native';
 import type {Units} from '@/domain/format/measurements';
+import type {OAuthProviderId} from '@/shared/services/accountServices';
 import type {PlatformMapProps} from '@/shared/services/mapTypes';
 import {ThemeScope} from '@/shared/theme/ThemeScope';
+
+export interface AuthServices {
+  auth: Auth;
+  /** Resolves with null when the user cancels. */
+  signInWithProvider(providerId: OAuthProviderId): Promise<UserCredential | null>;
+}
 
 export interface ViewerServices {
   MapView: ComponentType<PlatformMapProps>;
   /** Imports Firebase, which only the signed-in route needs. */
-  loadAuth(): Promise<Auth>;
+  loadAuthServices(): Promise<AuthServices>;
 }
 
 interface Viewer extends Pick<ViewerServices, 'MapView'> {

@@ -1,5 +1,6 @@
 import type {AccountServices, OAuth, Passkeys} from '@/shared/services/accountServices';
 import type {FakeContext} from '../fakeContext';
+import {createFakeIdToken} from './createFakeIdToken';
 import {createFakeMediaStore} from './createFakeMediaStore';
 import {createAccountOutcomes, type AccountOutcomeStore} from './fakeOutcomes';
 
@@ -22,8 +23,7 @@ function createFakeOAuth(outcomes: AccountOutcomeStore): OAuth {
       if (oauth === 'failed') {
         throw new Error(`The fake provider ${providerId} is set to fail`);
       }
-      // The Auth emulator accepts a token's claims as plain JSON.
-      const idToken = JSON.stringify({sub: email, email, email_verified: true});
+      const idToken = createFakeIdToken(email);
       const appleAuthorization =
         providerId === 'apple.com' ? {code: email, clientId: 'com.wayvolt.app'} : undefined;
       return oauth === 'cancelled'

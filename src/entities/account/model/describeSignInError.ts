@@ -16,6 +16,7 @@ const FIREBASE_MESSAGES: Record<string, string> = {
     "We couldn't create an account with these details. Try signing in, or reset your password.",
   'auth/account-exists-with-different-credential':
     "We couldn't sign you in that way. Try a code by e-mail instead.",
+  'auth/popup-blocked': 'Your browser blocked the sign-in window. Allow pop-ups and try again.',
   'auth/weak-password': 'Choose a longer password.',
   'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes and try again.',

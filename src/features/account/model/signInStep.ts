@@ -1,5 +1,5 @@
 import type {CodeChannel} from '@/domain/accounts/signInSchemas';
-import type {CodeChallenge} from '../api/signInRequests';
+import type {CodeChallenge} from '@/entities/account/api/customTokenSignIn';
 import type {SignInController} from './useSignIn';
 
 /** Each step carries the e-mail address typed so far. */

@@ -8,7 +8,7 @@ import {Sheet} from '@/shared/ui/sheet/Sheet';
 import {SwitchRow} from '@/shared/ui/SwitchRow';
 import {Text} from '@/shared/ui/Text';
 import {useDeleteAccount} from '../model/useDeleteAccount';
-import {ErrorBanner} from './ErrorBanner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 
 export function DeleteAccountRow(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);

@@ -10,7 +10,7 @@ import {FormField} from '@/shared/ui/FormField';
 import {Sheet} from '@/shared/ui/sheet/Sheet';
 import {Text} from '@/shared/ui/Text';
 import {saveProfile} from '../api/accountRequests';
-import {ErrorBanner} from './ErrorBanner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 
 interface ProfileSheetProps {
   profile: Profile;

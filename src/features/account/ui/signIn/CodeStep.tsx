@@ -7,10 +7,14 @@ import {useAppContainer} from '@/shared/container/useAppContainer';
 import {Button} from '@/shared/ui/Button';
 import {FormField} from '@/shared/ui/FormField';
 import {Text} from '@/shared/ui/Text';
-import {requestCode, signInWithCode, type CodeChallenge} from '../../api/signInRequests';
+import {
+  requestCode,
+  signInWithCode,
+  type CodeChallenge,
+} from '@/entities/account/api/customTokenSignIn';
 import type {SignInStepProps} from '../../model/signInStep';
 import {useCountdown} from '../../model/useCountdown';
-import {ErrorBanner} from '../ErrorBanner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 import {StepCard} from './StepCard';
 
 const RESEND_DELAY_S = 30;

@@ -7,9 +7,9 @@ import {recipientSchemas, type CodeChannel} from '@/domain/accounts/signInSchema
 import {useAppContainer} from '@/shared/container/useAppContainer';
 import {Button} from '@/shared/ui/Button';
 import {FormField} from '@/shared/ui/FormField';
-import {requestCode} from '../../api/signInRequests';
+import {requestCode} from '@/entities/account/api/customTokenSignIn';
 import type {SignInStepProps} from '../../model/signInStep';
-import {ErrorBanner} from '../ErrorBanner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 import {EMAIL_FIELD_PROPS, PHONE_FIELD_PROPS} from './fields';
 import {StepCard} from './StepCard';
 

@@ -9,7 +9,7 @@ import {useServices} from '@/shared/container/useAppContainer';
 import {Button} from '@/shared/ui/Button';
 import {FormField} from '@/shared/ui/FormField';
 import type {SignInStepProps} from '../../model/signInStep';
-import {ErrorBanner} from '../ErrorBanner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 import {EMAIL_FIELD_PROPS} from './fields';
 import {StepCard} from './StepCard';
 

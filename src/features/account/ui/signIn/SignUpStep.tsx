@@ -8,7 +8,7 @@ import {Button} from '@/shared/ui/Button';
 import {FormField} from '@/shared/ui/FormField';
 import {signUpWithPassword} from '../../api/signInRequests';
 import type {SignInStepProps} from '../../model/signInStep';
-import {ErrorBanner} from '../ErrorBanner';
+import {ErrorBanner} from '@/entities/account/ui/ErrorBanner';
 import {EMAIL_FIELD_PROPS, PasswordField} from './fields';
 import {StepCard} from './StepCard';
 
