@@ -42,3 +42,19 @@ export function* mapBatches<Item, Result>(
   }
   return results;
 }
+
+/** Runs the steps of each of `items` in turn, with an interruption between items. */
+export function* mapSteps<Item, Result>(
+  items: readonly Item[],
+  getSteps: (item: Item) => Steps<Result>,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    const startFraction = index / items.length;
+    if (index > 0) {
+      yield startFraction;
+    }
+    results.push(yield* scaleSteps(getSteps(item), startFraction, (index + 1) / items.length));
+  }
+  return results;
+}

@@ -1,5 +1,6 @@
+import type {Steps} from '../collections/steps';
 import type {LatLon} from '../geo/coordinates';
-import type {Track, TrackPoint} from '../track/track';
+import {writeTrack, type Track, type TrackPoint} from '../track/track';
 import {computeDistanceToLineM, isInHiddenRadius} from './redactTrack';
 
 type Line = [from: TrackPoint, to: TrackPoint];
@@ -14,20 +15,23 @@ export interface HiddenZone {
 const CORRIDOR_HALF_WIDTH_M = 50;
 
 /** Returns the lines between consecutive points of `track` that `visibleTrack` does not show. */
-export function findRemovedLines(track: Track, visibleTrack: Track): Line[] {
+export function* findRemovedLinesInSteps(track: Track, visibleTrack: Track): Steps<Line[]> {
   const visiblePoints = new Set(visibleTrack.flat());
   const visibleStarts = new Set(visibleTrack.map(segment => segment[0]));
   const resumePoints = new Set(track.map(segment => segment[0]));
-  const points = track.flat();
   const lines: Line[] = [];
-  for (let index = 1; index < points.length; index++) {
-    const from = points[index - 1];
-    const to = points[index];
-    const isCut = visibleStarts.has(to) && !resumePoints.has(to);
-    if (isCut || !visiblePoints.has(from) || !visiblePoints.has(to)) {
-      lines.push([from, to]);
-    }
-  }
+  let from: TrackPoint | null = null;
+  yield* writeTrack(track, {
+    addPoint(to) {
+      const isCut = visibleStarts.has(to) && !resumePoints.has(to);
+      if (from && (isCut || !visiblePoints.has(from) || !visiblePoints.has(to))) {
+        lines.push([from, to]);
+      }
+      from = to;
+    },
+    // The line across a pause counts too.
+    endSegment() {},
+  });
   return lines;
 }
 

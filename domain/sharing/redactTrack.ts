@@ -1,3 +1,4 @@
+import {runSteps, type Steps} from '../collections/steps';
 import {
   computeDistanceM,
   EARTH_RADIUS_M,
@@ -5,7 +6,7 @@ import {
   unwrapLongitude,
   type LatLon,
 } from '../geo/coordinates';
-import type {Track, TrackPoint} from '../track/track';
+import {writeTrack, type Track, type TrackPoint} from '../track/track';
 
 export const HIDDEN_END_LENGTH_M = 400;
 export const HIDDEN_RADIUS_M = 200;
@@ -68,21 +69,26 @@ function reverseTrack(track: Track): Track {
 }
 
 /** Removes the points within the hidden radius, and every line that passes through it. */
-function splitAroundEnds(segment: TrackPoint[], ends: readonly LatLon[]): Track {
+function* splitAroundEnds(track: Track, ends: readonly LatLon[]): Steps<Track> {
   const pieces: Track = [];
   let previous: TrackPoint | null = null;
-  for (const point of segment) {
-    if (isInHiddenRadius(point, ends)) {
+  yield* writeTrack(track, {
+    addPoint(point) {
+      if (isInHiddenRadius(point, ends)) {
+        previous = null;
+        return;
+      }
+      const from = previous;
+      if (!from || ends.some(end => computeDistanceToLineM(end, from, point) < HIDDEN_RADIUS_M)) {
+        pieces.push([]);
+      }
+      pieces[pieces.length - 1].push(point);
+      previous = point;
+    },
+    endSegment() {
       previous = null;
-      continue;
-    }
-    const from = previous;
-    if (!from || ends.some(end => computeDistanceToLineM(end, from, point) < HIDDEN_RADIUS_M)) {
-      pieces.push([]);
-    }
-    pieces[pieces.length - 1].push(point);
-    previous = point;
-  }
+    },
+  });
   return pieces;
 }
 
@@ -90,8 +96,12 @@ function splitAroundEnds(segment: TrackPoint[], ends: readonly LatLon[]): Track 
  * Returns the points of the filtered `track` that others may see: none in its first or last 400 m,
  * and none within 200 m of `ends`. A journey passes the ends of all its parts.
  */
+export function* redactTrackInSteps(track: Track, ends: readonly LatLon[]): Steps<Track> {
+  const trimmed = reverseTrack(removeStart(reverseTrack(removeStart(track))));
+  const pieces = yield* splitAroundEnds(trimmed, ends);
+  return pieces.filter(segment => segment.length > 1);
+}
+
 export function redactTrack(track: Track, ends: readonly LatLon[] = findTrackEnds(track)): Track {
-  return reverseTrack(removeStart(reverseTrack(removeStart(track))))
-    .flatMap(segment => splitAroundEnds(segment, ends))
-    .filter(segment => segment.length > 1);
+  return runSteps(redactTrackInSteps(track, ends));
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {generateTrack} from '../../dev/routes/generateTrack';
 import {buildChargeStop, buildMoment, buildTrip, START_TIME} from '../../tests/support/builders';
 import {
   buildTrack,
@@ -14,7 +15,7 @@ import {decodePreviewRoute} from '../track/previewRoute';
 import {summarizeTrack} from '../track/summarizeTrack';
 import type {Track} from '../track/track';
 import {buildTripOutline} from './buildTripOutline';
-import {redactTrip, type TripContents} from './redactTrip';
+import {redactTrip, redactTripInSteps, type TripContents} from './redactTrip';
 
 const HOUR_MS = 3_600_000;
 
@@ -227,4 +228,28 @@ test('no position of a random journey with moments and charges lies in a hidden 
     ),
     {seed: 8, numRuns: 30},
   );
+});
+
+describe('a trip of 12,000 points', () => {
+  const track = generateTrack({
+    waypoints: [
+      {lat: 47.4, lon: 8.5},
+      {lat: 49, lon: 8.5},
+    ],
+    speedMps: 10,
+    pointCount: 12_000,
+    startAt: START_TIME,
+  });
+  const trip = buildTrip({activity: 'driving', summary: {distanceM: 120_000}});
+  const contents = {trip, parts: [{trip, track}], moments: [], chargeStops: []};
+
+  test.each([true, false])('can be interrupted with hideEnds %s', hideEnds => {
+    const steps = redactTripInSteps({...contents, trip: {...trip, hideEnds}}, () => null);
+
+    expect([...steps].length).toBeGreaterThanOrEqual(4);
+  });
+
+  test('lists each country once, in order of first visit', () => {
+    expect(redactTrip(contents, () => null).countries).toEqual(['CH', 'DE']);
+  });
 });

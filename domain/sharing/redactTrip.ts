@@ -1,15 +1,21 @@
+import {mapBatches, mapSteps, runSteps, scaleSteps, type Steps} from '../collections/steps';
 import type {ChargeStop} from '../energy/chargeStop';
 import {computeBounds, computeDistanceM, type LatLon} from '../geo/coordinates';
 import type {Moment} from '../moments/moment';
 import {locateNearest} from '../route/locateOnRoute';
-import {analyzeTrack} from '../track/analyzeTrack';
+import {analyzeTrackInSteps} from '../track/analyzeTrack';
 import {findCountries} from '../track/findCountries';
 import type {Route, Track} from '../track/track';
 import {buildTripView} from '../trips/buildTripView';
 import type {Trip} from '../trips/trip';
 import type {ChargeStopView, MomentView, TripView} from '../trips/tripView';
-import {findRemovedLines, isInHiddenZone, type HiddenZone} from './hiddenZone';
-import {findTrackEnds, HIDDEN_END_LENGTH_M, isInHiddenRadius, redactTrack} from './redactTrack';
+import {findRemovedLinesInSteps, isInHiddenZone, type HiddenZone} from './hiddenZone';
+import {
+  findTrackEnds,
+  HIDDEN_END_LENGTH_M,
+  isInHiddenRadius,
+  redactTrackInSteps,
+} from './redactTrack';
 
 export interface TripContents {
   trip: Trip;
@@ -19,20 +25,36 @@ export interface TripContents {
   chargeStops: readonly ChargeStop[];
 }
 
+type Part = TripContents['parts'][number];
 type GetImageUri = (moment: Moment) => string | null;
 
 export const MIN_VISIBLE_ROUTE_LENGTH_M = 2 * HIDDEN_END_LENGTH_M;
 const MAX_MOMENT_OFFSET_M = 200;
+const STEP_MOMENT_COUNT = 4;
+const STEP_COUNTRY_SAMPLE_COUNT = 200;
 
-function buildView(
+function* buildView(
   {trip, parts, moments, chargeStops}: TripContents,
   getUri: GetImageUri,
-): TripView {
-  const analyzedParts = parts.map(part => ({
+): Steps<TripView> {
+  const analyses = yield* mapSteps(parts, part =>
+    analyzeTrackInSteps(part.track, part.trip.activity),
+  );
+  const analyzedParts = parts.map((part, index) => ({
     trip: part.trip,
-    route: analyzeTrack(part.track, part.trip.activity).route,
+    route: analyses[index].route,
   }));
   return buildTripView(trip, analyzedParts, moments, chargeStops, getUri);
+}
+
+function* redactPart(
+  {trip, track}: Part,
+  ends: readonly LatLon[],
+): Steps<Part & Pick<HiddenZone, 'removedLines'>> {
+  const isTooShort = trip.summary.distanceM < MIN_VISIBLE_ROUTE_LENGTH_M;
+  const visibleTrack = isTooShort ? [] : yield* scaleSteps(redactTrackInSteps(track, ends), 0, 0.7);
+  const removedLines = yield* scaleSteps(findRemovedLinesInSteps(track, visibleTrack), 0.7, 1);
+  return {trip, track: visibleTrack, removedLines};
 }
 
 function isNearRoute(position: LatLon, route: Route): boolean {
@@ -40,12 +62,12 @@ function isNearRoute(position: LatLon, route: Route): boolean {
   return nearest !== null && computeDistanceM(position, nearest) <= MAX_MOMENT_OFFSET_M;
 }
 
-function redactMoments(view: TripView, zone: HiddenZone): MomentView[] {
-  return view.moments.flatMap(moment => {
+function redactMoments(moments: MomentView[], route: Route, zone: HiddenZone): MomentView[] {
+  return moments.flatMap(moment => {
     const {kind, location} = moment;
     // A moment far from the route may be from home: before leaving, or in a trimmed part.
     const isShown =
-      location !== null && !isInHiddenZone(location, zone) && isNearRoute(location, view.route);
+      location !== null && !isInHiddenZone(location, zone) && isNearRoute(location, route);
     if (isShown) {
       return moment;
     }
@@ -63,23 +85,27 @@ function redactChargeStop(chargeStop: ChargeStopView, zone: HiddenZone): ChargeS
  * the visible points alone, so no chart, stop or bound can derive from a hidden one. Only the
  * totals, such as distance and moving time, still cover the whole trip.
  */
-export function redactTrip(contents: TripContents, getImageUri: GetImageUri): TripView {
+export function* redactTripInSteps(
+  contents: TripContents,
+  getImageUri: GetImageUri,
+): Steps<TripView> {
   if (!contents.trip.hideEnds) {
-    return buildView(contents, getImageUri);
+    return yield* buildView(contents, getImageUri);
   }
   const ends = contents.parts.flatMap(part => findTrackEnds(part.track));
-  const parts = contents.parts.map(({trip, track}) => ({
-    trip,
-    track: trip.summary.distanceM < MIN_VISIBLE_ROUTE_LENGTH_M ? [] : redactTrack(track, ends),
-  }));
-  const removedLines = parts.flatMap((part, index) =>
-    findRemovedLines(contents.parts[index].track, part.track),
-  );
-  const zone = {ends, removedLines};
+  const partSteps = mapSteps(contents.parts, part => redactPart(part, ends));
+  const parts = yield* scaleSteps(partSteps, 0, 0.2);
+  const zone = {ends, removedLines: parts.flatMap(part => part.removedLines)};
 
-  const view = buildView({...contents, parts}, getImageUri);
+  const view = yield* scaleSteps(buildView({...contents, parts}, getImageUri), 0.2, 0.8);
   const samples = view.route.segments.flat();
   const stops = view.route.stops.filter(stop => !isInHiddenRadius(stop, ends));
+  const countrySteps = mapBatches(samples, STEP_COUNTRY_SAMPLE_COUNT, findCountries);
+  const countryBatches = yield* scaleSteps(countrySteps, 0.8, 0.9);
+  const momentSteps = mapBatches(view.moments, STEP_MOMENT_COUNT, moments =>
+    redactMoments(moments, view.route, zone),
+  );
+  const momentBatches = yield* scaleSteps(momentSteps, 0.9, 1);
   return {
     id: view.id,
     title: view.title,
@@ -89,11 +115,15 @@ export function redactTrip(contents: TripContents, getImageUri: GetImageUri): Tr
     endAt: samples.at(-1)?.t ?? view.endAt,
     utcOffsetMinutes: view.utcOffsetMinutes,
     utcOffsetChanges: view.utcOffsetChanges,
-    countries: findCountries(samples),
+    countries: [...new Set(countryBatches.flat())],
     stats: {...view.stats, stopCount: stops.length},
     bounds: computeBounds(samples),
     route: {...view.route, stops},
-    moments: redactMoments(view, zone),
+    moments: momentBatches.flat(),
     chargeStops: view.chargeStops.map(chargeStop => redactChargeStop(chargeStop, zone)),
   };
+}
+
+export function redactTrip(contents: TripContents, getImageUri: GetImageUri): TripView {
+  return runSteps(redactTripInSteps(contents, getImageUri));
 }

@@ -1,11 +1,12 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {redactTrip, type TripContents} from '@/domain/sharing/redactTrip';
+import {redactTripInSteps, type TripContents} from '@/domain/sharing/redactTrip';
 import type {Trip} from '@/domain/trips/trip';
 import type {TripView} from '@/domain/trips/tripView';
 import {usePhotoUris} from '@/entities/moment/model/usePhotoUris';
 import type {AppContainer} from '@/shared/container/appContainer';
 import {useAppContainer} from '@/shared/container/useAppContainer';
+import {runStepsAsync} from '@/shared/lib/runStepsAsync';
 import {useRecords} from '@/shared/storage/useRecords';
 import {getTrackStore} from './trackStore';
 import {useTrip} from './useTrips';
@@ -15,11 +16,16 @@ async function loadRedactedView(
   container: AppContainer,
   partTrips: Trip[],
   contents: Omit<TripContents, 'parts'>,
+  signal: AbortSignal,
 ): Promise<TripView> {
   const parts = await Promise.all(
-    partTrips.map(async trip => ({trip, track: await getTrackStore(container).loadTrack(trip)})),
+    partTrips.map(async trip => ({
+      trip,
+      track: await getTrackStore(container).loadTrack(trip, {signal}),
+    })),
   );
-  return redactTrip({...contents, parts}, () => null);
+  const steps = redactTripInSteps({...contents, parts}, () => null);
+  return runStepsAsync(container, steps, {signal});
 }
 
 /** Returns the user's own trip as others see it. It follows the trip's `hideEnds`. */
@@ -46,7 +52,7 @@ export function useRedactedTripView(tripId: string): TripViewState {
       chargeStops,
     ],
     queryFn: trip
-      ? () => loadRedactedView(container, parts, {trip, moments, chargeStops})
+      ? ({signal}) => loadRedactedView(container, parts, {trip, moments, chargeStops}, signal)
       : skipToken,
     networkMode: 'always',
     staleTime: Infinity,
