@@ -13,6 +13,7 @@ test.each<Case>([
   ['Type2', 'AC_2_PHASE', null, 230, 16, 7.4],
   ['Type2', 'AC_1_PHASE', null, 230, 16, 3.7],
   ['Type2', 'AC_3_PHASE', 7_360_000, 230, 16, 11],
+  ['Type2', 'AC_3_PHASE', 22, 230, 32, 22],
   ['Type2', 'AC_3_PHASE', null, 230, 320, null],
   ['CCS2', 'DC', 2_000_000, null, null, null],
   ['Type2', null, null, 230, 32, null],

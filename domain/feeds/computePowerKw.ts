@@ -1,5 +1,7 @@
 import type {ConnectorType} from '../stations/station';
 
+/** A lower declared power is in kW by mistake, or has a thousands separator. */
+const MIN_DECLARED_POWER_W = 1_000;
 const MAX_DC_POWER_KW = 1_500;
 const MAX_AC_POWER_KW = 50;
 const MAX_LINE_TO_NEUTRAL_VOLTAGE = 300;
@@ -41,6 +43,8 @@ function computeRatedPowerKw({powerType, voltage, amperage}: PowerRating): numbe
 export function computePowerKw(rating: PowerRating): number | null {
   const isDc = rating.powerType === 'DC' || rating.type === 'CCS2' || rating.type === 'CHAdeMO';
   const maxPowerKw = isDc ? MAX_DC_POWER_KW : MAX_AC_POWER_KW;
-  const candidates = [(rating.declaredPowerW ?? 0) / 1000, computeRatedPowerKw(rating)];
+  const declaredPowerW = rating.declaredPowerW ?? 0;
+  const declaredPowerKw = declaredPowerW >= MIN_DECLARED_POWER_W ? declaredPowerW / 1000 : 0;
+  const candidates = [declaredPowerKw, computeRatedPowerKw(rating)];
   return candidates.find(powerKw => powerKw > 0 && powerKw <= maxPowerKw) ?? null;
 }

@@ -32,6 +32,22 @@ test('adds VAT to a net price', () => {
   });
 });
 
+test('reads a quoted price and VAT with decimal commas', () => {
+  expect(resolveComponents([{type: 'ENERGY', price: '0,55', vat: '8,1'}])?.pricePerKwh).toBe(0.5946);
+});
+
+test('reads blank optional fields as absent', () => {
+  const elements = [buildEnergyElement(0.2, {start_time: '', end_date: ' ', day_of_week: ''})];
+
+  expect(resolvePrice([{elements, end_date_time: ''}])?.pricePerKwh).toBe(0.2);
+});
+
+test('rejects a tariff with an unreadable restriction', () => {
+  const elements = [buildEnergyElement(0.2, {start_time: 'evening'})];
+
+  expect(tariffSchema.safeParse(buildOcpiTariff({elements})).success).toBe(false);
+});
+
 test.each(['YES', 'N/A'])('adds no VAT when tax_included is %s', taxIncluded => {
   const components = [{type: 'ENERGY', price: 0.45, vat: 8.1}];
 
@@ -60,7 +76,7 @@ test('a single FLAT component of 0 is free of charge', () => {
   expect(resolveComponents([{type: 'FLAT', price: 0}])?.pricePerKwh).toBe(0);
 });
 
-test.each([{type: 'TIME', price: 2}, {type: 'ENERGY', price: null}, {type: 'FLAT'}])(
+test.each([{type: 'TIME', price: 2}, {type: 'ENERGY', price: null}, {type: 'ENERGY', price: -1}, {type: 'FLAT'}])(
   'the only component %j gives no price',
   component => {
     expect(resolveComponents([component])?.pricePerKwh).toBeNull();
@@ -74,6 +90,7 @@ test('no tariff gives null', () => {
 test.each([
   [['REGULAR', null, 'AD_HOC_PAYMENT'], 2],
   [['REGULAR', null], 1],
+  [['REGULAR', ''], 1],
   [['PROFILE_GREEN', 'REGULAR'], 1],
 ])('among the types %j it prefers index %d', (types, expectedIndex) => {
   const tariffs = types.map((type, index) => ({type, elements: [buildEnergyElement(index)]}));
@@ -107,6 +124,8 @@ test.each([
   [{day_of_week: ['SATURDAY']}, 0.2],
   [{day_of_week: ['MONDAY']}, 0.5],
   [{start_date: '2026-09-12'}, 0.2],
+  [{start_date: '2026-09-12T00:00:00Z'}, 0.2],
+  [{start_time: ' 11:00 '}, 0.2],
   [{end_date: '2026-09-12'}, 0.5],
   [{min_kwh: 0, min_duration: 0, max_duration: 1800}, 0.2],
   [{min_kwh: 10}, 0.5],

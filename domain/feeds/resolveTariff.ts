@@ -5,6 +5,8 @@ import type {OcpiTariff} from './ocpi/tariffSchema';
 const PREFERRED_TYPES = ['AD_HOC_PAYMENT', null, 'REGULAR'];
 const FEE_TYPES = ['TIME', 'PARKING_TIME', 'FLAT'];
 const TAX_INCLUDED_VALUES: (string | null)[] = ['YES', 'N/A'];
+/** OCPI's precision. Three decimals would turn 0.5946 into 0.595, which is shown as 0.60. */
+const PRICE_SCALE = 10_000;
 
 function getTypeRank({type}: OcpiTariff): number {
   return PREFERRED_TYPES.includes(type) ? PREFERRED_TYPES.indexOf(type) : PREFERRED_TYPES.length;
@@ -35,7 +37,7 @@ function priceTariff(tariff: OcpiTariff, start: ChargingStart): Tariff {
   const grossPrice = energy.price * (1 + (vatPct ?? 0) / 100);
   return {
     ...common,
-    pricePerKwh: Math.round(grossPrice * 1000) / 1000,
+    pricePerKwh: Math.round(grossPrice * PRICE_SCALE) / PRICE_SCALE,
     isBeforeTax: vatPct === null && energy.price !== 0,
   };
 }

@@ -29,9 +29,11 @@ test.each([
 });
 
 test.each([
-  ['[{"id":', 'is not JSON or gzip JSON'],
-  ['[]', 'has no valid OCPI location (the list is empty)'],
-  ['{"status_code": 2001}', 'holds an OCPI error response with status_code 2001'],
-])('refuses %s', async (contents, message) => {
+  ['truncated JSON', '[{"id":', 'is not UTF-8 JSON'],
+  ['Latin-1', Buffer.from(LOCATION_JSON.replace('Luzern', 'Zürich'), 'latin1'), 'is not UTF-8'],
+  ['an empty array', '[]', 'has no valid OCPI location (the list is empty)'],
+  ['an envelope without data', '{"status_code": 1000}', '(the list is empty)'],
+  ['an error response', '{"status_code": 2001}', 'has OCPI status 2001'],
+])('refuses %s', async (_, contents, message) => {
   await expect(readLocations(contents)).rejects.toThrow(message);
 });

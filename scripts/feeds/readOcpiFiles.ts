@@ -3,6 +3,7 @@ import {gunzipSync} from 'node:zlib';
 import {buildStations} from '../../domain/feeds/buildStations';
 import {applyFeedUpdate, EMPTY_CONTENT, EMPTY_UPDATE} from '../../domain/feeds/feedContent';
 import {parseLocation} from '../../domain/feeds/ocpi/parseLocation';
+import {readEnvelope} from '../../domain/feeds/ocpi/readEnvelope';
 import {tariffSchema} from '../../domain/feeds/ocpi/tariffSchema';
 import {parseRecords, type RecordLog} from '../../domain/feeds/recordLog';
 import type {Station} from '../../domain/stations/station';
@@ -20,9 +21,10 @@ async function readJsonFile(path: string): Promise<unknown> {
   try {
     const isGzip = bytes.subarray(0, GZIP_SIGNATURE.length).equals(GZIP_SIGNATURE);
     // TextDecoder drops the byte order mark that some editors write.
-    return JSON.parse(new TextDecoder().decode(isGzip ? gunzipSync(bytes) : bytes));
+    const decoder = new TextDecoder('utf-8', {fatal: true});
+    return JSON.parse(decoder.decode(isGzip ? gunzipSync(bytes) : bytes));
   } catch (error) {
-    throw new Error(`${path} is not JSON or gzip JSON: ${(error as Error).message}`, {
+    throw new Error(`${path} is not UTF-8 JSON, plain or gzip: ${(error as Error).message}`, {
       cause: error,
     });
   }
@@ -30,11 +32,8 @@ async function readJsonFile(path: string): Promise<unknown> {
 
 /** Returns the records of a file that holds an OCPI array or object, bare or in its envelope. */
 export async function readOcpiRecords(path: string): Promise<unknown[]> {
-  const body = (await readJsonFile(path)) as {status_code?: number; data?: unknown} | null;
-  if (body?.status_code !== undefined && Math.floor(body.status_code / 1000) !== 1) {
-    throw new Error(`${path} holds an OCPI error response with status_code ${body.status_code}`);
-  }
-  return [body?.data ?? body].flat();
+  const body = await readJsonFile(path);
+  return [readEnvelope(body, path) ?? body].flat();
 }
 
 /** Returns the stations that a first poll of these files would store at `time`. */

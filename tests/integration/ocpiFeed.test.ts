@@ -74,6 +74,14 @@ test('it narrows a truncated status window, and fails when the shortest is trunc
   expect(listPaths(feed.requests).filter(path => path === 'status')).toHaveLength(10);
 });
 
+test('a list of changes with null data is empty', async () => {
+  const feed = backend.createFeed({fullPollIntervalS: 3600});
+  await feed.pollStations([STATION]);
+  feed.intercept = (_request, response) => response.json({status_code: 1000, data: null});
+
+  expect(await feed.poll()).toEqual({outcome: 'succeeded', stationCount: 1, writeCount: 0});
+});
+
 test('it retries a server error within the poll', async () => {
   const feed = backend.createFeed();
   feed.intercept = (_request, response, next) =>

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {mapStatus} from '../ocpi/enumerations';
-import {enumField, idField, timestampField} from '../ocpi/fields';
+import {defineOptionalField, enumField, idField, timestampField} from '../ocpi/fields';
 import {parseLocation} from '../ocpi/parseLocation';
 import {tariffSchema, type OcpiTariff} from '../ocpi/tariffSchema';
 import {parseRecords, type RecordLog} from '../recordLog';
@@ -13,11 +13,11 @@ const featureSchema = z.object({
     operator: z.looseObject({}).nullish(),
     address: z.looseObject({}),
     opening_times: z.looseObject({}).nullish(),
-    evses: z.array(z.looseObject({})).nullish(),
+    evses: z.array(defineOptionalField(z.looseObject({}))).nullish(),
   }),
 });
 
-const statusSchema = z.object({evseId: idField, status: enumField, modifiedAt: timestampField});
+const statusSchema = z.object({evseId: idField, status: defineOptionalField(enumField), modifiedAt: timestampField});
 
 /** Digitraffic uses OCPI's field names in camelCase. */
 function convertKeysToSnakeCase(value: unknown): unknown {
@@ -49,7 +49,7 @@ function convertToOcpiLocation({geometry, properties}: z.output<typeof featureSc
     country: address.country_code,
     coordinates: {latitude, longitude},
     opening_times: {...openingTimes, twentyfourseven: openingTimes?.twenty_four_seven},
-    evses: evses?.map(evse => ({uid: evse.id, connectors: evse.connectors})),
+    evses: evses?.map(evse => ({uid: evse?.id, connectors: evse?.connectors})),
     last_updated: properties.modified_at,
   };
 }

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 import {
+  booleanField,
+  defineNullableField,
   defineOptionalField,
   enumField,
   idField,
@@ -21,7 +23,7 @@ const connectorSchema = z.object({
   max_electric_power: optionalNumber,
   max_voltage: optionalNumber,
   max_amperage: optionalNumber,
-  tariff_ids: defineOptionalField(z.array(idField)),
+  tariff_ids: defineOptionalField(z.array(defineOptionalField(idField))),
   // The names in OCPI 2.1.1.
   voltage: optionalNumber,
   amperage: optionalNumber,
@@ -31,16 +33,16 @@ const connectorSchema = z.object({
 const evseSchema = z.object({
   uid: idField,
   status: defineOptionalField(enumField),
-  connectors: z.array(connectorSchema).nullish(),
+  connectors: defineNullableField(z.array(defineOptionalField(connectorSchema))),
   last_updated: defineOptionalField(timestampField),
 });
 
 const openingTimesSchema = z.object({
-  twentyfourseven: z.boolean().nullish(),
+  twentyfourseven: defineNullableField(booleanField),
   regular_hours: z
     .array(
       z.object({
-        weekday: z.number().int().min(1).max(7),
+        weekday: numberField.pipe(z.int().min(1).max(7)),
         period_begin: timeOfDayField,
         period_end: timeOfDayField,
       }),
@@ -51,7 +53,7 @@ const openingTimesSchema = z.object({
 export const locationSchema = z.object({
   ...partyFields,
   id: idField,
-  publish: z.boolean().nullish(),
+  publish: defineNullableField(booleanField),
   name: optionalText,
   address: optionalText,
   postal_code: optionalText,
@@ -65,7 +67,7 @@ export const locationSchema = z.object({
   operator: businessSchema,
   owner: businessSchema,
   opening_times: defineOptionalField(openingTimesSchema),
-  evses: z.array(evseSchema).nullish(),
+  evses: defineNullableField(z.array(defineOptionalField(evseSchema))),
   last_updated: defineOptionalField(timestampField),
 });
 

@@ -99,8 +99,32 @@ test('reads a timestamp without Z as UTC', () => {
   expect(buildSite({last_updated: '2026-09-12T08:00:00'}).updatedAt).toBe(1789200000000);
 });
 
-test('gives an unpublished location no EVSE', () => {
-  expect(buildSite({publish: false}).evses).toEqual([]);
+test.each([false, 'false', ' FALSE '])('gives a location with publish %j no EVSE', publish => {
+  expect(buildSite({publish}).evses).toEqual([]);
+});
+
+test.each([
+  {publish: 'true'},
+  {publish: ''},
+  {postal_code: 6003},
+  {city: '6003 Luzern'},
+  {address: 'Uferstrasse 12, ', city: 'Luzern,'},
+  {coordinates: {latitude: '47,050', longitude: ' 8,3 '}},
+  {evses: [null, {uid: null}, buildOcpiEvse()]},
+  {evses: [buildOcpiEvse({connectors: [null, buildOcpiConnector()]})]},
+  {evses: [buildOcpiEvse({connectors: [buildOcpiConnector({tariff_ids: [null, '', 't1']})]})]},
+])('a location with %j equals the clean one', overrides => {
+  expect(buildSite(overrides)).toEqual(buildSite());
+});
+
+test('logs an invalid EVSE beside a valid one', () => {
+  const log = createRecordLog();
+
+  parseLocation(buildOcpiLocation({evses: [{}, buildOcpiEvse()]}), 'feed', log);
+
+  expect(log.skippedRecordExamples).toEqual([
+    'id "loc1": evses: An EVSE has no valid uid or connectors',
+  ]);
 });
 
 test('keeps the newest of two EVSEs with one uid', () => {
@@ -126,8 +150,8 @@ test('names a location without a name after its street', () => {
   expect(buildSite({name: ' '}).name).toBe('Uferstrasse 12');
 });
 
-test('keeps the hours of a site that closes', () => {
-  const regularHours = [{weekday: 6, period_begin: '8:00', period_end: '16:30:00'}];
+test.each([6, '6'])('keeps the hours of a site that closes on weekday %j', weekday => {
+  const regularHours = [{weekday, period_begin: '8:00', period_end: '16:30:00'}];
 
   const site = buildSite({opening_times: {twentyfourseven: false, regular_hours: regularHours}});
 
@@ -150,6 +174,8 @@ test.each([
   [{coordinates: {latitude: '', longitude: '8.3'}}, 'id "loc1": coordinates.latitude:'],
   [{coordinates: {latitude: '91', longitude: '8.3'}}, 'id "loc1": coordinates.latitude:'],
   [{id: null}, 'id null: id:'],
+  [{publish: 'maybe'}, 'id "loc1": publish:'],
+  [{evses: [{uid: null}]}, 'id "loc1": evses:'],
 ])('skips and logs a location with %j', (overrides, expectedExample) => {
   const log = createRecordLog();
 

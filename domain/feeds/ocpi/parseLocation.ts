@@ -8,6 +8,7 @@ import {logSkippedRecord, parseRecord, type RecordLog} from '../recordLog';
 import type {Evse, Site, SiteConnector} from '../site';
 import {findAlpha2Code, isNearCountry, MAX_BORDER_DISTANCE_KM} from '../siteCountry';
 import {mapConnectorType, mapStatus} from './enumerations';
+import {formatAddress} from './formatAddress';
 import {
   locationSchema,
   type OcpiConnector,
@@ -18,18 +19,18 @@ import {
 const UNKNOWN_OPERATOR_NAME = 'Unknown operator';
 
 function convertConnector(
-  connector: OcpiConnector,
+  connector: OcpiConnector | null,
   location: OcpiLocation,
   log: RecordLog,
 ): SiteConnector | null {
-  const type = mapConnectorType(connector.standard);
-  if (!type) {
-    const standard = String(connector.standard);
+  const type = mapConnectorType(connector?.standard ?? null);
+  if (!connector || !type) {
+    const standard = connector?.standard ?? 'none';
     log.omittedConnectorCounts.set(standard, (log.omittedConnectorCounts.get(standard) ?? 0) + 1);
     return null;
   }
   const amperage = connector.max_amperage ?? connector.amperage;
-  const tariffIds = connector.tariff_ids ?? (connector.tariff_id ? [connector.tariff_id] : []);
+  const tariffIds = [...(connector.tariff_ids ?? []), connector.tariff_id].filter(id => id !== null);
   return {
     id: connector.id?.toLowerCase() ?? '',
     type,
@@ -59,23 +60,13 @@ function convertEvse(evse: OcpiEvse, location: OcpiLocation, log: RecordLog): Ev
 }
 
 /** Sorts by id, so that a feed that reorders its EVSEs changes no station. */
-function convertEvses(location: OcpiLocation, log: RecordLog): Evse[] {
-  const evses = (location.evses ?? []).map(evse => convertEvse(evse, location, log));
+function convertEvses(evses: OcpiEvse[], location: OcpiLocation, log: RecordLog): Evse[] {
   const newestEvses = indexNewest(
-    evses,
+    evses.map(evse => convertEvse(evse, location, log)),
     evse => evse.id,
     evse => evse.statusAt,
   );
   return [...newestEvses.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
-}
-
-function formatAddress({address, postal_code: postalCode, city}: OcpiLocation): string {
-  const street = address ?? '';
-  const locality = [postalCode, city].filter(Boolean).join(' ');
-  // Some operators repeat the whole postal address in the street field.
-  return street.includes(locality) && postalCode
-    ? street
-    : [street, locality].filter(Boolean).join(', ');
 }
 
 function convertOpeningHours({opening_times: times}: OcpiLocation): OpeningPeriod[] | null {
@@ -102,6 +93,14 @@ export function parseLocation(record: unknown, feedId: string, log: RecordLog): 
     logSkippedRecord(log, record, reason);
     return null;
   }
+  const evses = (location.evses ?? []).filter(evse => evse !== null);
+  if (location.evses?.includes(null)) {
+    logSkippedRecord(log, record, 'evses: An EVSE has no valid uid or connectors');
+    // A site without EVSEs would remove its station at once, but an absent one stays.
+    if (evses.length === 0) {
+      return null;
+    }
+  }
   // Several brands can share one party_id, so the operator's name identifies it.
   const operatorName =
     location.operator?.name || location.owner?.name || location.party_id || UNKNOWN_OPERATOR_NAME;
@@ -118,7 +117,7 @@ export function parseLocation(record: unknown, feedId: string, log: RecordLog): 
     lon,
     timeZone: declaredZone && isKnownTimeZone(declaredZone) ? declaredZone : findTimeZone(lat, lon),
     openingHours: convertOpeningHours(location),
-    evses: location.publish === false ? [] : convertEvses(location, log),
+    evses: location.publish === false ? [] : convertEvses(evses, location, log),
     updatedAt: location.last_updated ?? 0,
   };
 }

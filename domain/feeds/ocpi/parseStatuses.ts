@@ -3,13 +3,13 @@ import {buildSiteId} from '../identifiers';
 import {parseRecords, type RecordLog} from '../recordLog';
 import type {StatusUpdate} from '../site';
 import {mapStatus} from './enumerations';
-import {enumField, idField, partyFields, timestampField} from './fields';
+import {defineOptionalField, enumField, idField, partyFields, timestampField} from './fields';
 
 const statusSchema = z.object({
   ...partyFields,
   location_id: idField,
   evse_uid: idField,
-  status: enumField,
+  status: defineOptionalField(enumField),
   last_updated: timestampField,
 });
 

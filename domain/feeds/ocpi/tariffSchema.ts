@@ -1,5 +1,7 @@
 import {z} from 'zod';
 import {
+  dateField,
+  defineNullableField,
   defineOptionalField,
   enumField,
   idField,
@@ -11,24 +13,27 @@ import {
 
 // An unreadable restriction rejects its tariff: ignoring it could show a price that does not apply.
 const restrictionsSchema = z.object({
-  start_time: timeOfDayField.nullish(),
-  end_time: timeOfDayField.nullish(),
-  start_date: z.iso.date().nullish(),
-  end_date: z.iso.date().nullish(),
-  day_of_week: z.array(enumField).nullish(),
-  min_kwh: numberField.nullish(),
-  min_duration: numberField.nullish(),
-  min_power: numberField.nullish(),
-  max_power: numberField.nullish(),
-  min_current: numberField.nullish(),
-  max_current: numberField.nullish(),
-  reservation: enumField.nullish(),
+  start_time: defineNullableField(timeOfDayField),
+  end_time: defineNullableField(timeOfDayField),
+  start_date: defineNullableField(dateField),
+  end_date: defineNullableField(dateField),
+  day_of_week: defineNullableField(z.array(enumField)),
+  min_kwh: defineNullableField(numberField),
+  min_duration: defineNullableField(numberField),
+  min_power: defineNullableField(numberField),
+  max_power: defineNullableField(numberField),
+  min_current: defineNullableField(numberField),
+  max_current: defineNullableField(numberField),
+  reservation: defineNullableField(enumField),
 });
+
+// A negative amount, such as -1, stands for an unknown one.
+const amountField = defineOptionalField(numberField.pipe(z.number().min(0)));
 
 const priceComponentSchema = z.object({
   type: enumField,
-  price: defineOptionalField(numberField),
-  vat: defineOptionalField(numberField),
+  price: amountField,
+  vat: amountField,
 });
 
 export const tariffSchema = z.object({
@@ -37,12 +42,12 @@ export const tariffSchema = z.object({
   currency: enumField.regex(/^[A-Z]{3}$/),
   type: defineOptionalField(enumField),
   tax_included: defineOptionalField(enumField),
-  start_date_time: timestampField.nullish(),
-  end_date_time: timestampField.nullish(),
+  start_date_time: defineNullableField(timestampField),
+  end_date_time: defineNullableField(timestampField),
   elements: z.array(
     z.object({
       price_components: z.array(priceComponentSchema),
-      restrictions: restrictionsSchema.nullish(),
+      restrictions: defineNullableField(restrictionsSchema),
     }),
   ),
   last_updated: defineOptionalField(timestampField),

@@ -1,17 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import LinkHeader from 'http-link-header';
-import {z} from 'zod';
+import {readEnvelope} from '../../../domain/feeds/ocpi/readEnvelope';
 import type {FeedRequest} from '../feedAdapter';
 import type {FeedConfig} from '../feedConfig';
 import {requestFeed} from '../requestFeed';
 
 const MAX_PAGE_COUNT = 1_000;
-
-const envelopeSchema = z.object({
-  status_code: z.coerce.number(),
-  status_message: z.string().nullish(),
-  data: z.unknown().optional(),
-});
 
 function buildHeaders({token, isTokenBase64}: FeedConfig): Record<string, string> {
   const headers = {'X-Request-ID': randomUUID(), 'X-Correlation-ID': randomUUID()};
@@ -23,15 +17,11 @@ function buildHeaders({token, isTokenBase64}: FeedConfig): Record<string, string
 }
 
 function readRecords(url: URL, body: unknown): unknown[] {
-  const envelope = envelopeSchema.safeParse(body).data;
-  if (envelope && Math.floor(envelope.status_code / 1000) !== 1) {
-    const {status_code: code, status_message: message} = envelope;
-    throw new Error(`GET ${url.pathname} returned OCPI status ${code} ${message ?? ''}`.trim());
-  }
-  if (!Array.isArray(envelope?.data)) {
+  const records = readEnvelope(body, `The response to GET ${url.pathname}`);
+  if (!Array.isArray(records)) {
     throw new Error(`GET ${url.pathname} did not return an OCPI envelope with a data array`);
   }
-  return envelope.data;
+  return records;
 }
 
 function findNextUrl(url: URL, linkHeader: string | undefined): URL | null {
