@@ -58,6 +58,14 @@ test('shows stations on both sides of longitude 180', () => {
   expect(clusterStations(selectAll(stations), [], viewport)).toHaveLength(2);
 });
 
+test('keeps apart two stations of one tile that are far apart on one meridian', () => {
+  const stations = buildStations(ZURICH, {...ZURICH, lat: 46.5});
+
+  const clusters = clusterStations(selectAll(stations), [], buildViewport(ZURICH, 8));
+
+  expect(clusters.map(cluster => cluster.station?.id).sort()).toEqual(['s0', 's1']);
+});
+
 test('counts a tile that is not loaded from its summary', () => {
   const [summary] = buildDecodedTiles(buildStations(ZURICH, ZURICH, ZURICH));
 

@@ -49,9 +49,12 @@ function addStations(grid: ClusterGrid, {stations, points, indexes}: StationSele
   }
 }
 
-/** A tile no wider than a cluster marker is counted as a whole, which skips its stations. */
-function isSmallerThanMarker({west, east}: Bounds, worldSize: number): boolean {
-  return ((east - west) / 360) * worldSize <= 2 * CLUSTER_EXTENT.halfWidth;
+/** A tile no larger than a cluster marker is counted as a whole, which skips its stations. */
+function isSmallerThanMarker({south, west, north, east}: Bounds, worldSize: number): boolean {
+  const topLeft = projectMercator({lat: north, lon: west});
+  const bottomRight = projectMercator({lat: south, lon: east});
+  const longerSide = Math.max(bottomRight.x - topLeft.x, bottomRight.y - topLeft.y);
+  return longerSide * worldSize <= 2 * CLUSTER_EXTENT.halfWidth;
 }
 
 interface PlacedCell {

@@ -1,5 +1,5 @@
 import {buildConnector} from '../../tests/support/builders';
-import {describeConnector, groupConnectors} from './connectorGroups';
+import {describeConnector, formatPowerKw, groupConnectors} from './connectorGroups';
 
 test('groups alike connectors, most powerful first and unknown power last', () => {
   const groups = groupConnectors([
@@ -14,4 +14,12 @@ test('groups alike connectors, most powerful first and unknown power last', () =
     ['Type 2 · 3.7 kW', 1],
     ['Tesla', 1],
   ]);
+});
+
+test.each([
+  [3.68, '3.7'],
+  [22.08, '22'],
+  [49.5, '49'],
+])('formats %d kW as %s', (powerKw, expected) => {
+  expect(formatPowerKw(powerKw)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import {projectMercator, type MercatorPoint} from '../geo/mercator';
+import {buildConnectorIndex, type ConnectorIndex} from './connectorIndex';
 import {CONNECTOR_STATUSES, type Connector, type Station} from './station';
 import type {StationLayout, TileData, TileStatus, TileSummary} from './tile';
 
@@ -12,15 +13,14 @@ export interface StaticTile extends TileSummary {
   data: TileData;
   points: MercatorPoint[];
   indexesByStationId: ReadonlyMap<string, number>;
+  connectorIndex: ConnectorIndex;
 }
 
 /** In the tile format, connector and EVSE ids are indexes, and `updatedAt` is `dataReceivedAt`. */
 export interface DecodedTile extends StaticTile {
   dataReceivedAt: number;
   stations: Station[];
-  /** One station for each distinct layout and status, so that a filter runs once for all alike. */
-  profiles: Station[];
-  profileIndexes: number[];
+  availableConnectorIndex: ConnectorIndex;
 }
 
 export function decodeTileData(summary: TileSummary, data: TileData): StaticTile {
@@ -29,7 +29,7 @@ export function decodeTileData(summary: TileSummary, data: TileData): StaticTile
     indexesByStationId.set(record[0], index);
     return projectMercator({lat: record[3], lon: record[4]});
   });
-  return {...summary, data, points, indexesByStationId};
+  return {...summary, data, points, indexesByStationId, connectorIndex: buildConnectorIndex(data)};
 }
 
 function decodeConnectors(data: TileData, layout: StationLayout, statusCodes: string): Connector[] {
@@ -50,18 +50,18 @@ function decodeConnectors(data: TileData, layout: StationLayout, statusCodes: st
 export function applyTileStatus(tile: StaticTile, status: DatedTileStatus): DecodedTile {
   const {data} = tile;
   const updatedAt = new Date(status.dataReceivedAt).toISOString();
-  const profiles: Station[] = [];
-  const profileIndexes: number[] = [];
-  const profileIndexesByKey = new Map<string, number>();
+  // Stations with one layout and status share their connectors, which saves two thirds of them.
+  const connectorsByKey = new Map<string, Connector[]>();
   let codeOffset = 0;
 
-  const stations = data.records.map(([id, name, address, lat, lon, layoutIndex]) => {
+  const stations = data.records.map(([id, name, address, lat, lon, layoutIndex]): Station => {
     const layout = data.layouts[layoutIndex];
     const codes = status.statusCodes.slice(codeOffset, codeOffset + layout.connectors.length);
     codeOffset += layout.connectors.length;
-    const profileKey = `${layoutIndex}:${codes}`;
-    const profileIndex = profileIndexesByKey.get(profileKey) ?? profiles.length;
-    const station: Station = {
+    const key = `${layoutIndex}:${codes}`;
+    const connectors = connectorsByKey.get(key) ?? decodeConnectors(data, layout, codes);
+    connectorsByKey.set(key, connectors);
+    return {
       id,
       feedId: data.feedId,
       operatorId: layout.operatorId,
@@ -72,14 +72,9 @@ export function applyTileStatus(tile: StaticTile, status: DatedTileStatus): Deco
       lat,
       lon,
       openingHours: layout.openingHours,
-      connectors: profiles[profileIndex]?.connectors ?? decodeConnectors(data, layout, codes),
+      connectors,
       updatedAt,
     };
-    if (profileIndex === profiles.length) {
-      profileIndexesByKey.set(profileKey, profiles.push(station) - 1);
-    }
-    profileIndexes.push(profileIndex);
-    return station;
   });
 
   for (const {recordIndex, connectorIndex, pct} of status.batteryLevels) {
@@ -88,5 +83,6 @@ export function applyTileStatus(tile: StaticTile, status: DatedTileStatus): Deco
       index === connectorIndex ? {...connector, vehicleBatteryPct: pct} : connector,
     );
   }
-  return {...tile, dataReceivedAt: status.dataReceivedAt, stations, profiles, profileIndexes};
+  const availableConnectorIndex = buildConnectorIndex(data, status.statusCodes);
+  return {...tile, dataReceivedAt: status.dataReceivedAt, stations, availableConnectorIndex};
 }

@@ -10,6 +10,14 @@ test('lists operators from the one with the most stations', () => {
   expect(listOperatorNames([encodeTileData(stations)])).toEqual(['Stadtstrom', 'Helvolt']);
 });
 
+test('lists an operator once, in its most common case', () => {
+  const stations = ['HELVOLT', 'Helvolt', 'Helvolt'].map(operatorName =>
+    buildStation({operatorName}),
+  );
+
+  expect(listOperatorNames([encodeTileData(stations)])).toEqual(['Helvolt']);
+});
+
 test.each([
   ['EUR', 0.39, 0.05],
   ['SEK', 5.9, 0.5],

@@ -1,3 +1,5 @@
+import {groupBy} from '../collections/groupBy';
+import {getOperatorKey} from './stationFilter';
 import type {TileData} from './tile';
 
 export interface CurrencyOption {
@@ -9,7 +11,7 @@ export interface CurrencyOption {
 const EURO_PRICE_STEP = 0.05;
 const TYPICAL_EURO_PRICE = 0.5;
 
-/** Returns the operators' names, from the one with the most stations. */
+/** Returns each operator's most common spelling, from the one with the most stations. */
 export function listOperatorNames(tiles: readonly TileData[]): string[] {
   const countsByName = new Map<string, number>();
   for (const {records, layouts} of tiles) {
@@ -18,7 +20,8 @@ export function listOperatorNames(tiles: readonly TileData[]): string[] {
       countsByName.set(operatorName, (countsByName.get(operatorName) ?? 0) + 1);
     }
   }
-  return [...countsByName].sort((a, b) => b[1] - a[1]).map(([name]) => name);
+  const names = [...countsByName].sort((a, b) => b[1] - a[1]).map(([name]) => name);
+  return [...groupBy(names, getOperatorKey).values()].map(([name]) => name);
 }
 
 /** Returns the currencies that have prices, from the most common one. */

@@ -1,3 +1,4 @@
+import {groupBy} from '../collections/groupBy';
 import {projectMercator} from '../geo/mercator';
 import type {Station} from './station';
 import {MAX_TILE_STATION_COUNT} from './tile';
@@ -13,25 +14,11 @@ function getQuadrant(station: Station, depth: number): number {
   return getBit(x) + 2 * getBit(y);
 }
 
-function groupStations(
-  stations: readonly Station[],
-  getKey: (station: Station) => string,
-): [string, Station[]][] {
-  const groups = new Map<string, Station[]>();
-  for (const station of stations) {
-    const key = getKey(station);
-    const group = groups.get(key) ?? [];
-    group.push(station);
-    groups.set(key, group);
-  }
-  return [...groups];
-}
-
 function splitTile(tileId: string, stations: Station[], depth: number): [string, Station[]][] {
   if (stations.length <= MAX_TILE_STATION_COUNT || depth === MAX_QUADKEY_LENGTH) {
     return [[tileId, stations.sort((a, b) => (a.id < b.id ? -1 : 1))]];
   }
-  return groupStations(stations, station => tileId + getQuadrant(station, depth)).flatMap(
+  return [...groupBy(stations, station => tileId + getQuadrant(station, depth))].flatMap(
     ([childId, childStations]) => splitTile(childId, childStations, depth + 1),
   );
 }
@@ -42,7 +29,7 @@ export function splitIntoTiles(
   stations: readonly Station[],
 ): Map<string, Station[]> {
   return new Map(
-    groupStations(stations, station => `${feedId}.${station.country}.`).flatMap(
+    [...groupBy(stations, station => `${feedId}.${station.country}.`)].flatMap(
       ([rootId, countryStations]) => splitTile(rootId, countryStations, 0),
     ),
   );

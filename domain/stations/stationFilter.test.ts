@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {buildConnector, buildStation} from '../../tests/support/builders';
 import {countAvailability} from './availability';
 import type {Connector} from './station';
@@ -9,6 +10,7 @@ import {
   suspendAvailability,
   type StationFilter,
 } from './stationFilter';
+import {describeTariff} from './tariffs';
 
 const FAST_CCS2: StationFilter = {connectorTypes: ['CCS2'], minPowerKw: 50};
 const UNDER_50_CENTS: StationFilter = {maxPrice: {pricePerKwh: 0.5, currency: 'EUR'}};
@@ -61,10 +63,24 @@ test.each([
   expect(matchesFilter(buildStationWith({tariff}), UNDER_50_CENTS)).toBe(expected);
 });
 
+test('a price passes a maxPrice of the amount that it is shown as', () => {
+  fc.assert(
+    fc.property(fc.integer({min: 10, max: 1_200}), priceInMills => {
+      const tariff = buildTariff(priceInMills / 1000);
+      const shownPrice = Number(/[\d.]+/.exec(describeTariff(tariff)));
+      const maxPrice = {pricePerKwh: shownPrice, currency: 'EUR'};
+
+      expect(matchesFilter(buildStationWith({tariff}), {maxPrice})).toBe(true);
+    }),
+    {seed: 1, examples: [[605], [355]]},
+  );
+});
+
 test.each<[StationFilter, boolean]>([
   [{countries: ['NL', 'CH']}, true],
   [{countries: ['NL']}, false],
   [{operatorNames: ['Alpine Charge']}, true],
+  [{operatorNames: ['ALPINE CHARGE']}, true],
   [{operatorNames: ['Helvolt']}, false],
   [{countries: [], operatorNames: [], connectorTypes: []}, true],
 ])('matches a Swiss Alpine Charge station against %j: %s', (filter, expected) => {

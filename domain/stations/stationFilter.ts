@@ -1,8 +1,15 @@
 import {array, boolean, number, object, string, type ObjectSchema} from 'yup';
 import {getCountryName} from '../format/countries';
 import {CONNECTOR_TYPE_LABELS} from '../format/labels';
-import {formatMoney} from '../format/measurements';
-import {CONNECTOR_TYPES, type Connector, type ConnectorType, type Station} from './station';
+import {
+  CONNECTOR_TYPES,
+  type Connector,
+  type ConnectorType,
+  type Station,
+  type Tariff,
+} from './station';
+import {formatPricePerKwh, roundPrice} from './tariffs';
+import type {ConnectorKind} from './tile';
 
 export interface PriceLimit {
   pricePerKwh: number;
@@ -12,7 +19,6 @@ export interface PriceLimit {
 /** An absent field or an empty list restricts nothing. */
 export interface StationFilter {
   countries?: string[];
-  /** Names rather than ids, because several brands can share one operator id. */
   operatorNames?: string[];
   connectorTypes?: ConnectorType[];
   /** The types that fit the chosen vehicle. A connector must be in both lists. */
@@ -40,31 +46,53 @@ function isAllowed<T>(allowedValues: readonly T[] | undefined, value: T): boolea
   return !allowedValues?.length || allowedValues.includes(value);
 }
 
-function isWithinPrice({tariff}: Connector, limit: PriceLimit): boolean {
-  // Prices are compared as they are shown, in whole cents.
+function isWithinPrice(tariff: Tariff | null, limit: PriceLimit): boolean {
   return (
     tariff?.currency === limit.currency &&
     tariff.pricePerKwh !== null &&
-    Math.round(tariff.pricePerKwh * 100) <= Math.round(limit.pricePerKwh * 100)
+    roundPrice(tariff.pricePerKwh) <= limit.pricePerKwh
   );
 }
 
-function matchesConnector(connector: Connector, filter: StationFilter): boolean {
+/** Feeds spell one operator in several cases, such as Opcharge and OPCHARGE. */
+export function getOperatorKey(operatorName: string): string {
+  return operatorName.toLowerCase();
+}
+
+export function matchesCountry(country: string, filter: StationFilter): boolean {
+  return isAllowed(filter.countries, country);
+}
+
+export function matchesOperator(operatorName: string, filter: StationFilter): boolean {
+  return isAllowed(filter.operatorNames?.map(getOperatorKey), getOperatorKey(operatorName));
+}
+
+/** Returns false when `matchesConnectorKind` accepts every connector. */
+export function restrictsConnectorKind(filter: StationFilter): boolean {
+  const {minPowerKw, connectorTypes, vehicleConnectorTypes, maxPrice} = filter;
+  return Boolean(minPowerKw || connectorTypes?.length || vehicleConnectorTypes?.length || maxPrice);
+}
+
+/** Checks the type, power and price of a connector, but not its availability. */
+export function matchesConnectorKind(kind: ConnectorKind, filter: StationFilter): boolean {
   return (
-    (!filter.isAvailableOnly || connector.status === 'available') &&
-    (filter.minPowerKw === undefined || (connector.powerKw ?? 0) >= filter.minPowerKw) &&
-    isAllowed(filter.connectorTypes, connector.type) &&
-    isAllowed(filter.vehicleConnectorTypes, connector.type) &&
-    (filter.maxPrice === undefined || isWithinPrice(connector, filter.maxPrice))
+    (filter.minPowerKw === undefined || (kind.powerKw ?? 0) >= filter.minPowerKw) &&
+    isAllowed(filter.connectorTypes, kind.type) &&
+    isAllowed(filter.vehicleConnectorTypes, kind.type) &&
+    (filter.maxPrice === undefined || isWithinPrice(kind.tariff, filter.maxPrice))
   );
 }
 
 /** Type, power, price and availability must all match on one connector. */
 export function matchesFilter(station: Station, filter: StationFilter): boolean {
   return (
-    isAllowed(filter.countries, station.country) &&
-    isAllowed(filter.operatorNames, station.operatorName) &&
-    station.connectors.some(connector => matchesConnector(connector, filter))
+    matchesCountry(station.country, filter) &&
+    matchesOperator(station.operatorName, filter) &&
+    station.connectors.some(
+      connector =>
+        (!filter.isAvailableOnly || connector.status === 'available') &&
+        matchesConnectorKind(connector, filter),
+    )
   );
 }
 
@@ -75,8 +103,7 @@ export function suspendAvailability(filter: StationFilter): StationFilter {
 
 /** Returns the connectors that a pin counts: those that match, whether free or not. */
 export function selectConnectors(station: Station, filter: StationFilter): Connector[] {
-  const staticFilter = suspendAvailability(filter);
-  return station.connectors.filter(connector => matchesConnector(connector, staticFilter));
+  return station.connectors.filter(connector => matchesConnectorKind(connector, filter));
 }
 
 /** Returns a label for each active restriction; none when `filter` restricts nothing. */
@@ -87,7 +114,7 @@ export function listFilterLabels(filter: StationFilter): string[] {
     filter.vehicleConnectorTypes?.length ? 'Fits my car' : '',
     filter.connectorTypes?.map(type => CONNECTOR_TYPE_LABELS[type]).join(' or '),
     minPowerKw ? `${minPowerKw}+ kW` : '',
-    maxPrice ? `Up to ${formatMoney(maxPrice.pricePerKwh, maxPrice.currency)}/kWh` : '',
+    maxPrice ? `Up to ${formatPricePerKwh(maxPrice.pricePerKwh, maxPrice.currency)}` : '',
     filter.countries?.map(getCountryName).join(' or '),
     filter.operatorNames?.join(' or '),
   ].filter((label): label is string => Boolean(label));

@@ -2,7 +2,13 @@ import {computeDistanceM, type Bounds, type LatLon} from '../geo/coordinates';
 import {projectMercator, type MercatorPoint} from '../geo/mercator';
 import type {DecodedTile} from './decodeTile';
 import type {Station} from './station';
-import {matchesFilter, type StationFilter} from './stationFilter';
+import {
+  matchesConnectorKind,
+  matchesCountry,
+  matchesOperator,
+  restrictsConnectorKind,
+  type StationFilter,
+} from './stationFilter';
 import {sortByBoundsDistance} from './tileGeometry';
 
 /** The stations at `indexes` of the parallel arrays `stations` and `points`. */
@@ -13,15 +19,30 @@ export interface StationSelection {
   indexes: readonly number[];
 }
 
-export function selectFromTile(tile: DecodedTile, filter: StationFilter): StationSelection {
-  const {bounds, stations, points, profileIndexes} = tile;
-  const matchesByProfile = tile.profiles.map(profile => matchesFilter(profile, filter));
-  const indexes: number[] = [];
-  for (let index = 0; index < profileIndexes.length; index++) {
-    if (matchesByProfile[profileIndexes[index]]) {
-      indexes.push(index);
-    }
+function selectByConnectors(tile: DecodedTile, filter: StationFilter): readonly number[] {
+  const index = filter.isAvailableOnly ? tile.availableConnectorIndex : tile.connectorIndex;
+  if (!restrictsConnectorKind(filter)) {
+    return index.stationIndexes;
   }
+  const kinds = tile.data.connectorKinds;
+  const matches = index.stationIndexesByKind.filter(
+    (stationIndexes, kindIndex) =>
+      stationIndexes.length > 0 && matchesConnectorKind(kinds[kindIndex], filter),
+  );
+  // `flat` is several times slower than `concat`.
+  return [...new Set(Array<number>().concat(...matches))];
+}
+
+/** Selects the stations that `matchesFilter` accepts, without visiting the others. */
+export function selectFromTile(tile: DecodedTile, filter: StationFilter): StationSelection {
+  const {bounds, stations, points} = tile;
+  const candidates = matchesCountry(tile.country, filter) ? selectByConnectors(tile, filter) : [];
+  if (!filter.operatorNames?.length) {
+    return {bounds, stations, points, indexes: candidates};
+  }
+  const {layouts, records} = tile.data;
+  const layoutMatches = layouts.map(layout => matchesOperator(layout.operatorName, filter));
+  const indexes = candidates.filter(index => layoutMatches[records[index][5]]);
   return {bounds, stations, points, indexes};
 }
 

@@ -11,6 +11,7 @@ const slowConnector = buildConnector({
 test.each([
   [tariff, '€0.50/kWh'],
   [{...tariff, isBeforeTax: true, hasOtherFees: true}, '€0.50/kWh, before tax, plus other fees'],
+  [{...tariff, pricePerKwh: 0.605}, '€0.61/kWh'],
   [{...tariff, pricePerKwh: 0}, 'Free of charge'],
   [{...tariff, pricePerKwh: 0, hasOtherFees: true}, '€0.00/kWh, plus other fees'],
   [{...tariff, pricePerKwh: null, hasOtherFees: true}, 'Time or session fees apply'],
@@ -21,6 +22,23 @@ test.each([
 
 test('says "from" when a station has several prices', () => {
   expect(describeLowestPrice([buildConnector({tariff}), slowConnector])).toBe('from €0.25/kWh');
+});
+
+test('says no "from" for prices that are shown alike', () => {
+  const connectors = [0.5, 0.503].map(pricePerKwh =>
+    buildConnector({tariff: {...tariff, pricePerKwh}}),
+  );
+
+  expect(describeLowestPrice(connectors)).toBe('€0.50/kWh');
+});
+
+test.each([
+  [[], '€0.20/kWh, before tax'],
+  [[slowConnector], 'from €0.20/kWh, before tax'],
+])('keeps the notes of the lowest price (case %#)', (otherConnectors, expected) => {
+  const connector = buildConnector({tariff: {...tariff, pricePerKwh: 0.2, isBeforeTax: true}});
+
+  expect(describeLowestPrice([connector, ...otherConnectors])).toBe(expected);
 });
 
 test('prices 70 % of the battery at the most powerful compatible connector', () => {

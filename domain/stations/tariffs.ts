@@ -12,13 +12,22 @@ export interface ChargeEstimate {
   tariff: Tariff;
 }
 
+/** Rounds to whole cents, in which a price is both shown and filtered. */
+export function roundPrice(pricePerKwh: number): number {
+  return Math.round(pricePerKwh * 100) / 100;
+}
+
+export function formatPricePerKwh(pricePerKwh: number, currency: string): string {
+  return `${formatMoney(roundPrice(pricePerKwh), currency)}/kWh`;
+}
+
 function describePrice({pricePerKwh, currency, hasOtherFees}: Tariff): string | null {
   if (pricePerKwh === null) {
     return null;
   }
   return pricePerKwh === 0 && !hasOtherFees
     ? 'Free of charge'
-    : `${formatMoney(pricePerKwh, currency)}/kWh`;
+    : formatPricePerKwh(pricePerKwh, currency);
 }
 
 /** Returns "before tax", "plus other fees", both or nothing. */
@@ -37,7 +46,7 @@ export function describeTariff(tariff: Tariff | null): string {
   return [price, ...listTariffNotes(tariff)].join(', ');
 }
 
-/** Returns "€0.49/kWh", "from €0.39/kWh" when prices differ, or null when none is known. */
+/** Returns "€0.49/kWh", "from €0.39/kWh, before tax" or the like; null when no price is known. */
 export function describeLowestPrice(connectors: readonly Connector[]): string | null {
   const [lowest, ...others] = connectors
     .flatMap(({tariff}) => (typeof tariff?.pricePerKwh === 'number' ? [tariff] : []))
@@ -45,9 +54,13 @@ export function describeLowestPrice(connectors: readonly Connector[]): string | 
   if (!lowest) {
     return null;
   }
-  return others.some(tariff => tariff.pricePerKwh !== lowest.pricePerKwh)
-    ? `from ${formatMoney(lowest.pricePerKwh!, lowest.currency)}/kWh`
-    : describePrice(lowest);
+  const price = formatPricePerKwh(lowest.pricePerKwh!, lowest.currency);
+  const hasSeveralPrices = others.some(
+    tariff => formatPricePerKwh(tariff.pricePerKwh!, tariff.currency) !== price,
+  );
+  return hasSeveralPrices
+    ? [`from ${price}`, ...listTariffNotes(lowest)].join(', ')
+    : describeTariff(lowest);
 }
 
 export function listCompatibleConnectors(station: Station, vehicle: Vehicle): Connector[] {

@@ -1,7 +1,10 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** Combining marks, soft hyphens and zero-width characters, none of which ends a word. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\u00ad\u200b-\u200f]/g;
+/** The German spelling of an umlaut. Rüegsau is also written Rueegsau. */
+const UMLAUT_DIGRAPH = /([aou])e+/g;
 const WORD = /[0-9]+|\p{L}+/gu;
 
-/** Letters that Unicode does not decompose, and the German spellings of umlauts. */
+/** Letters that Unicode does not decompose. */
 const REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'a',
@@ -10,9 +13,6 @@ const REPLACEMENTS: Record<string, string> = {
   đ: 'd',
   ł: 'l',
   ı: 'i',
-  ae: 'a',
-  oe: 'o',
-  ue: 'u',
 };
 const REPLACED_LETTERS = new RegExp(Object.keys(REPLACEMENTS).join('|'), 'g');
 
@@ -21,7 +21,8 @@ export function splitWords(text: string): string[] {
   const foldedText = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(COMBINING_MARKS, '')
-    .replace(REPLACED_LETTERS, letters => REPLACEMENTS[letters]);
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(REPLACED_LETTERS, letter => REPLACEMENTS[letter])
+    .replace(UMLAUT_DIGRAPH, '$1');
   return foldedText.match(WORD) ?? [];
 }

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
-import {CONNECTOR_TYPE_LABELS} from '@/domain/format/labels';
 import {joinMeasurement, measureProximity} from '@/domain/format/measurements';
 import {countAvailability} from '@/domain/stations/availability';
-import {formatPowerKw, getMaxPowerKw} from '@/domain/stations/connectorGroups';
+import {describeConnector, getMaxPowerKw} from '@/domain/stations/connectorGroups';
 import {CONNECTOR_TYPES, type Connector, type Station} from '@/domain/stations/station';
 import {selectConnectors, type StationFilter} from '@/domain/stations/stationFilter';
 import {describeLowestPrice} from '@/domain/stations/tariffs';
@@ -20,6 +19,8 @@ interface StationRowProps {
   filter?: StationFilter;
   /** Adds the address and the plugs, for a long list. */
   isDetailed?: boolean;
+  /** The most lines that the name and the facts may each take. */
+  maxLineCount?: number;
   onPress: () => void;
 }
 
@@ -33,10 +34,7 @@ function PlugSummary({connectors}: {connectors: Connector[]}): ReactElement {
           ofType.length > 0 && (
             <View key={type} className="flex-row items-center gap-1">
               <PlugIcon type={type} size={20} />
-              <Text variant="captionMedium">
-                {CONNECTOR_TYPE_LABELS[type]}
-                {powerKw === null ? '' : ` · ${formatPowerKw(powerKw)} kW`}
-              </Text>
+              <Text variant="captionMedium">{describeConnector({type, powerKw})}</Text>
             </View>
           )
         );
@@ -50,6 +48,7 @@ export function StationRow({
   distanceM,
   filter = {},
   isDetailed = false,
+  maxLineCount = 2,
   onPress,
 }: StationRowProps): ReactElement {
   const units = useUnits();
@@ -63,7 +62,7 @@ export function StationRow({
   return (
     <Pressable role="button" onPress={() => onPress()} className="py-2.5 active:opacity-70">
       <View className="flex-row items-center gap-3">
-        <Text variant="rowTitle" numberOfLines={isDetailed ? 2 : 1} className="flex-1">
+        <Text variant="rowTitle" numberOfLines={maxLineCount} className="flex-1">
           {station.name}
         </Text>
         <AvailabilityBadge availability={countAvailability(connectors)} isStale={isStale} />
@@ -73,7 +72,7 @@ export function StationRow({
           {station.address}
         </Text>
       )}
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={maxLineCount}>
         {facts.filter(Boolean).join(' · ')}
       </Text>
       {isDetailed && <PlugSummary connectors={connectors} />}

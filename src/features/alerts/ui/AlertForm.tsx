@@ -7,7 +7,7 @@ import {Pressable, View} from 'react-native';
 import type {ConnectorChoice} from '@/domain/alerts/connectorChoices';
 import {CONNECTOR_TYPE_LABELS} from '@/domain/format/labels';
 import {describeAvailability} from '@/domain/stations/availability';
-import {formatPowerKw} from '@/domain/stations/connectorGroups';
+import {describeConnector} from '@/domain/stations/connectorGroups';
 import type {Station} from '@/domain/stations/station';
 import {PushStatusBanner} from '@/entities/push/ui/PushStatusBanner';
 import {useIsStatusStale} from '@/entities/station/model/useIsStatusStale';
@@ -40,10 +40,7 @@ function ChoiceRow({choice, isStale, isSelected, onPress}: ChoiceRowProps): Reac
       )}>
       <PlugIcon type={type} />
       <View className="flex-1">
-        <Text variant="rowTitle">
-          {CONNECTOR_TYPE_LABELS[type]}
-          {maxPowerKw === null ? '' : ` · ${formatPowerKw(maxPowerKw)} kW`}
-        </Text>
+        <Text variant="rowTitle">{describeConnector({type, powerKw: maxPowerKw})}</Text>
         <Text variant="captionMedium" color={getStatusColor(availability.status, isStale)}>
           {describeAvailability(availability, isStale)}
         </Text>

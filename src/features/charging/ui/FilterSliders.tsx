@@ -1,8 +1,8 @@
 import {useMemo, useState, type ComponentProps, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatMoney} from '@/domain/format/measurements';
 import {listCurrencyOptions} from '@/domain/stations/filterOptions';
 import type {PriceLimit} from '@/domain/stations/stationFilter';
+import {formatPricePerKwh} from '@/domain/stations/tariffs';
 import type {TileData} from '@/domain/stations/tile';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
 import {Slider} from '@/shared/ui/Slider';
@@ -80,7 +80,7 @@ export function PriceSlider({
     <SliderRow
       label="Maximum price"
       value={position}
-      valueText={maxPrice ? `${formatMoney(maxPrice.pricePerKwh, maxPrice.currency)}/kWh` : 'Any'}
+      valueText={maxPrice ? formatPricePerKwh(maxPrice.pricePerKwh, maxPrice.currency) : 'Any'}
       max={ANY_PRICE_POSITION}
       onChange={newPosition => changeLimit(newPosition, option.currency)}>
       {options.length > 1 && (

@@ -82,6 +82,7 @@ export function MapSummary({model}: {model: ChargingScreenModel}): ReactElement 
         station={nearestStation}
         distanceM={position ? computeDistanceM(position, nearestStation) : undefined}
         filter={results.filter}
+        maxLineCount={1}
         onPress={() => model.openStation(nearestStation)}
       />
     );

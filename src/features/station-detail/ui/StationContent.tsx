@@ -5,9 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatAge} from '@/domain/format/dates';
 import {joinMeasurement, measureProximity} from '@/domain/format/measurements';
 import {computeDistanceM} from '@/domain/geo/coordinates';
-import {describeConnector, groupConnectors} from '@/domain/stations/connectorGroups';
+import {getGroupKey, groupConnectors} from '@/domain/stations/connectorGroups';
 import type {Station} from '@/domain/stations/station';
-import {describeTariff} from '@/domain/stations/tariffs';
 import {useUnits} from '@/entities/settings/model/settingsStore';
 import {useCurrentTime} from '@/entities/station/model/useIsStatusStale';
 import {useUserPosition} from '@/entities/station/model/userPosition';
@@ -77,7 +76,7 @@ export function StationContent(props: StationContentProps): ReactElement {
           accessory={!showsStaleBanner && <Text variant="caption">Updated {age}</Text>}>
           {groupConnectors(station.connectors).map(connectors => (
             <ConnectorCard
-              key={describeConnector(connectors[0]) + describeTariff(connectors[0].tariff)}
+              key={getGroupKey(connectors[0])}
               connectors={connectors}
               stationConnectors={station.connectors}
               isStale={isStale}
