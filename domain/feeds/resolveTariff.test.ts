@@ -33,7 +33,13 @@ test('adds VAT to a net price', () => {
 });
 
 test('reads a quoted price and VAT with decimal commas', () => {
-  expect(resolveComponents([{type: 'ENERGY', price: '0,55', vat: '8,1'}])?.pricePerKwh).toBe(0.5946);
+  expect(resolveComponents([{type: 'ENERGY', price: '0,55', vat: '8,1'}])?.pricePerKwh).toBe(
+    0.5946,
+  );
+});
+
+test('reads a VAT below 1 as a fraction', () => {
+  expect(resolveComponents([{type: 'ENERGY', price: 0.5, vat: 0.21}])?.pricePerKwh).toBe(0.605);
 });
 
 test('reads blank optional fields as absent', () => {
@@ -76,12 +82,14 @@ test('a single FLAT component of 0 is free of charge', () => {
   expect(resolveComponents([{type: 'FLAT', price: 0}])?.pricePerKwh).toBe(0);
 });
 
-test.each([{type: 'TIME', price: 2}, {type: 'ENERGY', price: null}, {type: 'ENERGY', price: -1}, {type: 'FLAT'}])(
-  'the only component %j gives no price',
-  component => {
-    expect(resolveComponents([component])?.pricePerKwh).toBeNull();
-  },
-);
+test.each([
+  {type: 'TIME', price: 2},
+  {type: 'ENERGY', price: null},
+  {type: 'ENERGY', price: -1},
+  {type: 'FLAT'},
+])('the only component %j gives no price', component => {
+  expect(resolveComponents([component])?.pricePerKwh).toBeNull();
+});
 
 test('no tariff gives null', () => {
   expect(resolvePrice([])).toBeNull();

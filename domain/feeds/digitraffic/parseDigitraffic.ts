@@ -17,7 +17,11 @@ const featureSchema = z.object({
   }),
 });
 
-const statusSchema = z.object({evseId: idField, status: defineOptionalField(enumField), modifiedAt: timestampField});
+const statusSchema = z.object({
+  evseId: idField,
+  status: defineOptionalField(enumField),
+  modifiedAt: timestampField,
+});
 
 /** Digitraffic uses OCPI's field names in camelCase. */
 function convertKeysToSnakeCase(value: unknown): unknown {

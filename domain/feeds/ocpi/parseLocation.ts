@@ -30,7 +30,9 @@ function convertConnector(
     return null;
   }
   const amperage = connector.max_amperage ?? connector.amperage;
-  const tariffIds = [...(connector.tariff_ids ?? []), connector.tariff_id].filter(id => id !== null);
+  const tariffIds = [...(connector.tariff_ids ?? []), connector.tariff_id].filter(
+    id => id !== null,
+  );
   return {
     id: connector.id?.toLowerCase() ?? '',
     type,

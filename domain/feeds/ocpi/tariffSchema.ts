@@ -28,12 +28,15 @@ const restrictionsSchema = z.object({
 });
 
 // A negative amount, such as -1, stands for an unknown one.
-const amountField = defineOptionalField(numberField.pipe(z.number().min(0)));
+const amountField = numberField.pipe(z.number().min(0));
+
+// No VAT rate is below 1 %, but some operators send 0.21 for 21 %.
+const vatPctField = amountField.transform(vat => (vat < 1 ? vat * 100 : vat));
 
 const priceComponentSchema = z.object({
   type: enumField,
-  price: amountField,
-  vat: amountField,
+  price: defineOptionalField(amountField),
+  vat: defineOptionalField(vatPctField),
 });
 
 export const tariffSchema = z.object({
