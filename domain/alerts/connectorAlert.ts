@@ -1,5 +1,6 @@
 import {object, string, type ObjectSchema} from 'yup';
 import {CONNECTOR_TYPES, type ConnectorType} from '../stations/station';
+import {documentIdSchema} from '../stations/stationRequests';
 
 export const ALERT_COLLECTION = 'alerts';
 
@@ -28,10 +29,7 @@ export interface AlertCreation {
 }
 
 export const alertRequestSchema: ObjectSchema<AlertRequest> = object({
-  stationId: string()
-    .max(1000)
-    .matches(/^[a-z0-9][^/]*$/i)
-    .required(),
+  stationId: documentIdSchema,
   connectorType: string().oneOf(CONNECTOR_TYPES).required(),
 }).required();
 

@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {AlertCreation, AlertRequest, ConnectorAlert} from '../../domain/alerts/connectorAlert';
 import {MAX_ACTIVE_ALERTS} from '../../domain/limits';
-import type {Station} from '../../domain/stations/station';
+import {isDataStale} from '../../domain/stations/freshness';
 import type {CoreDependencies} from '../coreDependencies';
+import type {Dependencies} from '../dependencies';
 import {HttpError} from '../http/httpError';
+import {requireStation} from '../stations/readStations';
 import {getAlertCollection, QUOTA_TRANSACTION_OPTIONS} from './alertCollections';
 
 /** Bounds the collection, which the app and the quota check read whole. */
@@ -40,15 +42,11 @@ function storeAlert(
 
 /** Returns the user's active alert on the station and type, creating it if there is none. */
 export async function createAlert(
-  dependencies: CoreDependencies,
+  dependencies: Dependencies,
   userId: string,
   {stationId, connectorType}: AlertRequest,
 ): Promise<AlertCreation> {
-  const document = await dependencies.firestore.collection('stations').doc(stationId).get();
-  const station = document.data() as Station | undefined;
-  if (!station) {
-    throw new HttpError(404, 'station-not-found', `No station has the id ${stationId}`);
-  }
+  const {station, dataAgeMs} = await requireStation(dependencies, stationId);
   const connectors = station.connectors.filter(({type}) => type === connectorType);
   if (connectors.length === 0) {
     const message = `Station ${stationId} has no ${connectorType} connector`;
@@ -64,7 +62,9 @@ export async function createAlert(
     createdAt: dependencies.clock.getTime(),
     endedAt: null,
   });
-  return {alert, isAvailableNow: connectors.some(({status}) => status === 'available')};
+  const feed = dependencies.feeds.find(({id}) => id === station.feedId);
+  const isStale = isDataStale(dataAgeMs, feed?.pollIntervalS ?? 0);
+  return {alert, isAvailableNow: !isStale && connectors.some(({status}) => status === 'available')};
 }
 
 /** Returns the alert in its final state. One that has already ended keeps its state. */

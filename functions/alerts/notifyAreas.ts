@@ -9,20 +9,11 @@ import {
   type AreaSubscription,
 } from '../../domain/alerts/areaSubscription';
 import {buildAreaPayload} from '../../domain/alerts/pushPayload';
+import {groupBy} from '../../domain/collections/groupBy';
 import type {Station} from '../../domain/stations/station';
 import type {Dependencies} from '../dependencies';
 import {enqueuePush, getOutbox} from '../push/pushOutbox';
 import {FIRESTORE_CONCURRENCY, queryByValues} from './alertCollections';
-
-function groupByCell(stations: Station[]): Map<string, Station[]> {
-  const stationsByCell = new Map<string, Station[]>();
-  for (const station of stations) {
-    const cellStations = stationsByCell.get(getCellId(station)) ?? [];
-    cellStations.push(station);
-    stationsByCell.set(getCellId(station), cellStations);
-  }
-  return stationsByCell;
-}
 
 function notifyArea(
   dependencies: Dependencies,
@@ -54,7 +45,7 @@ export async function notifyAreas(
   dependencies: Dependencies,
   newStations: Station[],
 ): Promise<void> {
-  const stationsByCell = groupByCell(newStations);
+  const stationsByCell = groupBy(newStations, getCellId);
   const candidates = await queryByValues([...stationsByCell.keys()], cellIds =>
     dependencies.firestore
       .collectionGroup(AREA_COLLECTION)

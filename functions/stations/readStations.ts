@@ -1,6 +1,7 @@
 import type {Station} from '@/domain/stations/station';
 import type {StationManifest, StationResponse, TileStatusResponse} from '@/domain/stations/tile';
 import type {CoreDependencies} from '../coreDependencies';
+import {HttpError} from '../http/httpError';
 import {
   getStationCollections,
   parsePublishedTiles,
@@ -16,7 +17,7 @@ export async function readManifest({firestore}: CoreDependencies): Promise<Stati
   };
 }
 
-/** Returns a function that gives a feed's data age. A feed that was never published is ancient. */
+/** Returns a function that gives a feed's data age. An unpublished feed dates from the epoch. */
 async function readDataAges({
   firestore,
   clock,
@@ -46,12 +47,16 @@ export async function readTileStatuses(
     });
 }
 
-export async function readStation(
+/** Rejects with the HTTP error `station-not-found` when no feed lists `stationId`. */
+export async function requireStation(
   dependencies: CoreDependencies,
   stationId: string,
-): Promise<StationResponse | null> {
+): Promise<StationResponse> {
   const getDataAgeMs = await readDataAges(dependencies);
   const document = await dependencies.firestore.collection('stations').doc(stationId).get();
   const station = document.data() as Station | undefined;
-  return station ? {station, dataAgeMs: getDataAgeMs(station.feedId)} : null;
+  if (!station) {
+    throw new HttpError(404, 'station-not-found', `No station with id ${stationId}`);
+  }
+  return {station, dataAgeMs: getDataAgeMs(station.feedId)};
 }

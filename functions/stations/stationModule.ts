@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {documentIdSchema, statusQuerySchema} from '@/domain/stations/stationRequests';
 import type {CoreDependencies} from '../coreDependencies';
 import {HttpError} from '../http/httpError';
-import {readManifest, readStation, readTileStatuses} from './readStations';
+import {readManifest, readTileStatuses, requireStation} from './readStations';
 import {getStationCollections} from './stationCollections';
 
 export function createStationRouter(dependencies: CoreDependencies): Router {
@@ -37,11 +37,7 @@ export function createStationRouter(dependencies: CoreDependencies): Router {
 
   router.get('/stations/:stationId', async (request, response) => {
     const stationId = documentIdSchema.label('stationId').validateSync(request.params.stationId);
-    const result = await readStation(dependencies, stationId);
-    if (!result) {
-      throw new HttpError(404, 'station-not-found', `No station with id ${stationId}`);
-    }
-    response.set('Cache-Control', 'no-store').json(result);
+    response.set('Cache-Control', 'no-store').json(await requireStation(dependencies, stationId));
   });
 
   return router;

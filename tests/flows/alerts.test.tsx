@@ -62,8 +62,8 @@ test('without a distributor, a fired alert shows as a notification while recordi
   await pressByRole('button', 'Set alert');
   await screen.findByText('Waiting for Type 2');
 
-  await station.freeConnector();
   act(() => device.setState({isForeground: false, clockOffsetMs: 20_000}));
+  await station.freeConnector();
   await services.trackRecorder.start();
   const point = {t: services.clock.getTime(), lat: 47, lon: 8, altM: 0, speedMps: 0, accuracyM: 5};
   await act(() => services.trackRecorder.deliver([point]));
@@ -73,6 +73,28 @@ test('without a distributor, a fired alert shows as a notification while recordi
       {title: PUSH_TITLE, url: station.url},
     ]),
   );
+});
+
+test('without a distributor, a fired alert shows as a banner on another screen', async () => {
+  const {station, services} = await renderStation();
+  services.pushControls.state.setState({hasDistributor: false});
+  await setAlert();
+  await pressByRole('button', 'Back');
+
+  await station.freeConnector();
+
+  expect(await screen.findByText(PUSH_TITLE)).toBeOnTheScreen();
+});
+
+test('the Alerts screen shows an alert that another device has just set', async () => {
+  const {stationId} = await putBusyStation();
+  const {userApi} = await renderSignedIn();
+  await openDrawerItem('Alerts');
+  await screen.findByText('No alerts yet');
+
+  await userApi.post('/alerts', {stationId, connectorType: 'Type2'});
+
+  expect(await screen.findByText('1 of 20')).toBeOnTheScreen();
 });
 
 test('an alert is cancelled from the Alerts screen', async () => {

@@ -70,6 +70,13 @@ describe('creating an alert', () => {
     expect((await user.client.post('/alerts', {...request, ...overrides})).data.code).toBe(code);
   });
 
+  test('a stale available status does not count as available now', async () => {
+    const {user, request} = await setUpAlert('available');
+    backend.clock.time += 10 * 60_000;
+
+    expect((await user.client.post('/alerts', request)).data.isAvailableNow).toBe(false);
+  });
+
   test('eight concurrent requests with 17 active alerts leave 20', async () => {
     const feed = backend.createFeed();
     const stations = Array.from({length: 25}, (_, index) => buildStation({id: `s${index}`}));

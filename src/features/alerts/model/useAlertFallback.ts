@@ -4,12 +4,15 @@ import type {ConnectorAlert} from '@/domain/alerts/connectorAlert';
 import {buildAlertPayload, type PushPayload} from '@/domain/alerts/pushPayload';
 import {usePushStatus} from '@/entities/push/model/pushRegistration';
 import {useAppContainer, useUserId} from '@/shared/container/useAppContainer';
-import {fetchAlerts} from '../api/alertApi';
-import {ALERT_REFRESH_INTERVAL_MS, ALERTS_QUERY_KEY, selectActiveAlerts} from './useAlerts';
+import {ALERTS_QUERY_KEY, fetchAlerts} from '../api/alertApi';
+import {useAlertListener} from './useAlertListener';
+import {selectActiveAlerts} from './useAlerts';
+
+const BACKGROUND_REFRESH_INTERVAL_MS = 15_000;
 
 /**
- * On a phone that cannot receive pushes, polls the active alerts and calls `notify` for each that
- * fires. It observes the query directly, because a render may not run in the background.
+ * On a phone that cannot receive pushes, calls `notify` for each active alert that fires. It
+ * observes the query directly, because a render may not run in the background.
  */
 export function useAlertFallback(notify: (payload: PushPayload) => void): void {
   const container = useAppContainer();
@@ -17,6 +20,7 @@ export function useAlertFallback(notify: (payload: PushPayload) => void): void {
   const userId = useUserId();
   const {registration} = usePushStatus();
   const isPushUnavailable = registration === 'noDistributor' || registration === 'failed';
+  useAlertListener(isPushUnavailable);
 
   useEffect(() => {
     if (!userId || !isPushUnavailable) {
@@ -39,27 +43,20 @@ export function useAlertFallback(notify: (payload: PushPayload) => void): void {
       firedAlerts.map(buildAlertPayload).forEach(notify);
     }
 
-    function refreshAlerts(): void {
-      if (activeIds.length > 0) {
-        refreshedAt = clock.getTime();
-        void observer.refetch({cancelRefetch: false});
-      }
-    }
-
     const stopObserving = observer.subscribe(({data}) => handleAlerts(data ?? []));
-    const timer = setInterval(refreshAlerts, ALERT_REFRESH_INTERVAL_MS);
-    // Android suspends JS timers in the background, so a recording's points also drive the polling.
+    // Android suspends the listener's timers in the background, so a recording's points drive a poll.
     const stopListening = trackRecorder.subscribe({
       onAppend() {
-        if (clock.getTime() - refreshedAt > ALERT_REFRESH_INTERVAL_MS) {
-          refreshAlerts();
+        const isDue = clock.getTime() - refreshedAt > BACKGROUND_REFRESH_INTERVAL_MS;
+        if (isDue && activeIds.length > 0 && !container.environment.getState().isForeground) {
+          refreshedAt = clock.getTime();
+          void observer.refetch({cancelRefetch: false});
         }
       },
       onFailure: () => {},
     });
     return () => {
       stopObserving();
-      clearInterval(timer);
       stopListening();
     };
   }, [container, isPushUnavailable, notify, queryClient, userId]);

@@ -1,28 +1,27 @@
-import {useQuery, useQueryClient, type QueryKey, type UseQueryResult} from '@tanstack/react-query';
+import {useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 import type {ConnectorAlert} from '@/domain/alerts/connectorAlert';
 import {useAppContainer, useUserId} from '@/shared/container/useAppContainer';
-import {fetchAlerts} from '../api/alertApi';
-
-export const ALERTS_QUERY_KEY: QueryKey = ['alerts'];
-
-/** A push refreshes the list at once. The interval covers a missed push and other devices. */
-export const ALERT_REFRESH_INTERVAL_MS = 15_000;
+import {ALERTS_QUERY_KEY, fetchAlerts} from '../api/alertApi';
+import {useAlertListener} from './useAlertListener';
 
 export function selectActiveAlerts(alerts: ConnectorAlert[] = []): ConnectorAlert[] {
   return alerts.filter(alert => alert.state === 'active');
 }
 
-/** Returns the user's alerts, newest first, and keeps them current while any is active. */
+/**
+ * Returns the user's alerts, newest first, and keeps them current. The request gives the loading
+ * and error states, because a listener without a connection retries silently.
+ */
 export function useAlerts(): UseQueryResult<ConnectorAlert[]> {
   const container = useAppContainer();
-  return useQuery({
+  const query = useQuery({
     queryKey: ALERTS_QUERY_KEY,
     queryFn: () => fetchAlerts(container),
     enabled: useUserId() !== null,
-    refetchInterval: ({state}) =>
-      selectActiveAlerts(state.data).length > 0 && ALERT_REFRESH_INTERVAL_MS,
     gcTime: Infinity,
   });
+  useAlertListener(query.data !== undefined);
+  return query;
 }
 
 export function useActiveStationAlerts(stationId: string): ConnectorAlert[] {
