@@ -91,6 +91,13 @@ test('a status dated in the future does not block later ones', () => {
   expect(getStatus(content)).toBe('occupied');
 });
 
+test('a status without a time of its own replaces an older one', () => {
+  const evses = [buildOcpiEvse({status: 'CHARGING', last_updated: null})];
+  const sites = [buildSite({evses, last_updated: '2026-09-12T09:00:00Z'})];
+
+  expect(getStatus(applyAll([0, WITH_SITE], [2, {sites}]))).toBe('occupied');
+});
+
 test('a listing without statuses keeps the known ones', () => {
   const sites = [buildSite({evses: [buildOcpiEvse({status: null, last_updated: null})]})];
 

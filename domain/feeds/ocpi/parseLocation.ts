@@ -49,10 +49,12 @@ function convertConnector(
 }
 
 function convertEvse(evse: OcpiEvse, location: OcpiLocation, log: RecordLog): Evse {
+  // OCPI renews a location's time with each of its EVSEs, so it dates a status that has none.
+  const fallbackTime = evse.status === null ? null : location.last_updated;
   return {
     id: evse.uid.toLowerCase(),
     status: mapStatus(evse.status),
-    statusAt: evse.last_updated ?? 0,
+    statusAt: evse.last_updated ?? fallbackTime ?? 0,
     connectors: (evse.connectors ?? [])
       .map(connector => convertConnector(connector, location, log))
       .filter(connector => connector !== null)
