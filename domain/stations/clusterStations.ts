@@ -37,14 +37,14 @@ function addArea(grid: ClusterGrid, bounds: Bounds, count: number): void {
 }
 
 function addStations(grid: ClusterGrid, {stations, points, indexes}: StationSelection): void {
-  for (let position = 0; position < indexes.length; position++) {
-    const point = points[indexes[position]];
+  for (let offset = 0; offset < indexes.length; offset++) {
+    const point = points[indexes[offset]];
     const cell = grid.getCell(point);
     if (cell) {
       cell.count++;
       cell.sumX += point.x;
       cell.sumY += point.y;
-      cell.stations.push(stations[indexes[position]]);
+      cell.stations.push(stations[indexes[offset]]);
     }
   }
 }
@@ -57,7 +57,7 @@ function isSmallerThanMarker({south, west, north, east}: Bounds, worldSize: numb
   return longerSide * worldSize <= 2 * CLUSTER_EXTENT.halfWidth;
 }
 
-interface PlacedCell {
+interface MarkerBox {
   cell: Cell;
   left: number;
   right: number;
@@ -65,14 +65,14 @@ interface PlacedCell {
   bottom: number;
 }
 
-function placeCell(cell: Cell, worldSize: number): PlacedCell {
+function computeMarkerBox(cell: Cell, worldSize: number): MarkerBox {
   const x = (cell.sumX / cell.count) * worldSize;
   const y = (cell.sumY / cell.count) * worldSize;
   const {halfWidth, top, bottom} = cell.count === 1 ? PIN_EXTENT : CLUSTER_EXTENT;
   return {cell, left: x - halfWidth, right: x + halfWidth, top: y - top, bottom: y + bottom};
 }
 
-function isOverlapping(a: PlacedCell, b: PlacedCell): boolean {
+function isOverlapping(a: MarkerBox, b: MarkerBox): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
@@ -89,18 +89,18 @@ function mergeCells(a: Cell, b: Cell): Cell {
 
 /** Merges neighbouring cells until no marker hides another. */
 function mergeOverlappingCells(cells: Cell[], worldSize: number): Cell[] {
-  const placedCells: PlacedCell[] = [];
+  const boxes: MarkerBox[] = [];
   function insertCell(cell: Cell): void {
-    const placed = placeCell(cell, worldSize);
-    const index = placedCells.findIndex(other => isOverlapping(placed, other));
+    const box = computeMarkerBox(cell, worldSize);
+    const index = boxes.findIndex(other => isOverlapping(box, other));
     if (index === -1) {
-      placedCells.push(placed);
+      boxes.push(box);
     } else {
-      insertCell(mergeCells(placedCells.splice(index, 1)[0].cell, cell));
+      insertCell(mergeCells(boxes.splice(index, 1)[0].cell, cell));
     }
   }
   cells.forEach(insertCell);
-  return placedCells.map(({cell}) => cell);
+  return boxes.map(({cell}) => cell);
 }
 
 function splitSparseCell(cell: Cell): Cell[] {

@@ -26,22 +26,17 @@ export function listOperatorNames(tiles: readonly TileData[]): string[] {
 
 /** Returns the currencies that have prices, from the most common one. */
 export function listCurrencyOptions(tiles: readonly TileData[]): CurrencyOption[] {
-  const pricesByCurrency = new Map<string, number[]>();
-  for (const {tariff} of tiles.flatMap(tile => tile.connectorKinds)) {
-    if (tariff?.pricePerKwh) {
-      const prices = pricesByCurrency.get(tariff.currency) ?? [];
-      prices.push(tariff.pricePerKwh);
-      pricesByCurrency.set(tariff.currency, prices);
-    }
-  }
-  return [...pricesByCurrency]
+  const tariffs = tiles
+    .flatMap(tile => tile.connectorKinds)
+    .flatMap(({tariff}) => (tariff?.pricePerKwh ? [tariff] : []));
+  return [...groupBy(tariffs, tariff => tariff.currency)]
     .sort((a, b) => b[1].length - a[1].length)
-    .map(([currency, prices]) => {
-      const magnitudeSum = prices.reduce(
-        (sum, price) => sum + Math.log10(price / TYPICAL_EURO_PRICE),
+    .map(([currency, group]) => {
+      const magnitudeSum = group.reduce(
+        (sum, tariff) => sum + Math.log10(tariff.pricePerKwh! / TYPICAL_EURO_PRICE),
         0,
       );
-      const magnitude = Math.max(0, Math.round(magnitudeSum / prices.length));
+      const magnitude = Math.max(0, Math.round(magnitudeSum / group.length));
       return {currency, priceStep: EURO_PRICE_STEP * 10 ** magnitude};
     });
 }

@@ -8,8 +8,8 @@ export function intersectsBounds(a: Bounds, b: Bounds): boolean {
   if (a.south > b.north || a.north < b.south) {
     return false;
   }
-  const centerGap = unwrapLongitude((a.west + a.east - b.west - b.east) / 2, 0);
-  return Math.abs(centerGap) <= (a.east - a.west + b.east - b.west) / 2;
+  const centerLonDelta = unwrapLongitude((a.west + a.east - b.west - b.east) / 2, 0);
+  return Math.abs(centerLonDelta) <= (a.east - a.west + b.east - b.west) / 2;
 }
 
 export function containsPosition(bounds: Bounds, {lat, lon}: LatLon): boolean {

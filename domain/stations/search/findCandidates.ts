@@ -80,16 +80,16 @@ export function findCandidates(request: CandidateRequest): SearchEntry[] {
   function visitEntries(entries: SearchEntry[], minCost: number): void {
     for (let index = 0; index < entries.length && minCost < maxRank; index++) {
       const entry = entries[index];
-      const latGap = entry.lat - origin.lat;
-      const lonGap = (entry.lon - origin.lon) * lonScale;
-      const tieBreaker = (latGap * latGap + lonGap * lonGap) * DISTANCE_WEIGHT;
+      const latDelta = entry.lat - origin.lat;
+      const lonDelta = (entry.lon - origin.lon) * lonScale;
+      const tieBreaker = (latDelta * latDelta + lonDelta * lonDelta) * DISTANCE_WEIGHT;
       if (minCost + tieBreaker >= maxRank) {
         continue;
       }
       const rank = getEntryCost(tokens, entry, maxRank) + tieBreaker;
       if (rank < maxRank && !best.some(other => other.entry === entry) && accepts(entry)) {
-        const position = best.findIndex(other => other.rank > rank);
-        best.splice(position === -1 ? best.length : position, 0, {entry, rank});
+        const insertionIndex = best.findIndex(other => other.rank > rank);
+        best.splice(insertionIndex === -1 ? best.length : insertionIndex, 0, {entry, rank});
         best.splice(maxCount);
         maxRank = best[maxCount - 1]?.rank ?? maxRank;
       }

@@ -18,7 +18,7 @@ function createSearch(stations: Station[]) {
   const index = createSearchIndex();
   index.setGroup('all', stations);
   return (query: string) =>
-    index.search(query, ORIGIN, (_, position) => stations[position]).map(({id}) => id);
+    index.search(query, ORIGIN, (_, stationIndex) => stations[stationIndex]).map(({id}) => id);
 }
 
 test.each([
@@ -76,8 +76,8 @@ test('leaves out a station that the resolver rejects', () => {
   const index = createSearchIndex();
   index.setGroup('all', STATIONS);
 
-  const results = index.search('bern', ORIGIN, (_, position) =>
-    position === 3 ? null : STATIONS[position],
+  const results = index.search('bern', ORIGIN, (_, stationIndex) =>
+    stationIndex === 3 ? null : STATIONS[stationIndex],
   );
 
   expect(results.map(({id}) => id)).toEqual(['berneck']);

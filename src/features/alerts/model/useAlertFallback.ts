@@ -6,7 +6,6 @@ import {usePushStatus} from '@/entities/push/model/pushRegistration';
 import {useAppContainer, useUserId} from '@/shared/container/useAppContainer';
 import {ALERTS_QUERY_KEY, fetchAlerts} from '../api/alertApi';
 import {useAlertListener} from './useAlertListener';
-import {selectActiveAlerts} from './useAlerts';
 
 const BACKGROUND_REFRESH_INTERVAL_MS = 15_000;
 
@@ -32,23 +31,26 @@ export function useAlertFallback(notify: (payload: PushPayload) => void): void {
       queryFn: () => fetchAlerts(container),
       gcTime: Infinity,
     });
-    let activeIds = selectActiveAlerts(observer.getCurrentResult().data).map(({id}) => id);
+    const activeIds = new Set<string>();
     let refreshedAt = clock.getTime();
 
-    function handleAlerts(alerts: ConnectorAlert[]): void {
-      const firedAlerts = alerts.filter(
-        ({id, state}) => state === 'fired' && activeIds.includes(id),
-      );
-      activeIds = selectActiveAlerts(alerts).map(({id}) => id);
-      firedAlerts.map(buildAlertPayload).forEach(notify);
+    function handleAlerts(alerts: ConnectorAlert[] = []): void {
+      for (const alert of alerts) {
+        if (alert.state === 'active') {
+          activeIds.add(alert.id);
+        } else if (activeIds.delete(alert.id) && alert.state === 'fired') {
+          notify(buildAlertPayload(alert));
+        }
+      }
     }
 
-    const stopObserving = observer.subscribe(({data}) => handleAlerts(data ?? []));
+    handleAlerts(observer.getCurrentResult().data);
+    const stopObserving = observer.subscribe(({data}) => handleAlerts(data));
     // Android suspends the listener's timers in the background, so a recording's points drive a poll.
     const stopListening = trackRecorder.subscribe({
       onAppend() {
         const isDue = clock.getTime() - refreshedAt > BACKGROUND_REFRESH_INTERVAL_MS;
-        if (isDue && activeIds.length > 0 && !container.environment.getState().isForeground) {
+        if (isDue && activeIds.size > 0 && !container.environment.getState().isForeground) {
           refreshedAt = clock.getTime();
           void observer.refetch({cancelRefetch: false});
         }

@@ -14,7 +14,7 @@ export type SyncStep =
   | {kind: 'download'; tiles: TileSummary[]; replacedIds: string[]}
   | {kind: 'status'; tiles: TileSummary[]};
 
-export interface SyncSituation extends Pick<StationCacheState, 'tiles' | 'storedTiles'> {
+export interface SyncInput extends Pick<StationCacheState, 'tiles' | 'storedTiles'> {
   manifestTiles: TileSummary[];
   demand: TileDemand;
   /** Distant tiles get their status only while the charging screen is shown. */
@@ -39,9 +39,9 @@ function buildDownloadStep(missingTiles: TileSummary[], obsoleteIds: string[]): 
 }
 
 /** Returns the most urgent work: the viewport's tiles, their status, other tiles, other status. */
-export function findSyncStep(situation: SyncSituation): SyncStep | null {
-  const {manifestTiles, demand, getStatusAgeMs} = situation;
-  const cachedTiles = new Map<string, TileSummary>([...situation.storedTiles, ...situation.tiles]);
+export function findSyncStep(input: SyncInput): SyncStep | null {
+  const {manifestTiles, demand, getStatusAgeMs} = input;
+  const cachedTiles = new Map<string, TileSummary>([...input.storedTiles, ...input.tiles]);
   const plannedTiles = planTiles(manifestTiles, new Set(cachedTiles.keys()), demand);
   const plannedIds = new Set(plannedTiles.map(tile => tile.id));
   const obsoleteIds = [...cachedTiles.keys()].filter(id => !plannedIds.has(id));
@@ -51,7 +51,7 @@ export function findSyncStep(situation: SyncSituation): SyncStep | null {
   }
 
   const missingTiles = plannedTiles.filter(
-    tile => cachedTiles.get(tile.id)?.version !== tile.version && !situation.wasRequested(tile),
+    tile => cachedTiles.get(tile.id)?.version !== tile.version && !input.wasRequested(tile),
   );
   if (
     selectViewportTiles(manifestTiles, demand.viewport, demand.isFiltered).includes(missingTiles[0])
@@ -59,7 +59,7 @@ export function findSyncStep(situation: SyncSituation): SyncStep | null {
     return buildDownloadStep(missingTiles, obsoleteIds);
   }
 
-  const loadedTiles = [...situation.tiles.values()];
+  const loadedTiles = [...input.tiles.values()];
   const findStatusStep = (tiles: TileSummary[], maxAgeMs: number): SyncStep | null => {
     const dueTiles = tiles.filter(tile => getStatusAgeMs(tile.id) >= maxAgeMs);
     return dueTiles.length
@@ -70,7 +70,7 @@ export function findSyncStep(situation: SyncSituation): SyncStep | null {
   return (
     findStatusStep(nearbyTiles.slice(0, MAX_TILES_PER_STATUS_REQUEST), NEARBY_STATUS_MAX_AGE_MS) ??
     (missingTiles.length > 0 ? buildDownloadStep(missingTiles, obsoleteIds) : null) ??
-    (situation.isScreenFocused
+    (input.isScreenFocused
       ? findStatusStep(sortTiles(loadedTiles, demand.viewport.center), DISTANT_STATUS_MAX_AGE_MS)
       : null)
   );

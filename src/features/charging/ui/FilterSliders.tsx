@@ -9,8 +9,8 @@ import {Slider} from '@/shared/ui/Slider';
 import {Text} from '@/shared/ui/Text';
 
 const POWER_STEPS_KW = [undefined, 11, 22, 50, 100, 150, 250, 350];
-/** The position after the highest price means no limit. */
-const ANY_PRICE_POSITION = 25;
+/** The step after the highest price means no limit. */
+const ANY_PRICE_STEP_INDEX = 25;
 
 type SliderRowProps = Omit<ComponentProps<typeof Slider>, 'min' | 'step'> & {children?: ReactNode};
 
@@ -39,7 +39,7 @@ export function PowerSlider({minPowerKw, onChange}: PowerSliderProps): ReactElem
       value={POWER_STEPS_KW.indexOf(minPowerKw)}
       valueText={minPowerKw ? `${minPowerKw} kW` : 'Any'}
       max={POWER_STEPS_KW.length - 1}
-      onChange={position => onChange(POWER_STEPS_KW[position])}
+      onChange={stepIndex => onChange(POWER_STEPS_KW[stepIndex])}
     />
   );
 }
@@ -65,30 +65,30 @@ export function PriceSlider({
   if (!option) {
     return null;
   }
-  const position = maxPrice
-    ? Math.min(ANY_PRICE_POSITION, Math.round(maxPrice.pricePerKwh / option.priceStep))
-    : ANY_PRICE_POSITION;
+  const stepIndex = maxPrice
+    ? Math.min(ANY_PRICE_STEP_INDEX, Math.round(maxPrice.pricePerKwh / option.priceStep))
+    : ANY_PRICE_STEP_INDEX;
 
-  function changeLimit(newPosition: number, currency: string): void {
+  function changeLimit(newStepIndex: number, currency: string): void {
     const {priceStep} = options.find(other => other.currency === currency)!;
-    const pricePerKwh = Number((newPosition * priceStep).toFixed(2));
+    const pricePerKwh = Number((newStepIndex * priceStep).toFixed(2));
     setChosenCurrency(currency);
-    onChange(newPosition === ANY_PRICE_POSITION ? undefined : {pricePerKwh, currency});
+    onChange(newStepIndex === ANY_PRICE_STEP_INDEX ? undefined : {pricePerKwh, currency});
   }
 
   return (
     <SliderRow
       label="Maximum price"
-      value={position}
+      value={stepIndex}
       valueText={maxPrice ? formatPricePerKwh(maxPrice.pricePerKwh, maxPrice.currency) : 'Any'}
-      max={ANY_PRICE_POSITION}
-      onChange={newPosition => changeLimit(newPosition, option.currency)}>
+      max={ANY_PRICE_STEP_INDEX}
+      onChange={newStepIndex => changeLimit(newStepIndex, option.currency)}>
       {options.length > 1 && (
         <ChoiceChips
           label="Currency"
           choices={options.map(({currency}) => ({value: currency, label: currency}))}
           value={option.currency}
-          onChange={currency => changeLimit(position, currency)}
+          onChange={currency => changeLimit(stepIndex, currency)}
         />
       )}
       {maxPrice && (
