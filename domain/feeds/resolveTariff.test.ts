@@ -78,6 +78,12 @@ test.each([
   expect(tariff?.hasOtherFees).toBe(expected);
 });
 
+test('energy that is free only for the first 30 minutes has other fees', () => {
+  const elements = [buildEnergyElement(0, {max_duration: 1800}), buildEnergyElement(0.25)];
+
+  expect(resolvePrice([{elements}])).toMatchObject({pricePerKwh: 0, hasOtherFees: true});
+});
+
 test('a single FLAT component of 0 is free of charge', () => {
   expect(resolveComponents([{type: 'FLAT', price: 0}])?.pricePerKwh).toBe(0);
 });

@@ -23,9 +23,11 @@ function priceTariff(tariff: OcpiTariff, start: ChargingStart): Tariff {
     .filter(({restrictions}) => !restrictions || matchesRestrictions(restrictions, start))
     .flatMap(element => element.price_components)
     .find(component => component.type === 'ENERGY');
+  // Energy that is free only at first, say for 30 minutes, must not read "Free of charge".
+  const feeTypes = energy?.price === 0 ? [...FEE_TYPES, 'ENERGY'] : FEE_TYPES;
   const common = {
     currency: tariff.currency,
-    hasOtherFees: components.some(({type, price}) => FEE_TYPES.includes(type) && Boolean(price)),
+    hasOtherFees: components.some(({type, price}) => feeTypes.includes(type) && Boolean(price)),
   };
 
   if (!energy || energy.price === null) {
