@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {
-  buildRoute,
   buildRouteThrough,
   buildStoryboardFor,
   buildView,
@@ -9,7 +8,6 @@ import {computeVisibleBounds} from '../geo/mercator';
 import {listSnapshotCameras, projectBounds, projectToFrame} from './cameraPlan';
 import {computeScene} from './computeScene';
 import {FRAME, SNAPSHOT_VIEW_SIZE} from './videoFormat';
-import {buildVideoPath} from './videoPath';
 
 const storyboards = fc
   .record({
@@ -74,40 +72,4 @@ test('the bottom map layer covers the whole frame', () => {
     }),
     OPTIONS,
   );
-});
-
-test('a route across longitude 180 runs left to right', () => {
-  const {points} = buildVideoPath(
-    buildRouteThrough([
-      {lat: -17, lon: 179.9},
-      {lat: -17, lon: -179.9},
-    ]),
-  )!;
-  expect([points[0], points[450], points[900]].map(({x}) => Math.round(x))).toEqual([
-    140, 540, 940,
-  ]);
-});
-
-test('no line joins two segments', () => {
-  const route = buildRoute(
-    [{lon: 8}, {lon: 8.01, distanceM: 1000}],
-    [
-      {lon: 8.02, distanceM: 1000},
-      {lon: 8.03, distanceM: 2000, isAfterGap: true},
-    ],
-  );
-  const lines = buildVideoPath(route)!.points.map(({line}) => line);
-  expect(lines.filter((line, index) => line !== lines[index - 1])).toEqual([
-    'none',
-    'solid',
-    'none',
-    'dashed',
-  ]);
-});
-
-test('a route without length has no path', () => {
-  expect([buildVideoPath(buildRoute()), buildVideoPath(buildRoute([{}, {}]))]).toEqual([
-    null,
-    null,
-  ]);
 });

@@ -1,3 +1,4 @@
+import simplify from 'simplify-js';
 import {computeBounds} from '../geo/coordinates';
 import {fitPaddedCamera, projectToView, type Camera} from '../geo/mercator';
 import {findFirstIndex, interpolateLinearly, locateAtDistance} from '../route/locateOnRoute';
@@ -11,6 +12,8 @@ export interface PathPoint extends Point {
   progress: number;
   /** How the line from the previous point is drawn. */
   line: 'solid' | 'dashed' | 'none';
+  /** False where the line looks the same without this point. */
+  isVertex: boolean;
   distanceM: number;
   altM: number | null;
   speedMps: number;
@@ -31,6 +34,8 @@ const OVERVIEW_PADDING = {top: 610, right: 140, bottom: 790, left: 140};
 /** The marker crosses the space between two segments this much faster than it travels. */
 const JUMP_SPEED_FACTOR = 3;
 const MIN_SPEED_MPS = 0.5;
+/** Under half a pixel at the camera's closest. */
+const VERTEX_TOLERANCE = 0.15;
 
 function resampleSegment(segment: RouteSample[], stepM: number): RouteSample[] {
   const route: Route = {segments: [segment], stops: [], slopes: []};
@@ -61,6 +66,18 @@ function appendPoint(points: PathPoint[], point: PathPoint): void {
   });
 }
 
+/** Returns the points that shape the line, with both ends of each solid or dashed run. */
+function findVertices(points: PathPoint[]): Set<Point> {
+  const runs: PathPoint[][] = [];
+  points.forEach((point, index) => {
+    if (point.line !== points[index - 1]?.line) {
+      runs.push(index > 0 ? [points[index - 1]] : []);
+    }
+    runs[runs.length - 1].push(point);
+  });
+  return new Set(runs.flatMap(run => simplify(run, VERTEX_TOLERANCE, true)));
+}
+
 /** Returns null when `route` has no length. The framing depends on nothing but `route`. */
 export function buildVideoPath(route: Route): VideoPath | null {
   const segments = route.segments.filter(segment => segment.length > 1);
@@ -82,6 +99,7 @@ export function buildVideoPath(route: Route): VideoPath | null {
         distanceM: sample.distanceM,
         altM: sample.altM,
         speedMps: sample.speedMps,
+        isVertex: true,
         progress: 0,
         movingTimeS: 0,
         ascentM: 0,
@@ -89,10 +107,12 @@ export function buildVideoPath(route: Route): VideoPath | null {
     );
   }
   const totalLength = points[points.length - 1].progress;
+  const vertices = findVertices(points);
   return {
     overviewCamera,
     points: points.map(point => ({
       ...point,
+      isVertex: vertices.has(point),
       progress: computeFraction(point.progress, 0, totalLength),
     })),
   };

@@ -53,10 +53,12 @@ export function drawDot(context: FrameContext, center: Point, color: string, rad
 export function drawRoute(context: FrameContext): void {
   const {scene, storyboard, palette} = context;
   const {points} = storyboard.path;
+  const listVertices = (pointCount: number): PathPoint[] =>
+    points.slice(0, pointCount).filter(({isVertex}) => isVertex);
   if (scene.routePreviewOpacity > 0) {
-    drawPath(context, points, scene.routePreviewOpacity);
+    drawPath(context, listVertices(points.length), scene.routePreviewOpacity);
   }
-  drawPath(context, [...points.slice(0, scene.passedCount), scene.marker], 1);
+  drawPath(context, [...listVertices(scene.passedCount), scene.marker], 1);
   drawDot(
     context,
     projectToFrame(points[0], scene.viewport),
