@@ -3,7 +3,13 @@ import type {Page} from '@playwright/test';
 import {BufferSource, Input, MP4} from 'mediabunny';
 import {expect, getDevice, test} from '../support/browser';
 import {createSolidJpeg} from '../support/createSolidJpeg';
-import {createAndSaveVideo, openAppWithData, openTripAction} from '../support/playbackBrowser';
+import {
+  createAndSaveVideo,
+  openAppWithData,
+  openTripAction,
+  stubVideoExport,
+  waitUntilVideoIsPrepared,
+} from '../support/playbackBrowser';
 import {generateWalk, saveTripWithPhotos} from '../support/playbackTrips';
 
 test.use({reducedMotion: 'reduce'});
@@ -82,4 +88,22 @@ test('acceptance 10: a trip with photos becomes a 1080×1920 MP4 in the photo li
   await expect
     .poll(async () => (await getDevice(page)).sharedContents.map(({title}) => title))
     .toEqual(['Morning walk']);
+});
+
+test('Edit asks before it discards a video whose share sheet was dismissed', async ({page}) => {
+  await openAppWithData(
+    page,
+    container => saveTripWithPhotos(container, generateWalk(1500), {title: 'Morning walk'}, []),
+    {device: {isOnline: false}},
+  );
+  await openTripAction(page, 'Morning walk', 'Make a video');
+  await waitUntilVideoIsPrepared(page);
+  await stubVideoExport(page);
+  await page.evaluate(() => void (window.services.share.open = async () => 'dismissed'));
+  await page.getByRole('button', {name: /^Create video/}).click();
+
+  await page.getByRole('button', {name: 'Share', exact: true}).click();
+  await page.getByRole('button', {name: 'Edit'}).click();
+
+  await expect(page.getByText('Discard this video?')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {
   openAppWithData,
   openTripAction,
   seekTo,
+  stubVideoExport,
   waitUntilVideoIsPrepared,
 } from '../support/playbackBrowser';
 import {generateWalk, saveTripWithPhotos} from '../support/playbackTrips';
@@ -65,17 +66,14 @@ test('video maker states', async ({page}) => {
   await setDevice(page, {isForeground: true});
   await captureScreen(page, 'video-interrupted');
 
-  // A surface of one pixel finishes the whole video at once.
-  await page.evaluate(async () => {
-    const {videoEncoder, videoState, loadGraphics} = window.services;
-    const {Surface} = (await loadGraphics()).skia;
-    Surface.MakeOffscreen = () => Surface.Make(1, 1);
-    videoEncoder.appendFrame = videoEncoder.finish = async () => {};
-    videoState.setState({isLibraryAllowed: false});
-  });
+  await stubVideoExport(page);
+  await page.evaluate(() => window.services.videoState.setState({isLibraryAllowed: false}));
   await page.getByRole('button', {name: /^Create video/}).click();
   await expect(page.getByText('Your video is ready')).toBeVisible();
   await captureScreen(page, 'video-finished');
   await page.getByRole('button', {name: 'Save to photos'}).click();
   await captureScreen(page, 'video-library-denied');
+  await page.getByRole('button', {name: 'Edit'}).click();
+  await expect(page.getByText('Discard this video?')).toBeVisible();
+  await captureScreen(page, 'video-discard');
 });

@@ -42,6 +42,16 @@ export async function waitUntilVideoIsPrepared(page: Page) {
   await expect(page.getByRole('button', {name: /^Create video/})).toBeEnabled({timeout: 120_000});
 }
 
+/** Makes an export finish in seconds: it draws on one pixel and encodes nothing. */
+export async function stubVideoExport(page: Page) {
+  await page.evaluate(async () => {
+    const {videoEncoder, loadGraphics} = window.services;
+    const {Surface} = (await loadGraphics()).skia;
+    Surface.MakeOffscreen = () => Surface.Make(1, 1);
+    videoEncoder.appendFrame = videoEncoder.finish = async () => {};
+  });
+}
+
 /** Renders the video, saves it to the photo library and returns its data URI. */
 export async function createAndSaveVideo(page: Page): Promise<string> {
   await waitUntilVideoIsPrepared(page);
