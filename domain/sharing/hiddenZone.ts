@@ -1,7 +1,7 @@
 import type {Steps} from '../collections/steps';
 import type {LatLon} from '../geo/coordinates';
 import {writeTrack, type Track, type TrackPoint} from '../track/track';
-import {computeDistanceToLineM, isInHiddenRadius} from './redactTrack';
+import {isInHiddenRadius, isNearLine} from './redactTrack';
 
 type Line = [from: TrackPoint, to: TrackPoint];
 
@@ -41,7 +41,7 @@ export function isInHiddenZone(location: LatLon & {t: number}, zone: HiddenZone)
     zone.removedLines.some(
       ([from, to]) =>
         (location.t >= from.t && location.t <= to.t) ||
-        computeDistanceToLineM(location, from, to) <= CORRIDOR_HALF_WIDTH_M,
+        isNearLine(location, from, to, CORRIDOR_HALF_WIDTH_M),
     )
   );
 }

@@ -34,7 +34,7 @@ export function isInHiddenRadius(position: LatLon, ends: readonly LatLon[]): boo
 }
 
 /** Returns the distance from `position` to the straight line between `from` and `to`. */
-export function computeDistanceToLineM(position: LatLon, from: LatLon, to: LatLon): number {
+function computeDistanceToLineM(position: LatLon, from: LatLon, to: LatLon): number {
   const lonScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
   const fromX = (unwrapLongitude(from.lon, position.lon) - position.lon) * lonScale;
   const fromY = from.lat - position.lat;
@@ -43,6 +43,21 @@ export function computeDistanceToLineM(position: LatLon, from: LatLon, to: LatLo
   const projection = -(fromX * stepX + fromY * stepY) / (stepX * stepX + stepY * stepY || 1);
   const fraction = Math.max(0, Math.min(1, projection));
   return Math.hypot(fromX + fraction * stepX, fromY + fraction * stepY) * METERS_PER_DEGREE;
+}
+
+export function isNearLine(
+  position: LatLon,
+  from: LatLon,
+  to: LatLon,
+  maxDistanceM: number,
+): boolean {
+  // The latitudes rule out nearly every line without trigonometry.
+  const margin = maxDistanceM / METERS_PER_DEGREE;
+  const isNorthOfLine = position.lat > from.lat + margin && position.lat > to.lat + margin;
+  const isSouthOfLine = position.lat < from.lat - margin && position.lat < to.lat - margin;
+  return (
+    !isNorthOfLine && !isSouthOfLine && computeDistanceToLineM(position, from, to) <= maxDistanceM
+  );
 }
 
 /** Returns `track` from the first point that is `HIDDEN_END_LENGTH_M` of travel from its start. */
@@ -79,7 +94,7 @@ function* splitAroundEnds(track: Track, ends: readonly LatLon[]): Steps<Track> {
         return;
       }
       const from = previous;
-      if (!from || ends.some(end => computeDistanceToLineM(end, from, point) < HIDDEN_RADIUS_M)) {
+      if (!from || ends.some(end => isNearLine(end, from, point, HIDDEN_RADIUS_M))) {
         pieces.push([]);
       }
       pieces[pieces.length - 1].push(point);
