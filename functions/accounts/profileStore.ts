@@ -1,18 +1,14 @@
 import {randomInt} from 'node:crypto';
-import type {DocumentSnapshot, Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {displayNameSchema, type Profile} from '@/domain/accounts/profile';
 import {buildSearchPrefixes} from '@/domain/friends/profileSearch';
 import {getProfilePath} from '@/domain/sync/firestorePaths';
 import type {CoreDependencies} from '../coreDependencies';
+import {toProfile} from '../friends/profiles';
 import {HttpError} from '../http/httpError';
 
 export const HANDLES_PATH = 'handles';
 const DEFAULT_DISPLAY_NAME = 'Traveller';
-
-function toProfile(snapshot: DocumentSnapshot): Profile {
-  const {userId, displayName, handle} = snapshot.data() as Profile;
-  return {userId, displayName, handle};
-}
 
 /** `handles/{handle}` names the handle's user, which makes the handle unique. */
 async function writeProfile(

@@ -6,7 +6,7 @@ import {getProfilePath} from '@/domain/sync/firestorePaths';
 const MAX_SEARCH_RESULT_COUNT = 20;
 
 /** Copies the public fields by name, so that a field added to the document stays on the server. */
-function toProfile(snapshot: DocumentSnapshot): Profile {
+export function toProfile(snapshot: DocumentSnapshot): Profile {
   return {
     userId: snapshot.id,
     displayName: snapshot.get('displayName'),

@@ -72,6 +72,8 @@ test('own trips', async ({page}) => {
   await page.getByLabel('E-mail').fill(email);
   await page.getByRole('button', {name: 'Sign in'}).click();
   await captureScreen(page, 'viewer-sign-in');
+  await page.getByRole('button', {name: 'Use a passkey'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'viewer-sign-in-methods');
   await page.getByLabel('Password').fill(password);
   await page.getByRole('button', {name: 'Sign in'}).click();
   await expect(page.getByRole('heading', {name: 'No synced trips yet'})).toBeVisible();
