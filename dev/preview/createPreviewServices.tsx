@@ -25,6 +25,8 @@ function ConfiguredGoogleMap(props: PlatformMapProps): ReactElement {
   return <GoogleMap {...props} apiKey={apiKey} mapId={mapId} />;
 }
 
+const BrowserMap = import.meta.env.GOOGLE_MAPS_WEB_API_KEY ? ConfiguredGoogleMap : PreviewMap;
+
 function CssGradient({colors, style, children}: LinearGradientProps): ReactElement {
   const gradient = {backgroundImage: `linear-gradient(${colors.join(', ')})`} as ViewStyle;
   return <View style={[style, gradient]}>{children}</View>;
@@ -41,7 +43,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Fa
     addresses: DEV_ADDRESSES,
     components: {
       ...fakeComponents,
-      MapView: import.meta.env.GOOGLE_MAPS_WEB_API_KEY ? ConfiguredGoogleMap : PreviewMap,
+      MapView: options.hasFakeMap ? fakeComponents.MapView : BrowserMap,
       LinearGradient: CssGradient,
     },
     backend: connectToEmulators(DEV_ADDRESSES, browserLocalPersistence),

@@ -8,6 +8,8 @@ export interface PreviewOptions {
   /** Applied on the first launch only, as is `hasSampleJournal`. */
   settings?: Partial<Settings>;
   hasSampleJournal?: boolean;
+  /** Renders markers without drawing a map, which a phone does outside JavaScript. */
+  hasFakeMap?: boolean;
 }
 
 declare global {
