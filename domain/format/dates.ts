@@ -20,7 +20,7 @@ export interface LocalPeriod {
 
 /** Returns the wall-clock time at `utcOffsetMinutes`, independent of the phone's time zone. */
 export function toLocalTime(time: number, utcOffsetMinutes: number): Dayjs {
-  return dayjs.utc(time).add(utcOffsetMinutes, 'minute');
+  return dayjs.utc(time + utcOffsetMinutes * 60_000);
 }
 
 /** Returns the wall-clock time at the UTC offset that `period` has at `time`. */

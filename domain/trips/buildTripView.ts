@@ -44,7 +44,7 @@ function locateMoment(moment: Moment, part: TripPart, route: Route): RouteLocati
 /**
  * Builds the owner's view of `trip`. `parts` are in time order; a plain trip is its own single
  * part. Moments and charge stops of other trips are ignored, and the rest come in time order.
- * Only a drive shows its charge stops.
+ * Only a drive shows its charge stops. `route` is the joined route of `parts`.
  */
 export function buildTripView(
   trip: Trip,
@@ -52,11 +52,11 @@ export function buildTripView(
   moments: readonly Moment[],
   chargeStops: readonly ChargeStop[],
   getImageUri: (moment: Moment) => string | null,
+  route: Route = joinRoutes(parts.map(part => part.route)),
 ): TripView {
   const partTrips = parts.map(part => part.trip);
   const {activity, summary} = isJourney(trip) ? resolveJourney(trip, partTrips) : trip;
   const {distanceM, movingTimeS, maxSpeedMps, ascentM, descentM, stopCount} = summary;
-  const route = joinRoutes(parts.map(part => part.route));
 
   // The offsets come from the routes, so that a redacted view has no time of a hidden point.
   const partStarts = parts.flatMap(part => {

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {saveJourney} from '@/entities/trip/model/journeyWrites';
 import type {AppContainer} from '@/shared/container/appContainer';
+import {FakeMap} from '../../dev/fakes/core/fakeComponents';
 import {START_TIME} from '../support/builders';
 import {buildPhoto, toPhotoUri} from '../support/photos';
 import {pressByRole, renderApp} from '../support/renderApp';
@@ -139,4 +140,23 @@ test('a blocked camera leads to Settings', async () => {
   await pressByRole('button', 'Open Settings');
 
   expect(device.getState().openedUrls).toEqual(['app-settings:']);
+});
+
+test("adding a note to a journey keeps the map's lines", async () => {
+  await openJournal({
+    prepare: async container =>
+      saveJourney(container, {id: 'journey', title: 'Day out'}, await saveTwoTrips(container)),
+  });
+  await pressByRole('button', /^Day out/);
+  await pressByRole('tab', 'Moments');
+  await pressByRole('button', 'Add a note');
+  const getPolylines = () => screen.UNSAFE_getAllByType(FakeMap).at(-1)!.props.polylines;
+  const polylines = getPolylines();
+
+  await typeText('Note', 'Ice cream');
+  await pressByRole('button', 'Save');
+
+  await screen.findByRole('button', {name: 'Options for Note: Ice cream'});
+  expect(polylines).toHaveLength(4);
+  expect(getPolylines()).toBe(polylines);
 });

@@ -11,7 +11,7 @@ import {tripSchema, type Trip} from '@/domain/trips/trip';
 import {createId} from '@/shared/lib/createId';
 import type {Clock} from '@/shared/services/coreServices';
 import {loadDeviceStoreFactory, type DeviceStoreFactory} from './deviceStore';
-import type {KeyValueStorage} from './keyValueStorage';
+import {readEntries, type KeyValueStorage} from './keyValueStorage';
 import {createQuarantine, type Quarantine} from './quarantine';
 import {
   createRepository,
@@ -102,8 +102,9 @@ export async function openDatabase(storage: KeyValueStorage, clock: Clock): Prom
       repository,
       ids: userId === previousUserId ? [] : listMovedIds(repository, movesAllRecords),
     }));
+    const partitionEntries = await readEntries(storage, getPartitionPrefix(userId));
     const publishers = await Promise.all(
-      moves.map(({repository, ids}) => repository.readPartition(userId, ids)),
+      moves.map(({repository, ids}) => repository.loadPartition(userId, partitionEntries, ids)),
     );
     if (userId !== previousUserId) {
       await identity.save({activeUserId: userId});

@@ -11,7 +11,7 @@ import {
   SCHEMA_VERSION,
   type StoredRecord,
 } from '@/domain/sync/storedRecord';
-import {readEntries, type KeyValueStorage} from './keyValueStorage';
+import type {KeyValueStorage} from './keyValueStorage';
 import type {Quarantine} from './quarantine';
 import {getEntryKey, toStoredRecord, type StoredEntry} from './storedEntry';
 
@@ -59,10 +59,14 @@ export interface RepositoryDependencies {
 
 export interface LoadableRepository<T extends Identified> extends Repository<T> {
   /**
-   * Reads the partition of `userId` and copies the active partition's `copiedIds` into it.
-   * Returns the function that publishes the result.
+   * Parses its own of the `partitionEntries` of `userId`, and copies the active partition's
+   * `copiedIds` into that partition. Returns the function that publishes the result.
    */
-  readPartition(userId: string | null, copiedIds: string[]): Promise<() => void>;
+  loadPartition(
+    userId: string | null,
+    partitionEntries: [key: string, value: string][],
+    copiedIds: string[],
+  ): Promise<() => void>;
 }
 
 export function createRepository<T extends Identified>(
@@ -223,8 +227,9 @@ export function createRepository<T extends Identified>(
         const entry = entries.get(id);
         return entry?.deletedFields ? [{...entry, deletedFields: undefined}] : [];
       }),
-    async readPartition(userId, copiedIds) {
-      const stored = await readEntries(storage, getEntryKey(userId, name, ''));
+    async loadPartition(userId, partitionEntries, copiedIds) {
+      const keyPrefix = getEntryKey(userId, name, '');
+      const stored = partitionEntries.filter(([key]) => key.startsWith(keyPrefix));
       const parsed = (await Promise.all(stored.map(entry => parseEntry(...entry)))).flat();
       const parsedById = new Map(parsed.map(entry => [entry.id, entry]));
       const copies = copiedIds.map(id => {

@@ -50,8 +50,9 @@ function toChunkEntries(trip: Trip, chunks: string[]): Record<string, string> {
   return Object.fromEntries(getChunkKeys(trip).map((key, index) => [key, chunks[index]]));
 }
 
-function hasStoredRoute(trip: Trip): boolean {
-  return trip.summary.pointCount >= MIN_STORED_ROUTE_POINT_COUNT;
+// Opening a journey loads all its parts, so their analysis times add up.
+function hasStoredRoute({summary, parentJourneyId}: Trip): boolean {
+  return summary.pointCount >= MIN_STORED_ROUTE_POINT_COUNT || parentJourneyId !== null;
 }
 
 export const getTrackStore = defineSingleton((container): TrackStore => {

@@ -1,5 +1,6 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {joinRoutes} from '@/domain/route/joinRoutes';
 import {buildTripView} from '@/domain/trips/buildTripView';
 import type {TripView} from '@/domain/trips/tripView';
 import {usePhotoUris} from '@/entities/moment/model/usePhotoUris';
@@ -35,6 +36,8 @@ function useOwnTripView(tripId: string | null): TripViewState {
   );
   const photoUris = usePhotoUris(moments);
   const {data: routes, isError, refetch} = useTripRoutes(parts);
+  // A new route would send every line to the native map again after each edit.
+  const route = useMemo(() => routes && joinRoutes(routes), [routes]);
 
   const view = useMemo(() => {
     if (!trip || !routes) {
@@ -47,8 +50,9 @@ function useOwnTripView(tripId: string | null): TripViewState {
       moments,
       chargeStops,
       ({id}) => photoUris.get(id) ?? null,
+      route,
     );
-  }, [trip, parts, routes, moments, chargeStops, photoUris]);
+  }, [trip, parts, routes, route, moments, chargeStops, photoUris]);
 
   if (!trip) {
     return toState(null, 'This trip is no longer in your journal.', () => {});

@@ -1,14 +1,23 @@
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
 import {getTripParts} from '@/domain/journeys/journey';
 import {listFinishedTrips} from '@/domain/trips/listFinishedTrips';
 import type {Trip} from '@/domain/trips/trip';
 import {useRepositories} from '@/shared/container/useAppContainer';
-import {useRecords} from '@/shared/storage/useRecords';
+import type {RepositoryState} from '@/shared/storage/repository';
+
+// Several mounted screens ask after every write, so each state of the repository is sorted once.
+const finishedTripsByState = new WeakMap<RepositoryState<Trip>, Trip[]>();
+
+function selectFinishedTrips(state: RepositoryState<Trip>): Trip[] {
+  const trips = finishedTripsByState.get(state) ?? listFinishedTrips([...state.records.values()]);
+  finishedTripsByState.set(state, trips);
+  return trips;
+}
 
 /** Returns the finished trips, journeys and journey parts, newest first. It reads no track. */
-export function useTrips(): Trip[] {
-  const records = useRecords(useRepositories().trips);
-  return useMemo(() => listFinishedTrips(records), [records]);
+export function useTrips(): readonly Trip[] {
+  return useStore(useRepositories().trips.store, selectFinishedTrips);
 }
 
 interface TripWithParts {
