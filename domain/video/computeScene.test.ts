@@ -50,7 +50,7 @@ describe('a scene', () => {
     location,
   };
   const view = buildView({
-    moments: [buildPhotoView('hidden', null), buildPhotoView('pass', 5000)],
+    moments: [buildPhotoView('pass', 5000), buildPhotoView('hidden', null)],
     chargeStops: [charge, {...charge, addedKwh: 5, stationName: null, location: null}],
   });
   const storyboard = buildStoryboardFor(view, {statNames: ['distance', 'energy', 'speed']});
@@ -70,7 +70,7 @@ describe('a scene', () => {
     expect([card?.moment.caption, card?.scale, stats[0].value]).toEqual(['pass', 1, '5.0']);
   });
 
-  test('shows a photo without a location last, at no position', () => {
+  test('shows a final photo without a location at no position', () => {
     expect(computeScene(storyboard, 17).card?.moment).toMatchObject({
       caption: 'hidden',
       position: null,

@@ -75,16 +75,37 @@ function buildProfile(path: VideoPath): number[] {
   return known.length > 0 ? elevations.map(altM => computeFraction(altM ?? minM, minM, maxM)) : [];
 }
 
+/**
+ * Returns the progress at which the moment at `index` is shown, given the positions of all moments
+ * in time order. One without a position, such as a photo at a hidden end, keeps that order.
+ */
+function findHoldProgress(positions: readonly (PathPoint | null)[], index: number): number {
+  if (!positions.slice(index).some(Boolean)) {
+    return 1;
+  }
+  return (
+    positions
+      .slice(0, index + 1)
+      .filter(Boolean)
+      .at(-1)?.progress ?? 0
+  );
+}
+
 export function buildStoryboard(input: StoryboardInput): Storyboard {
   const {view, path, statNames} = input;
   const locate = (distanceM: number): PathPoint => locateOnPath(path, 'distanceM', distanceM).point;
 
+  const positions = input.moments.map(({location}) => location && locate(location.distanceM));
   const locatedMoments = input.moments
-    .map(moment => ({...moment, position: moment.location && locate(moment.location.distanceM)}))
-    .sort((a, b) => (a.position?.progress ?? 1) - (b.position?.progress ?? 1));
+    .map((moment, index) => ({
+      ...moment,
+      position: positions[index],
+      progress: findHoldProgress(positions, index),
+    }))
+    .sort((a, b) => a.progress - b.progress);
   const timeline = planTimeline(
     view.stats.distanceM,
-    locatedMoments.map(({position}) => position?.progress ?? 1),
+    locatedMoments.map(({progress}) => progress),
   );
 
   return {
