@@ -7,6 +7,7 @@ import {
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
 import {Router} from 'express';
+import type {Account} from '@/domain/accounts/account';
 import {
   passkeyIdSchema,
   passkeyRegistrationSchema,
@@ -41,13 +42,22 @@ export function createPasskeyRouter(dependencies: Dependencies): Router {
   const passkeys = firestore.collection(PASSKEYS_PATH);
   const router = Router();
 
-  router.post('/account/passkeys/options', async (request, response) => {
-    const userId = await requireUserId(auth, request);
+  /** Without this check, whoever signs up with another person's address could keep a way back in. */
+  async function loadVerifiedAccount(userId: string): Promise<Account> {
     const account = await loadAccount(dependencies, userId);
-    // Otherwise whoever signs up with another person's address could keep a way back in.
     if (!account.isVerified) {
       throw new HttpError(403, 'unverified', 'A passkey needs a verified e-mail or phone number');
     }
+    return account;
+  }
+
+  async function loadEmail(userId: string): Promise<string | null> {
+    return (await auth.getUser(userId)).email ?? null;
+  }
+
+  router.post('/account/passkeys/options', async (request, response) => {
+    const userId = await requireUserId(auth, request);
+    const account = await loadVerifiedAccount(userId);
     await consumeRateLimit(dependencies, CHALLENGE_LIMIT, userId);
     const options = await generateRegistrationOptions({
       rpID,
@@ -65,6 +75,7 @@ export function createPasskeyRouter(dependencies: Dependencies): Router {
   router.post('/account/passkeys', async (request, response) => {
     const userId = await requireUserId(auth, request);
     const body = await passkeyRegistrationSchema.validate(request.body);
+    await loadVerifiedAccount(userId);
     const expectedChallenge = await consumeChallenge(dependencies, body.challengeId, userId);
     const {registrationInfo} = await requireVerified(
       verifyRegistrationResponse({
@@ -77,6 +88,7 @@ export function createPasskeyRouter(dependencies: Dependencies): Router {
     await passkeys.doc(id).create({
       id,
       userId,
+      email: await loadEmail(userId),
       counter,
       publicKey: Buffer.from(publicKey).toString('base64url'),
       deviceName: body.deviceName,
@@ -110,6 +122,10 @@ export function createPasskeyRouter(dependencies: Dependencies): Router {
     const passkey = snapshot.data() as StoredPasskey | undefined;
     if (!passkey) {
       throw new HttpError(400, 'passkey-rejected', 'credential.id is not registered');
+    }
+    // An account whose address changed may have passed to the owner of the new address.
+    if (passkey.email !== undefined && passkey.email !== (await loadEmail(passkey.userId))) {
+      throw new HttpError(400, 'passkey-rejected', 'credential.id belongs to an earlier address');
     }
     const {authenticationInfo} = await requireVerified(
       verifyAuthenticationResponse({

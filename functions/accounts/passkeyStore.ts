@@ -11,6 +11,8 @@ const CHALLENGE_LIFETIME_MS = 5 * 60_000;
 /** Stored at `passkeys/{credential id}`. */
 export interface StoredPasskey extends PasskeySummary {
   userId: string;
+  /** The account's address at registration, or null for a phone account. Version 1.0 stored none. */
+  email?: string | null;
   /** The COSE key in base64url. */
   publicKey: string;
   counter: number;

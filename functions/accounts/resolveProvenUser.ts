@@ -21,20 +21,39 @@ async function revokeUnverifiedAccess(
   await auth.updateUser(uid, {emailVerified: true});
 }
 
-/** Returns the id of the account of a recipient who proved their address, creating it if needed. */
-export async function resolveProvenUser(
-  dependencies: CoreDependencies,
-  {channel, recipient}: CodeRecipient,
-): Promise<string> {
+async function resolveEmailUser(dependencies: CoreDependencies, email: string): Promise<string> {
   const {auth} = dependencies;
-  const isEmail = channel === 'email';
-  const identifier = isEmail ? {email: recipient} : {phoneNumber: recipient};
-  const user = (await auth.getUsers([identifier])).users.at(0);
+  const user = (await auth.getUsers([{email}])).users.at(0);
   if (!user) {
-    return (await auth.createUser({...identifier, emailVerified: isEmail})).uid;
+    return (await auth.createUser({email, emailVerified: true})).uid;
   }
-  if (isEmail && !user.emailVerified) {
+  if (!user.emailVerified) {
     await revokeUnverifiedAccess(dependencies, user);
   }
   return user.uid;
+}
+
+/**
+ * The app never links an address to a phone account. One that has an address may have passed to
+ * that address's owner through a password reset, so the number no longer opens it.
+ */
+async function resolvePhoneUser({auth}: CoreDependencies, phoneNumber: string): Promise<string> {
+  const user = (await auth.getUsers([{phoneNumber}])).users.at(0);
+  if (user && user.email === undefined) {
+    return user.uid;
+  }
+  if (user) {
+    await auth.updateUser(user.uid, {phoneNumber: null});
+  }
+  return (await auth.createUser({phoneNumber})).uid;
+}
+
+/** Returns the id of the account of a recipient who proved their address, creating it if needed. */
+export function resolveProvenUser(
+  dependencies: CoreDependencies,
+  {channel, recipient}: CodeRecipient,
+): Promise<string> {
+  return channel === 'email'
+    ? resolveEmailUser(dependencies, recipient)
+    : resolvePhoneUser(dependencies, recipient);
 }

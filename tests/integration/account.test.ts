@@ -95,6 +95,17 @@ describe('passkeys', () => {
     expect(data.message).toBe(`Challenge ${challengeId} is expired or used`);
   });
 
+  test('a passkey of a phone account is rejected once the account has an address', async () => {
+    const {userId} = await backend.createUser();
+    await backend.dependencies.firestore.doc('passkeys/key-2').set({userId, email: null});
+    const {challengeId} = (await backend.guest.post('/sign-in/passkeys/options')).data;
+    const credential = {id: 'key-2', response: {clientDataJSON: 'e30'}};
+
+    const {data} = await backend.guest.post('/sign-in/passkeys/verify', {challengeId, credential});
+
+    expect(data.message).toBe('credential.id belongs to an earlier address');
+  });
+
   test('an unregistered credential is rejected, and uses up its challenge', async () => {
     const {challengeId} = (await backend.guest.post('/sign-in/passkeys/options')).data;
     const credential = {id: 'unknown', response: {clientDataJSON: 'e30'}};

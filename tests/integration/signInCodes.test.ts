@@ -226,3 +226,17 @@ test('a verified account keeps its password after a code sign-in', async () => {
 
   expect((await signInWithPassword(email)).user.uid).toBe(userId);
 });
+
+test('a texted code does not open an account that has an e-mail address', async () => {
+  const phoneNumber = `+4179${randomInt(1_000_000, 9_999_999)}`;
+  await backend.dependencies.auth.createUser({phoneNumber, email: createEmail()});
+
+  expect(await signInWithCode(phoneNumber, 'phone')).toMatchObject({phoneNumber, email: null});
+});
+
+test('a second texted code opens the same account', async () => {
+  const phoneNumber = `+4179${randomInt(1_000_000, 9_999_999)}`;
+  const {uid} = await signInWithCode(phoneNumber, 'phone');
+
+  expect((await signInWithCode(phoneNumber, 'phone')).uid).toBe(uid);
+});
