@@ -17,7 +17,7 @@ type SignInMethod = 'password' | CodeChannel;
 const METHOD_CHOICES: Choice<SignInMethod>[] = [
   {value: 'password', label: 'Password'},
   {value: 'email', label: 'E-mail code'},
-  {value: 'phone', label: 'Text code'},
+  {value: 'phone', label: 'SMS'},
 ];
 
 const PASSWORD_FIELDS = [
