@@ -124,3 +124,28 @@ test('no point of a random route remains in a hidden zone', () => {
     {seed: 8, numRuns: 100},
   );
 });
+
+test('splits a long line at a given end, however far that is from its two points', () => {
+  const [points] = buildTrack([
+    [0, 0],
+    [8000, 8000],
+  ]);
+  const track = [[...points.slice(0, 100), ...points.slice(-100)]];
+
+  expect(redactTrack(track, [points[Math.floor(points.length / 2)]])).toHaveLength(2);
+});
+
+test('hides every one of many ends along a route', () => {
+  const track = buildTrack([
+    [0, 0],
+    [8000, 8000],
+  ]);
+  const ends = track[0].filter((_, index) => index % 97 === 0);
+
+  const distancesM = redactTrack(track, ends)
+    .flat()
+    .flatMap(point => ends.map(end => computeDistanceM(point, end)));
+
+  expect(distancesM.length).toBeGreaterThan(0);
+  expect(distancesM.filter(distanceM => distanceM <= 200)).toEqual([]);
+});

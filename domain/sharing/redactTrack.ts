@@ -15,6 +15,7 @@ export const HIDDEN_RADIUS_M = 200;
 const ROUNDING_MARGIN_M = 2;
 /** Shorter steps are GPS jitter, which would use up the hidden length without any travel. */
 const MIN_STEP_M = 15;
+const BAND_MARGIN_M = 500;
 const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Returns the real start and end of `track`; none for an empty track. */
@@ -83,18 +84,42 @@ function reverseTrack(track: Track): Track {
   return track.map(segment => [...segment].reverse()).reverse();
 }
 
+/**
+ * Returns a function that lists the `ends` that can hide part of a line. It keeps its result while
+ * the lines stay in one band of latitude, so that a journey does not test every end at every point.
+ */
+function createEndFilter(ends: readonly LatLon[]): (from: LatLon, to: LatLon) => LatLon[] {
+  const bandMargin = BAND_MARGIN_M / METERS_PER_DEGREE;
+  const radius = (HIDDEN_RADIUS_M + ROUNDING_MARGIN_M) / METERS_PER_DEGREE;
+  let south = Infinity;
+  let north = -Infinity;
+  let bandEnds: LatLon[] = [];
+  return (from, to) => {
+    const minLat = Math.min(from.lat, to.lat) - radius;
+    const maxLat = Math.max(from.lat, to.lat) + radius;
+    if (minLat <= south || maxLat >= north) {
+      south = minLat - bandMargin;
+      north = maxLat + bandMargin;
+      bandEnds = ends.filter(end => end.lat >= south && end.lat <= north);
+    }
+    return bandEnds;
+  };
+}
+
 /** Removes the points within the hidden radius, and every line that passes through it. */
 function* splitAroundEnds(track: Track, ends: readonly LatLon[]): Steps<Track> {
   const pieces: Track = [];
+  const listCloseEnds = createEndFilter(ends);
   let previous: TrackPoint | null = null;
   yield* writeTrack(track, {
     addPoint(point) {
-      if (isInHiddenRadius(point, ends)) {
+      const closeEnds = listCloseEnds(previous ?? point, point);
+      if (isInHiddenRadius(point, closeEnds)) {
         previous = null;
         return;
       }
       const from = previous;
-      if (!from || ends.some(end => isNearLine(end, from, point, HIDDEN_RADIUS_M))) {
+      if (!from || closeEnds.some(end => isNearLine(end, from, point, HIDDEN_RADIUS_M))) {
         pieces.push([]);
       }
       pieces[pieces.length - 1].push(point);

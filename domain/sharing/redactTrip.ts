@@ -2,13 +2,13 @@ import {mapBatches, mapSteps, runSteps, scaleSteps, type Steps} from '../collect
 import type {ChargeStop} from '../energy/chargeStop';
 import {computeBounds, computeDistanceM, type LatLon} from '../geo/coordinates';
 import type {Moment} from '../moments/moment';
-import {locateNearest} from '../route/locateOnRoute';
+import {locateAtTime, locateNearest} from '../route/locateOnRoute';
 import {analyzeTrackInSteps} from '../track/analyzeTrack';
 import {findCountries} from '../track/findCountries';
 import type {Route, Track} from '../track/track';
 import {buildTripView} from '../trips/buildTripView';
 import type {Trip} from '../trips/trip';
-import type {ChargeStopView, MomentView, TripView} from '../trips/tripView';
+import type {ChargeStopView, MomentView, RouteLocation, TripView} from '../trips/tripView';
 import {findRemovedLinesInSteps, isInHiddenZone, type HiddenZone} from './hiddenZone';
 import {
   findTrackEnds,
@@ -57,9 +57,11 @@ function* redactPart(
   return {trip, track: visibleTrack, removedLines};
 }
 
-function isNearRoute(position: LatLon, route: Route): boolean {
-  const nearest = locateNearest(route, position);
-  return nearest !== null && computeDistanceM(position, nearest) <= MAX_MOMENT_OFFSET_M;
+function isNearRoute(location: RouteLocation, route: Route): boolean {
+  const isNear = (sample: LatLon | null): boolean =>
+    sample !== null && computeDistanceM(location, sample) <= MAX_MOMENT_OFFSET_M;
+  // Nearly every moment is where the route was at its time, which takes no scan of the route.
+  return isNear(locateAtTime(route, location.t)) || isNear(locateNearest(route, location));
 }
 
 function redactMoments(moments: MomentView[], route: Route, zone: HiddenZone): MomentView[] {
