@@ -21,13 +21,14 @@ const STATE_BADGES: Record<AlertState, {label: string; color: ColorToken}> = {
 
 export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
   const navigation = useAppNavigation();
+  const isActive = alert.state === 'active';
   const age = formatAge(useCurrentTime() - (alert.endedAt ?? alert.createdAt));
   return (
-    <View className={clsx(CARD_CLASSES, 'flex-row items-center pr-2')}>
+    <View className={clsx(CARD_CLASSES, 'flex-row items-center', isActive ? 'pr-1' : 'pr-4')}>
       <Pressable
         role="button"
         onPress={() => navigation.push('StationDetail', {stationId: alert.stationId})}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70">
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-70">
         <PlugIcon type={alert.connectorType} size={40} />
         <View className="flex-1 gap-1">
           <Text variant="rowTitle" numberOfLines={2}>
@@ -41,7 +42,7 @@ export function AlertRow({alert}: {alert: ConnectorAlert}): ReactElement {
           </View>
         </View>
       </Pressable>
-      {alert.state === 'active' && <CancelAlertButton alert={alert} />}
+      {isActive && <CancelAlertButton alert={alert} />}
     </View>
   );
 }
