@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import {
   addVirtualAuthenticator,
-  getButton,
+  getLastButton,
   readInbox,
   requestEmailCode,
   submitCode,
@@ -13,10 +13,10 @@ import {signIn} from '../support/signIn';
 const createEmail = () => `${randomUUID()}@example.com`;
 
 async function signOutAndOpenSignIn(page: Page) {
-  await getButton(page, 'Sign out').click();
+  await getLastButton(page, 'Sign out').click();
   await page.getByRole('button', {name: /^(Yes, sign out|Sign out anyway)$/}).click();
   await expect(page.getByText("You're browsing as a guest")).toBeVisible();
-  await getButton(page, 'Sign in').click();
+  await getLastButton(page, 'Sign in').click();
 }
 
 test('an e-mailed code signs in, and a passkey added then signs in again', async ({page}) => {
@@ -30,7 +30,7 @@ test('an e-mailed code signs in, and a passkey added then signs in again', async
   await page.getByRole('button', {name: /^Add a passkey/}).click();
   await expect(page.getByText('Passkey added just now')).toBeVisible();
   await signOutAndOpenSignIn(page);
-  await getButton(page, 'Use a passkey').click();
+  await getLastButton(page, 'Use a passkey').click();
 
   await expect(page.getByText(email)).toBeVisible();
 });
@@ -42,38 +42,38 @@ test('a new account stays signed in, edits its profile, resets its password and 
   const handle = `mia_${randomUUID().slice(0, 8)}`;
   await openApp(page);
   await openDrawerItem(page, 'Sign in');
-  await getButton(page, 'Create account').click();
+  await getLastButton(page, 'Create account').click();
   await page.getByLabel('Name', {exact: true}).fill('Mia Brunner');
   await page.getByLabel('E-mail', {exact: true}).fill(email);
   await page.getByLabel('Password', {exact: true}).fill('a long password');
-  await getButton(page, 'Create account').click();
-  await expect(getButton(page, 'Open menu')).toBeVisible();
+  await getLastButton(page, 'Create account').click();
+  await expect(getLastButton(page, 'Open menu')).toBeVisible();
 
   await page.reload();
   await openDrawerItem(page, 'Account');
-  await getButton(page, 'Edit profile').click();
+  await getLastButton(page, 'Edit profile').click();
   await page.getByLabel('Handle').fill('@Anna');
-  await getButton(page, 'Save').click();
+  await getLastButton(page, 'Save').click();
   await expect(page.getByText('Someone else has this handle')).toBeVisible();
   await page.getByLabel('Handle').fill(handle);
-  await getButton(page, 'Save').click();
+  await getLastButton(page, 'Save').click();
   await expect(page.getByText(`@${handle}`).last()).toBeVisible();
 
   await signOutAndOpenSignIn(page);
   await page.getByLabel('E-mail', {exact: true}).fill(email);
-  await getButton(page, 'Forgot password?').click();
-  await getButton(page, 'Send link').click();
-  await getButton(page, 'Back to sign in').click();
+  await getLastButton(page, 'Forgot password?').click();
+  await getLastButton(page, 'Send link').click();
+  await getLastButton(page, 'Back to sign in').click();
   const resetLink = (await readInbox(page, email))[0].text;
   await page.request.get(
     resetLink.replace(/&newPassword=.*?(?=&|$)/, '') + '&newPassword=another-one',
   );
   await page.getByLabel('Password', {exact: true}).fill('another-one');
-  await getButton(page, 'Sign in').click();
+  await getLastButton(page, 'Sign in').click();
 
-  await getButton(page, 'Delete account').click();
+  await getLastButton(page, 'Delete account').click();
   await page.getByRole('switch', {name: "I know this can't be undone"}).click();
-  await getButton(page, 'Delete for good').click();
+  await getLastButton(page, 'Delete for good').click();
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
 });
 
@@ -83,14 +83,14 @@ test('Apple and Google sign in, and an unreachable server leaves a guest', async
   await page.evaluate(state => window.services.accountOutcomes.setState(state), {oauthEmail});
   await openDrawerItem(page, 'Sign in');
   await page.route('**/identitytoolkit.googleapis.com/**', route => route.abort(), {times: 1});
-  await getButton(page, 'Continue with Apple').click();
+  await getLastButton(page, 'Continue with Apple').click();
   await expect(page.getByText("We can't reach Wayvolt")).toBeVisible();
 
-  await getButton(page, 'Continue with Apple').click();
+  await getLastButton(page, 'Continue with Apple').click();
   await openDrawerItem(page, 'Account');
   await expect(page.getByText(oauthEmail)).toBeVisible();
   await signOutAndOpenSignIn(page);
-  await getButton(page, 'Continue with Google').click();
+  await getLastButton(page, 'Continue with Google').click();
 
   await expect(page.getByText(oauthEmail)).toBeVisible();
 });

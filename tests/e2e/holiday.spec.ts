@@ -3,6 +3,7 @@ import {computeDistanceM} from '@/domain/geo/coordinates';
 import {generateTrack, offsetPosition, type Waypoint} from '../../dev/routes/generateTrack';
 import {putBusyStation} from '../support/alertStations';
 import {
+  clickButton,
   expect,
   getDevice,
   openApp,
@@ -14,7 +15,7 @@ import {
 import {searchStations} from '../support/charging';
 import {getMarkerPosition, openTrip, selectTrips} from '../support/journal';
 import {waitUntilVideoIsPrepared} from '../support/playbackBrowser';
-import {clickButton, openRecordTab, playTrack} from '../support/recordingBrowser';
+import {openRecordTab, playTrack} from '../support/recordingBrowser';
 import {signIn, submitSignIn} from '../support/signIn';
 import {createLogin} from '../support/testUsers';
 

@@ -1,11 +1,10 @@
 import type {Page} from '@playwright/test';
 import {computeDistanceM} from '@/domain/geo/coordinates';
-import {expect, openApp, openTab, test} from '../support/browser';
+import {expect, getButton, openApp, openTab, test} from '../support/browser';
 import {START_TIME} from '../support/builders';
 import {
   addLibraryPhotos,
   dragPanel,
-  getButton,
   getMarkerPosition,
   openTrip,
   selectTrips,

@@ -1,8 +1,15 @@
 import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
-import {expect, getDevice, openApp, openTab, setDevice, test} from '../support/browser';
-import {START_TIME} from '../support/builders';
 import {
   clickButton,
+  expect,
+  getDevice,
+  openApp,
+  openTab,
+  setDevice,
+  test,
+} from '../support/browser';
+import {START_TIME} from '../support/builders';
+import {
   finishRecording,
   openRecordTab,
   pickGpxFile,

@@ -3,6 +3,7 @@ import {decode} from 'jpeg-js';
 import {
   addresses,
   expect,
+  getButton,
   getDevice,
   openApp,
   openDrawerItem,
@@ -83,7 +84,6 @@ test('a request is sent from a search, and an accepted friend can be removed', a
   page,
   request,
 }) => {
-  const getButton = (name: string) => page.getByRole('button', {name, exact: true});
   const other = await createLogin('Sam Sender');
   const headers = {Authorization: `Bearer ${other.idToken}`};
   await request.get(`${addresses.apiUrl}/friends`, {headers});
@@ -97,15 +97,15 @@ test('a request is sent from a search, and an accepted friend can be removed', a
   });
 
   await page.getByLabel('Search by name or handle').fill('bianchi');
-  await getButton('Add: Dario Bianchi').click();
-  await getButton('Cancel request: Dario Bianchi').click();
-  await expect(getButton('Add: Dario Bianchi')).toBeVisible();
+  await getButton(page, 'Add: Dario Bianchi').click();
+  await getButton(page, 'Cancel request: Dario Bianchi').click();
+  await expect(getButton(page, 'Add: Dario Bianchi')).toBeVisible();
 
-  await getButton('Clear search').click();
-  await getButton('Accept: Sam Sender').click();
+  await getButton(page, 'Clear search').click();
+  await getButton(page, 'Accept: Sam Sender').click();
   await expect(page.getByText('Friends · 1')).toBeVisible();
-  await getButton('More options: Sam Sender').click();
-  await getButton('Remove friend').click();
-  await getButton('Remove').click();
+  await getButton(page, 'More options: Sam Sender').click();
+  await getButton(page, 'Remove friend').click();
+  await getButton(page, 'Remove').click();
   await expect(page.getByText('No friends yet')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import {computeDistanceM} from '../../domain/geo/coordinates';
 import {AUTH_EMULATOR_PORT} from '../../dev/addresses';
 import {createDevDependencies} from '../../dev/functions/createDevDependencies';
 import {createApi} from '../../functions/createApi';
-import {addVirtualAuthenticator, getButton} from '../support/accountPages';
+import {addVirtualAuthenticator, getLastButton} from '../support/accountPages';
 import {addresses, expect, openApp, openDrawerItem, test} from '../support/browser';
 import {createLogin} from '../support/testUsers';
 import {
@@ -52,7 +52,7 @@ async function signUpWithApple(page: Page) {
   await openApp(page);
   await page.evaluate(state => window.services.accountOutcomes.setState(state), {oauthEmail});
   await openDrawerItem(page, 'Sign in');
-  await getButton(page, 'Continue with Apple').click();
+  await getLastButton(page, 'Continue with Apple').click();
   await openDrawerItem(page, 'Account');
   const {uid} = await dependencies.auth.getUserByEmail(oauthEmail);
   await storeWalk(dependencies, uid, {title: 'Private walk'});
@@ -133,7 +133,7 @@ test('an account with a hidden Apple address signs in', async ({page}) => {
   await page.goto(`${addresses.apiUrl}/me`);
 
   page.once('dialog', dialog => dialog.accept(email));
-  await getButton(page, 'Continue with Apple').click();
+  await getLastButton(page, 'Continue with Apple').click();
 
   await expect(page.getByRole('button', {name: /^Private walk/})).toBeVisible();
 });
@@ -145,7 +145,7 @@ test('a passkey that was added in the app signs in', async ({page}) => {
   await expect(page.getByText('Passkey added just now')).toBeVisible();
 
   await page.goto(`${await serveViewerOnLocalhost(page)}/me`);
-  await getButton(page, 'Use a passkey').click();
+  await getLastButton(page, 'Use a passkey').click();
 
   await expect(page.getByRole('button', {name: /^Private walk/})).toBeVisible();
 });

@@ -1,9 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {parseGpx} from '@/domain/gpx/gpxParser';
-import {expect, openApp, test} from '../support/browser';
+import {clickButton, expect, openApp, test} from '../support/browser';
 import {getRealDataPath} from '../support/realData';
 import {
-  clickButton,
   finishRecording,
   openRecordTab,
   playTrack,

@@ -4,6 +4,7 @@ import {putBusyStation} from '../support/alertStations';
 import {
   addresses,
   captureScreen,
+  clickButton,
   expect,
   getDevice,
   openApp,
@@ -20,10 +21,6 @@ import {createUserApi} from '../support/userApi';
 const BERN = {id: 'bern-1', lat: 46.95, lon: 7.44, address: 'Uferstrasse 12, 3011 Bern'};
 const IN_BERN = {position: {lat: 46.948, lon: 7.447, accuracyM: 6}};
 const LONG_NAME = 'Einkaufszentrum Aarepark, Tiefgarage Süd, Ebene 3 beim Lift';
-
-async function clickButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
 
 async function setNotificationPermission(
   page: Page,

@@ -1,7 +1,7 @@
-import type {Page} from '@playwright/test';
 import {
   addresses,
   captureScreen,
+  clickButton,
   expect,
   openApp,
   openDrawerItem,
@@ -40,10 +40,6 @@ const LONG_NAMED_STATION = buildStation({
     buildConnector({id: '3', type: 'Tesla', powerKw: 250, tariff}),
   ],
 });
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 test.beforeAll(() => putStations([HUB, LONG_NAMED_STATION]));
 

@@ -1,7 +1,7 @@
 import {generateLandscape} from '../../dev/sample/generateLandscape';
-import {captureScreen, expect, openApp, openTab, test} from '../support/browser';
+import {captureScreen, expect, getButton, openApp, openTab, test} from '../support/browser';
 import {buildTrip} from '../support/builders';
-import {addLibraryPhotos, dragPanel, getButton, openTrip, selectTrips} from '../support/journal';
+import {addLibraryPhotos, dragPanel, openTrip, selectTrips} from '../support/journal';
 import {seedApp} from '../support/seedApp';
 
 test('empty journal, and a trip whose route is not downloaded', async ({page}) => {

@@ -1,13 +1,13 @@
 import {
   addresses,
   captureScreen,
+  getButton,
   openApp,
   openDrawerItem,
   openTab,
   setDevice,
   test,
 } from '../support/browser';
-import {getButton} from '../support/journal';
 import {signIn} from '../support/signIn';
 
 const stallRequest = () => {};

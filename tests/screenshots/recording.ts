@@ -2,6 +2,7 @@ import {createDevice} from '../../dev/fakes/core/deviceState';
 import {generateSampleRoute} from '../../dev/routes/sampleRoutes';
 import {
   captureScreen,
+  clickButton,
   expect,
   openApp,
   openDrawerItem,
@@ -10,7 +11,7 @@ import {
   test,
 } from '../support/browser';
 import {START_TIME} from '../support/builders';
-import {clickButton, openRecordTab, pickGpxFile, playTrack} from '../support/recordingBrowser';
+import {openRecordTab, pickGpxFile, playTrack} from '../support/recordingBrowser';
 import {serializeGpx} from '../support/serializeGpx';
 
 const {permissions} = createDevice().getState();

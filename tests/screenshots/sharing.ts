@@ -1,9 +1,9 @@
-import type {Page} from '@playwright/test';
 import {TEST_LOGINS} from '../../dev/seed/testLogins';
 import {
   addresses,
   captureScreen,
   expect,
+  getButton,
   openApp,
   openTab,
   setDevice,
@@ -11,10 +11,6 @@ import {
 } from '../support/browser';
 import {signIn, submitSignIn} from '../support/signIn';
 import {createLogin} from '../support/testUsers';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 test('Explore as a guest', async ({page}) => {
   await openApp(page);

@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {addresses} from './browser';
 
-export function getButton(page: Page, name: string) {
+export function getLastButton(page: Page, name: string) {
   return page.getByRole('button', {name, exact: true}).last();
 }
 
@@ -30,9 +30,9 @@ export async function readInbox(page: Page, address: string) {
 
 /** Requests a code on the open sign-in screen, and returns it from the inbox. */
 export async function requestEmailCode(page: Page, email: string) {
-  await getButton(page, 'Get a code by e-mail').click();
+  await getLastButton(page, 'Get a code by e-mail').click();
   await page.getByLabel('E-mail', {exact: true}).fill(email);
-  await getButton(page, 'Send code').click();
+  await getLastButton(page, 'Send code').click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
   return /\d{6}/.exec((await readInbox(page, email))[0].text)![0];
 }

@@ -74,6 +74,14 @@ export function getDevice(page: Page) {
   return page.evaluate(() => window.services.device.getState());
 }
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+export async function clickButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', {name, exact: true}).click();
 }

@@ -1,9 +1,5 @@
 import type {Page} from '@playwright/test';
-import {waitUntilSettled} from './browser';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
+import {getButton, waitUntilSettled} from './browser';
 
 export async function openTrip(page: Page, title: string) {
   await getButton(page, new RegExp(`^${title},`)).click();

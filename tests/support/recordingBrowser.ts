@@ -1,10 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Track} from '@/domain/track/track';
-import {expect, openTab} from './browser';
-
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
+import {clickButton, expect, openTab} from './browser';
 
 /** Opens the Record tab, with the dev panel's own route playback switched off. */
 export async function openRecordTab(page: Page) {
