@@ -3,15 +3,26 @@ import {saveStraightTrip} from '../../../../tests/support/straightTrips';
 import {saveJourney} from './journeyWrites';
 import {getTrackStore} from './trackStore';
 
-test('a part of a journey opens again from its stored route, without reading the track', async () => {
+async function openJourneyPart(distanceM: number) {
   const {container, services} = await createFakePhone();
-  const trip = await saveStraightTrip(container, {id: 'part', distanceM: 3_000});
+  const trip = await saveStraightTrip(container, {id: 'part', distanceM});
   await saveJourney(container, {id: 'journey', title: 'Weekend'}, [trip]);
   const part = container.repositories.trips.get('part')!;
   await getTrackStore(container).loadRoute(part);
-  await services.storage.removeItem(`track/part/${part.summary.trackRevision}/0`);
+  return {container, storage: services.storage, part};
+}
+
+test('a long part of a journey opens again without reading its track', async () => {
+  const {container, storage, part} = await openJourneyPart(200_000);
+  await storage.removeItem(`track/part/${part.summary.trackRevision}/0`);
 
   const route = await getTrackStore(container).loadRoute(part);
 
-  expect(route.segments[0].at(-1)?.distanceM).toBeCloseTo(3_000, 0);
+  expect(route.segments[0].at(-1)?.distanceM).toBeCloseTo(200_000, 0);
+});
+
+test('a short part of a journey stores no route', async () => {
+  const {storage} = await openJourneyPart(3_000);
+
+  expect((await storage.getAllKeys()).filter(key => key.includes('route'))).toEqual([]);
 });

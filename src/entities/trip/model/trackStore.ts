@@ -11,6 +11,8 @@ import {downloadTrackChunks} from '../api/downloadTrackChunks';
 
 /** A shorter track is analysed quickly, and a stored route would outweigh it. */
 const MIN_STORED_ROUTE_POINT_COUNT = 10_000;
+/** Keeps a part's chunks and route together below 13 bytes a point. */
+const MAX_PART_ROUTE_BYTES_PER_POINT = 5;
 
 /** The tracks of finished trips. Keys go by trip id, so a trip keeps its track across users. */
 export interface TrackStore {
@@ -50,9 +52,16 @@ function toChunkEntries(trip: Trip, chunks: string[]): Record<string, string> {
   return Object.fromEntries(getChunkKeys(trip).map((key, index) => [key, chunks[index]]));
 }
 
-// Opening a journey loads all its parts, so their analysis times add up.
-function hasStoredRoute({summary, parentJourneyId}: Trip): boolean {
-  return summary.pointCount >= MIN_STORED_ROUTE_POINT_COUNT || parentJourneyId !== null;
+/** Returns the storage entry of the route, or no entry when the route is not worth its size. */
+function toRouteEntries(trip: Trip, route: Route): Record<string, string> {
+  const {pointCount} = trip.summary;
+  const encodedRoute = encodeRoute(route);
+  // Opening a journey loads all its parts, so their analysis times add up.
+  const isCompactPart =
+    trip.parentJourneyId !== null &&
+    encodedRoute.length <= pointCount * MAX_PART_ROUTE_BYTES_PER_POINT;
+  const isStored = pointCount >= MIN_STORED_ROUTE_POINT_COUNT || isCompactPart;
+  return isStored ? {[getRouteKey(trip)]: encodedRoute} : {};
 }
 
 export const getTrackStore = defineSingleton((container): TrackStore => {
@@ -90,7 +99,7 @@ export const getTrackStore = defineSingleton((container): TrackStore => {
   function writeTrack(trip: Trip, chunks: string[], route: Route): Promise<void> {
     return storage.setMany({
       ...toChunkEntries(trip, chunks),
-      ...(hasStoredRoute(trip) && {[getRouteKey(trip)]: encodeRoute(route)}),
+      ...toRouteEntries(trip, route),
     });
   }
 
@@ -117,9 +126,7 @@ export const getTrackStore = defineSingleton((container): TrackStore => {
       }
       const track = await loadTrack(trip);
       const {route} = await runStepsAsync(container, analyzeTrackInSteps(track, trip.activity));
-      if (hasStoredRoute(trip)) {
-        await writeCache({[getRouteKey(trip)]: encodeRoute(route)});
-      }
+      await writeCache(toRouteEntries(trip, route));
       return route;
     },
     writeTrack,
