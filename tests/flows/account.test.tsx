@@ -40,7 +40,7 @@ test.each([
 
   await pressByRole('button', answer);
 
-  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen());
   expect(await listVehicleKeys(phone)).toEqual([getExpectedKey(login.userId)]);
 });
 
@@ -102,7 +102,7 @@ describe('deleting an Apple account', () => {
     services.accountOutcomes.setState({oauthEmail: `${randomUUID()}@privaterelay.appleid.com`});
     await openDrawerItem('Sign in');
     await pressByRole('button', 'Continue with Apple');
-    await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen());
     await openDrawerItem('Account');
     await pressByRole('button', 'Delete account');
     await pressByRole('switch', "I know this can't be undone");

@@ -51,7 +51,7 @@ test('a push in the foreground shows a banner, which opens the station', async (
   await pressByRole('button', new RegExp(PUSH_TITLE));
 
   expect(await screen.findByText('1 of 2 free')).toBeOnTheScreen();
-  expect(screen.queryByText(PUSH_TITLE)).toBeNull();
+  expect(screen.queryByText(PUSH_TITLE)).not.toBeOnTheScreen();
 });
 
 test('without a distributor, a fired alert shows as a notification while recording', async () => {

@@ -89,7 +89,7 @@ test('"Fits my car" hides other plugs, and Station detail prices a charge', asyn
   await openMap({prepare: ({repositories}) => repositories.vehicles.create(buildVehicle())});
 
   await pressByRole('checkbox', 'Fits my car');
-  expect(screen.queryByRole('button', {name: GARAGE_PIN})).toBeNull();
+  expect(screen.queryByRole('button', {name: GARAGE_PIN})).not.toBeOnTheScreen();
   await pressByRole('button', /^Pin: Riverside Hub/);
 
   expect(await screen.findByText('About €20.58 for your Ioniq')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ test('"Fits my car" hides other plugs, and Station detail prices a charge', asyn
 test('going offline greys the pins and suspends "Available only"', async () => {
   const {device} = await openMap();
   await pressByRole('checkbox', 'Available');
-  expect(screen.queryByRole('button', {name: GARAGE_PIN})).toBeNull();
+  expect(screen.queryByRole('button', {name: GARAGE_PIN})).not.toBeOnTheScreen();
 
   await act(async () => device.setState({isOnline: false, clockOffsetMs: 2 * 3_600_000}));
 
@@ -154,5 +154,5 @@ test("Settings lists the user's country, and saves and removes another", async (
   await pressByRole('button', 'Remove Switzerland');
   await pressByRole('button', 'Remove');
 
-  expect(screen.queryByRole('button', {name: 'Remove Switzerland'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Remove Switzerland'})).not.toBeOnTheScreen();
 });

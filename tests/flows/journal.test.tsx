@@ -46,7 +46,7 @@ test('the journal lists and filters trips without reading a track', async () => 
   await pressByRole('radio', 'Walking');
 
   expect(screen.getByText('Lunch walk')).toBeOnTheScreen();
-  expect(screen.queryByText('Morning ride')).toBeNull();
+  expect(screen.queryByText('Morning ride')).not.toBeOnTheScreen();
   expect(JSON.stringify(reads.map(read => read.mock.calls))).not.toContain('track/');
 });
 
@@ -96,7 +96,7 @@ test('deleting a journey can keep its trips', async () => {
   await pressByRole('button', /^Keep its trips/);
 
   expect(await screen.findByRole('button', {name: /^Morning ride,/})).toBeOnTheScreen();
-  expect(screen.queryByText('Weekend')).toBeNull();
+  expect(screen.queryByText('Weekend')).not.toBeOnTheScreen();
 });
 
 test('a title over the limit gets a field message and keeps the notes', async () => {
@@ -127,7 +127,7 @@ test('an unplaced photo is placed by hand', async () => {
 
   expect(await screen.findByRole('button', {name: 'Options for Photo'})).toBeOnTheScreen();
   expect(screen.getByText(/^10:0\d · 1\.5 km$/)).toBeOnTheScreen();
-  expect(screen.queryByText('Unplaced')).toBeNull();
+  expect(screen.queryByText('Unplaced')).not.toBeOnTheScreen();
 });
 
 test('a blocked camera leads to Settings', async () => {

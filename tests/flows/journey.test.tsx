@@ -53,7 +53,7 @@ test('each time on a journey is in the UTC offset of its part', async () => {
 test('a journey that the server has shows no Pending badge', async () => {
   await openSyncedJournal(async () => {});
 
-  expect(screen.queryByText('Pending')).toBeNull();
+  expect(screen.queryByText('Pending')).not.toBeOnTheScreen();
 });
 
 test.each<[string, (container: AppContainer) => Promise<unknown>]>([

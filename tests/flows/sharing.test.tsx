@@ -24,7 +24,7 @@ test('a guest is asked to sign in and gets no visibility choice', async () => {
   await openSharingTabOffline({isSignedIn: false});
 
   expect(screen.getByText(/^Sign in to share this trip/)).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', {name: 'Public'})).toBeNull();
+  expect(screen.queryByRole('radio', {name: 'Public'})).not.toBeOnTheScreen();
 });
 
 test('the owner of a 799 m trip is told why others see no route', async () => {
@@ -68,7 +68,9 @@ test('a link is no longer shown once a switch to private and back has synced', a
   await act(async () => device.setState({isOnline: true}));
   await waitUntilSynced();
 
-  await waitFor(() => expect(screen.queryByRole('button', {name: 'Revoke link'})).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', {name: 'Revoke link'})).not.toBeOnTheScreen(),
+  );
 });
 
 test('showing the ends of a shared trip needs a confirmation', async () => {
@@ -104,7 +106,7 @@ test('a saved trip that is no longer shared is counted and can be removed', asyn
 
   await pressByRole('button', 'Remove');
 
-  expect(screen.queryByText('1 saved trip is no longer shared')).toBeNull();
+  expect(screen.queryByText('1 saved trip is no longer shared')).not.toBeOnTheScreen();
 });
 
 test("another user's trip opens read-only, with its notes and no Sharing tab", async () => {
@@ -114,5 +116,5 @@ test("another user's trip opens read-only, with its notes and no Sharing tab", a
   await pressByRole('button', /^Klausen Pass from Altdorf/);
 
   expect(await screen.findByText(/^Start early/)).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', {name: 'Sharing'})).toBeNull();
+  expect(screen.queryByRole('tab', {name: 'Sharing'})).not.toBeOnTheScreen();
 });

@@ -65,7 +65,7 @@ test('a charge is hidden while its drive is a ride, and returns with the drive',
   await openDrive();
 
   await changeActivity('Cycling');
-  expect(screen.queryByText('Forest Hub')).toBeNull();
+  expect(screen.queryByText('Forest Hub')).not.toBeOnTheScreen();
 
   await changeActivity('Driving');
 
@@ -95,7 +95,7 @@ test('a cancelled trim leaves the trip as it was', async () => {
   const finishTask = stallTrackRead(services);
   await pressByRole('button', 'Trim trip');
   await screen.findByRole('progressbar', {name: 'Trimming the trip'});
-  await waitFor(() => expect(screen.queryByText('Trim this trip?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Trim this trip?')).not.toBeOnTheScreen());
 
   await pressByRole('button', 'Cancel');
   await finishTask();
