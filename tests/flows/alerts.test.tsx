@@ -54,6 +54,17 @@ test('a push in the foreground shows a banner, which opens the station', async (
   expect(screen.queryByText(PUSH_TITLE)).not.toBeOnTheScreen();
 });
 
+test('a banner replaces the toast that would cover it', async () => {
+  const {station, services} = await renderStation();
+  await setAlert();
+
+  await station.freeConnector();
+  await act(() => services.pushControls.deliverPushes());
+  await screen.findByText(PUSH_TITLE);
+
+  expect(screen.queryByText('Alert set for Type 2.')).not.toBeOnTheScreen();
+});
+
 test('without a distributor, a fired alert shows as a notification while recording', async () => {
   const {station, services, device} = await renderStation();
   services.pushControls.state.setState({hasDistributor: false});
@@ -73,6 +84,17 @@ test('without a distributor, a fired alert shows as a notification while recordi
       {title: PUSH_TITLE, url: station.url},
     ]),
   );
+});
+
+test('a banner replaces the toast that would cover it', async () => {
+  const {station, services} = await renderStation();
+  await setAlert();
+
+  await station.freeConnector();
+  await act(() => services.pushControls.deliverPushes());
+  await screen.findByText(PUSH_TITLE);
+
+  expect(screen.queryByText('Alert set for Type 2.')).not.toBeOnTheScreen();
 });
 
 test('without a distributor, a fired alert shows as a banner on another screen', async () => {

@@ -16,12 +16,12 @@ const TOAST_DURATION_MS = 5_000;
 // Below the header row. At the bottom, a toast would cover the main action or be under the keyboard.
 const TOP_OFFSET = 68;
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {
+const ToastContext = createContext<(toast: Toast | null) => void>(() => {
   throw new Error('useToast requires a ToastProvider');
 });
 
-/** Returns a function that shows a short message above every screen and sheet. */
-export function useToast(): (toast: Toast) => void {
+/** Returns a function that shows a short message above every screen and sheet. Null hides it. */
+export function useToast(): (toast: Toast | null) => void {
   return use(ToastContext);
 }
 

@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {PushPayload} from '@/domain/alerts/pushPayload';
@@ -9,6 +9,7 @@ import {ThemeScope} from '@/shared/theme/ThemeScope';
 import {Icon} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Text} from '@/shared/ui/Text';
+import {useToast} from '@/shared/ui/Toast';
 
 interface NotificationBannerProps {
   payload: PushPayload;
@@ -23,6 +24,10 @@ export function NotificationBanner({
   onDismiss,
 }: NotificationBannerProps): ReactElement {
   const top = useSafeAreaInsets().top + 4;
+  const showToast = useToast();
+  // An earlier toast would cover the banner.
+  useEffect(() => showToast(null), [payload.id, showToast]);
+
   return (
     <ThemeScope scheme="dark" style={{position: 'absolute', top, left: 8, right: 8}}>
       <View
