@@ -3,7 +3,8 @@ import {signInWithCustomToken, signInWithEmailAndPassword} from 'firebase/auth';
 import {connectToEmulators} from '../../dev/connectToEmulators';
 import {startSmtpInbox, type SmtpInbox} from '../../dev/server/accounts/smtpInbox';
 import {createSmtpMailer} from '../../functions/accounts/accountModule';
-import {startTestBackend, TEST_PASSWORD, type TestBackend} from '../support/testBackend';
+import {startTestBackend, type TestBackend} from '../support/testBackend';
+import {TEST_PASSWORD} from '../support/testUsers';
 
 let inbox: SmtpInbox;
 let backend: TestBackend;

@@ -8,8 +8,7 @@ import {readDevAddresses} from '../../dev/addresses';
 import {createDevDependencies} from '../../dev/functions/createDevDependencies';
 import {createApi} from '../../functions/createApi';
 import type {Dependencies} from '../../functions/dependencies';
-
-export const TEST_PASSWORD = 'correct horse battery';
+import {createLogin} from './testUsers';
 
 async function loadRules(projectId: string) {
   await axios.put(
@@ -48,17 +47,8 @@ export async function startTestBackend(overrides: Partial<Dependencies> = {}) {
   }
 
   async function createUser() {
-    const email = `${randomUUID()}@example.com`;
-    const {data} = await axios.post(
-      `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=demo-api-key`,
-      {email, password: TEST_PASSWORD, returnSecureToken: true},
-    );
-    return {
-      userId: data.localId as string,
-      email,
-      idToken: data.idToken as string,
-      client: createClient(data.idToken),
-    };
+    const {userId, email, idToken} = await createLogin(null);
+    return {userId, email, idToken, client: createClient(idToken)};
   }
 
   async function stop() {

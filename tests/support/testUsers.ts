@@ -9,14 +9,21 @@ export interface Login {
   password: string;
 }
 
+export const TEST_PASSWORD = 'correct horse battery';
+
+async function callAuthEmulator(method: string, body: object) {
+  const url = `http://127.0.0.1:${AUTH_EMULATOR_PORT}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=demo-api-key`;
+  return (await axios.post(url, {...body, returnSecureToken: true})).data;
+}
+
 /** Creates an Auth user with a unique address. Its profile appears with its first sync. */
-export async function createLogin(displayName = 'Robin Tester') {
-  const login = {email: `${randomUUID()}@example.com`, password: 'correct horse battery'};
-  const {data} = await axios.post(
-    `http://127.0.0.1:${AUTH_EMULATOR_PORT}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=demo-api-key`,
-    {...login, displayName, returnSecureToken: true},
-  );
-  return {...login, userId: data.localId as string, idToken: data.idToken as string};
+export async function createLogin(displayName: string | null = 'Robin Tester') {
+  const login = {email: `${randomUUID()}@example.com`, password: TEST_PASSWORD};
+  await callAuthEmulator('signUp', {...login, displayName: displayName ?? undefined});
+  // The emulator sets validSince after the sign-up token's auth_time. When a second starts between
+  // the two, that token counts as revoked.
+  const {localId, idToken} = await callAuthEmulator('signInWithPassword', login);
+  return {...login, userId: localId as string, idToken: idToken as string};
 }
 
 /** Signs in without the UI, taking the guest's records along. For `renderApp({prepare})`. */
